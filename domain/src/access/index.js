@@ -1,0 +1,3 @@
+export * from "./accessPolicy.js";
+export * from "./readFilters.js";
+export * from "./scope.js";

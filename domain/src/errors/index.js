@@ -1,0 +1,3 @@
+export * from "./AppError.js";
+export * from "./getErrorMessage.js";
+export * from "./parseInput.js";

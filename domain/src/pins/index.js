@@ -1,0 +1,3 @@
+export * from "./pinSchemas.js";
+export * from "./pinState.js";
+export * from "./pinSummary.js";

@@ -1,0 +1,1 @@
+export const PRICING_ERROR_MESSAGES = {};

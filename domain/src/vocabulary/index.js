@@ -1,0 +1,2 @@
+export * from "./formatting.js";
+export * from "./labels.js";
