@@ -1,0 +1,59 @@
+import { AppError, idSchema, parseInput } from "@threadmark/domain";
+import { z } from "zod";
+import { documentReader, runTransaction } from "../platform/documentStore.js";
+import { readMemberContext } from "../platform/readMemberContext.js";
+import * as commands from "./commandRegistry.js";
+
+const requestSchema = z.object({
+  name: z.enum(Object.keys(commands)),
+  request_id: idSchema,
+  company_id: idSchema.nullish(),
+  input: z.unknown(),
+});
+
+async function readCallerContext(command, { store, caller, companyId, now }) {
+  if (command.audience === "public" || command.audience === "user") return {};
+  return readMemberContext({
+    store,
+    now,
+    userId: caller.userId,
+    companyId: parseInput(idSchema, companyId),
+    allowsLapsed: command.allowsLapsed,
+  });
+}
+
+/**
+ * Runs one command for `caller` (`{ userId, email, ipAddress }`; `userId` is null when signed out).
+ *
+ * A command is `{ schema, run(context, input) }`, with these options:
+ * - `audience`: "member" (default) of `company_id`, any signed-in "user", or "public".
+ * - `allowsLapsed`: runs although the subscription has lapsed.
+ * - `isTransactional: false`: gets a read-only store and leaves no receipt. For a command that only
+ *   reads, or that commits and makes itself idempotent.
+ *
+ * Otherwise `run` commits in one transaction with a receipt, and a repeated `request_id` returns
+ * the first result. `context` is `{ store, caller, requestId, now, membership, company, actor }`.
+ */
+export async function runCommand(caller, request, now = new Date().toISOString()) {
+  const { name, request_id: requestId, company_id: companyId } = parseInput(requestSchema, request);
+  const command = commands[name];
+  if (!caller.userId && command.audience !== "public") {
+    throw new AppError("signed_out", `Command "${name}" needs a signed-in caller`);
+  }
+  const input = parseInput(command.schema, request.input);
+
+  async function runWithStore(store) {
+    const callerContext = await readCallerContext(command, { store, caller, companyId, now });
+    return (await command.run({ store, caller, requestId, now, ...callerContext }, input)) ?? null;
+  }
+
+  if (command.isTransactional === false) return runWithStore(documentReader);
+  return runTransaction(async (store) => {
+    const receiptId = `${caller.userId}_${name}_${requestId}`;
+    const receipt = await store.get("commandReceipts", receiptId);
+    if (receipt) return receipt.result;
+    const result = await runWithStore(store);
+    store.create("commandReceipts", receiptId, { result });
+    return result;
+  });
+}
