@@ -1,0 +1,55 @@
+import { decodeSnapshot } from "@threadmark/domain";
+import * as sdk from "firebase/firestore/lite";
+import { runRequest } from "../runRequest.js";
+import { buildQuery, getCursor } from "./buildQuery.js";
+import { mergePlanResults } from "./mergePlanResults.js";
+import { planQueries } from "./queryPlans.js";
+
+const PAGE_SIZE = 500;
+const PAGE_TIMEOUT_MS = 45_000;
+
+/** One-off reads. The lite SDK has no cache, so a result is always the server's. */
+export function createReader(database) {
+  async function readSnapshots(query) {
+    return (await runRequest(() => sdk.getDocs(query), PAGE_TIMEOUT_MS)).docs;
+  }
+
+  async function readPlan(plan, cursor) {
+    const query = buildQuery(sdk, database, plan, cursor);
+    if (plan.limit) return readSnapshots(query);
+    const snapshots = [];
+    let page;
+    do {
+      const start = page ? [sdk.startAfter(page.at(-1))] : [];
+      page = await readSnapshots(sdk.query(query, ...start, sdk.limit(PAGE_SIZE)));
+      snapshots.push(...page);
+    } while (page.length === PAGE_SIZE);
+    return snapshots;
+  }
+
+  return {
+    /** The document, or null. */
+    async readDocument(collection, id) {
+      const snapshot = await runRequest(() => sdk.getDoc(sdk.doc(database, collection, id)));
+      return snapshot.exists() ? decodeSnapshot(snapshot) : null;
+    },
+
+    /** `{ rows, cursor }`. Given an incremental query's `cursor`, only the rows changed since. */
+    async readList(request, cursor = null) {
+      const plans = planQueries(request, { isDelta: cursor !== null });
+      const snapshotLists = await Promise.all(plans.map((plan) => readPlan(plan, cursor)));
+      const lastSnapshot = request.query.isIncremental && snapshotLists[0]?.at(-1);
+      const rowLists = snapshotLists.map((snapshots) => snapshots.map(decodeSnapshot));
+      return {
+        rows: mergePlanResults(request.query, rowLists),
+        cursor: lastSnapshot ? getCursor(lastSnapshot) : cursor,
+      };
+    },
+
+    async readMemberships(userId) {
+      const plan = { collection: "memberships", conditions: [["user_id", "==", userId]] };
+      const snapshot = await runRequest(() => sdk.getDocs(buildQuery(sdk, database, plan)));
+      return snapshot.docs.map(decodeSnapshot);
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import { decodeSnapshot } from "@threadmark/domain";
+import * as sdk from "firebase/firestore";
+import { toAppError } from "../runRequest.js";
+import { buildQuery, getCursor } from "./buildQuery.js";
+import { mergePlanResults } from "./mergePlanResults.js";
+import { planQueries } from "./queryPlans.js";
+
+/** Live reads. Each returns a function that stops it. */
+export function createWatcher(database) {
+  // A snapshot from the SDK's memory cache can be partial, or left by the previous user.
+  function listenToServer(target, onSnapshot, onError) {
+    return sdk.onSnapshot(
+      target,
+      { includeMetadataChanges: true },
+      (snapshot) => {
+        if (!snapshot.metadata.fromCache) onSnapshot(snapshot);
+      },
+      (error) => onError(toAppError(error)),
+    );
+  }
+
+  return {
+    watchDocument(collection, id, onDocument, onError) {
+      return listenToServer(
+        sdk.doc(database, collection, id),
+        (snapshot) => onDocument(snapshot.exists() ? decodeSnapshot(snapshot) : null),
+        onError,
+      );
+    },
+
+    /** Calls `onResult` with what `readList` would return, at first and after each change. */
+    watchList(request, cursor, onResult, onError) {
+      const plans = planQueries(request, { isDelta: cursor !== null });
+      const rowLists = plans.map(() => null);
+      if (plans.length === 0) onResult({ rows: [], cursor });
+
+      function handleSnapshot(planIndex, { docs }) {
+        rowLists[planIndex] = docs.map(decodeSnapshot);
+        if (rowLists.includes(null)) return;
+        const lastSnapshot = request.query.isIncremental && docs.at(-1);
+        onResult({
+          rows: mergePlanResults(request.query, rowLists),
+          cursor: lastSnapshot ? getCursor(lastSnapshot) : cursor,
+        });
+      }
+
+      const stopFunctions = plans.map((plan, planIndex) =>
+        listenToServer(
+          buildQuery(sdk, database, plan, cursor),
+          (snapshot) => handleSnapshot(planIndex, snapshot),
+          onError,
+        ),
+      );
+      return () => stopFunctions.forEach((stop) => stop());
+    },
+
+    /** Reopens the stream at once; by itself the SDK backs off for up to a minute. */
+    async reconnect() {
+      await sdk.disableNetwork(database);
+      await sdk.enableNetwork(database);
+    },
+  };
+}

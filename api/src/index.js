@@ -1,0 +1,3 @@
+export * from "./createApi.js";
+export * from "./firestore/queryPlans.js";
+export * from "./queries/index.js";
