@@ -1,1 +1,6 @@
-export {};
+export * from "./answers.js";
+export * from "./fieldTypes.js";
+export * from "./findings.js";
+export * from "./parseDecimalInput.js";
+export * from "./templateSchema.js";
+export * from "./validateHistory.js";
