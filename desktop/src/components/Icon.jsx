@@ -1,0 +1,3 @@
+export default function Icon({ name }) {
+  return <i className={`pi pi-${name}`} aria-hidden="true" />;
+}

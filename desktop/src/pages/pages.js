@@ -1,0 +1,3 @@
+import OverviewPage from "./overview/OverviewPage.jsx";
+
+export const PAGES = [{ path: "/", title: "Overview", icon: "th-large", Page: OverviewPage }];
