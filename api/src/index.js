@@ -1,3 +1,4 @@
 export * from "./createApi.js";
+export * from "./files/createFileUrlSigner.js";
 export * from "./firestore/queryPlans.js";
 export * from "./queries/index.js";

@@ -1,1 +1,10 @@
-export const FILES_ERROR_MESSAGES = {};
+import { formatByteCount } from "../vocabulary/formatting.js";
+
+export const FILES_ERROR_MESSAGES = {
+  file_empty: "That file is empty. Save it again, then choose it.",
+  file_too_large: ({ max_bytes }) =>
+    `That file is over the ${formatByteCount(max_bytes)} limit. Choose a smaller one.`,
+  file_in_use: "That file is part of the record, so it cannot be removed.",
+  file_transfer_refused: "File storage did not accept the file. Try again.",
+  file_storage_unavailable: "File storage is not set up. Ask whoever runs Threadmark for you.",
+};

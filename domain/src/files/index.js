@@ -1,1 +1,2 @@
+export * from "./fileKinds.js";
 export * from "./filePaths.js";

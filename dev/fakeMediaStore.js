@@ -1,0 +1,54 @@
+import { AppError, assertFileSize, parseFilePath } from "@threadmark/domain";
+import { delay } from "es-toolkit";
+
+const STORE_DIRECTORY = "fake-media-store";
+
+/**
+ * A `MediaStore` that keeps files in this phone's document directory. It reads a file that it does
+ * not hold from `seedStore`, a `MediaStore` with the seed's files.
+ */
+export function createFakeMediaStore({ files, seedStore }) {
+  let failure = { code: null, remainingCount: 0 };
+  let delayMs = 0;
+
+  const getStoredPath = (path) => `${STORE_DIRECTORY}/${path}`;
+  const isStored = async (path) => Boolean(await files.getUri(getStoredPath(path)));
+
+  async function simulateRequest() {
+    await delay(delayMs);
+    if (failure.remainingCount === 0) return;
+    failure.remainingCount -= 1;
+    throw new AppError(failure.code, `The fake media store is set to fail with "${failure.code}"`);
+  }
+
+  return {
+    async upload(localUri, path, onProgress) {
+      assertFileSize(await files.getUriSize(localUri), parseFilePath(path).maxBytes);
+      onProgress?.(0);
+      await simulateRequest();
+      if (!(await isStored(path))) await files.importFile(localUri, getStoredPath(path));
+      onProgress?.(1);
+    },
+
+    async getUrl(path) {
+      await simulateRequest();
+      if (await isStored(path)) return files.getUri(getStoredPath(path));
+      if (seedStore) return seedStore.getUrl(path);
+      throw new AppError("not_found", `The fake media store has no "${path}"`);
+    },
+
+    async remove(path) {
+      await simulateRequest();
+      await files.remove(getStoredPath(path));
+    },
+
+    /** Makes the next `count` calls reject with `code`. A count of 0 ends the failures. */
+    setFailure({ code = "file_transfer_refused", count = Infinity } = {}) {
+      failure = { code, remainingCount: count };
+    },
+
+    setDelay(milliseconds) {
+      delayMs = milliseconds;
+    },
+  };
+}
