@@ -1,0 +1,66 @@
+import {
+  buildBool,
+  buildCheck,
+  buildCondition,
+  buildDate,
+  buildNotes,
+  buildNumber,
+  buildPhoto,
+  buildSection,
+  buildSelect,
+  buildText,
+  FREQUENCY_DAYS,
+  OPTIONAL,
+} from "./fieldBuilders.js";
+
+export const ASSET_MANAGEMENT_TEMPLATES = [
+  {
+    name: "Asset verification",
+    discipline: "asset_management",
+    frequency_days: FREQUENCY_DAYS.yearly,
+    allow_all_checks_pass: true,
+    source: "No single statute applies. ISO 55001 and SFG20 are the usual references.",
+    fields: [
+      buildSection("identity_section", "Identity"),
+      buildSelect("service_state", "State", [
+        "In service",
+        "Out of service",
+        "Replaced",
+        "Removed",
+      ]),
+      buildText(
+        "replacement_reference",
+        "Replacement's asset reference",
+        buildCondition("service_state", "Replaced"),
+      ),
+      buildText("make_and_model", "Make and model"),
+      buildText("serial_number", "Serial number", OPTIONAL),
+      buildDate("installation_date", "Installed", OPTIONAL),
+      buildDate("warranty_end_date", "Warranty ends", OPTIONAL),
+      buildSection(
+        "condition_section",
+        "Condition",
+        buildCondition("service_state", "In service", "Out of service"),
+      ),
+      buildCheck("matches_register", "Tag and location match the register"),
+      buildCheck("service_in_date", "Servicing is in date"),
+      buildSelect("condition_grade", "Grade", [
+        "A: good",
+        "B: minor wear",
+        "C: major defects",
+        "D: life expired",
+      ]),
+      buildSelect("priority", "Priority", [
+        "1: urgent",
+        "2: within 2 years",
+        "3: in 3 to 5 years",
+        "4: later",
+      ]),
+      buildNumber("remaining_life", "Remaining life", { ...OPTIONAL, unit: "years" }),
+      buildBool("is_safety_critical", "Safety-critical"),
+      buildSection("evidence_section", "Evidence"),
+      buildPhoto("asset_photo", "Photo of the asset"),
+      buildNotes(),
+    ],
+  },
+];

@@ -1,0 +1,97 @@
+import {
+  buildCheck,
+  buildCondition,
+  buildNotes,
+  buildNumber,
+  buildPhoto,
+  buildSection,
+  buildSelect,
+  buildSignature,
+  buildText,
+  FREQUENCY_DAYS,
+  OPTIONAL,
+} from "./fieldBuilders.js";
+
+export const PASSIVE_FIRE_PROTECTION_TEMPLATES = [
+  {
+    name: "Fire stopping inspection",
+    discipline: "passive_fire_protection",
+    frequency_days: FREQUENCY_DAYS.yearly,
+    allow_all_checks_pass: true,
+    source:
+      "Regulatory Reform (Fire Safety) Order 2005, article 17; Approved Document B, section 9. Statute sets no interval.",
+    fields: [
+      buildSelect("seal_kind", "Kind", [
+        "Service penetration",
+        "Linear joint",
+        "Cavity barrier",
+        "Steel protection",
+      ]),
+      buildSelect("substrate", "Wall or floor", [
+        "Masonry wall",
+        "Plasterboard wall",
+        "Concrete floor",
+        "Timber floor",
+        "Other",
+      ]),
+      buildSelect("rating", "Fire resistance required", [
+        "30 minutes",
+        "60 minutes",
+        "90 minutes",
+        "120 minutes",
+        "Unknown",
+      ]),
+      buildText("services", "Services passing through", {
+        help: "Type, material, diameter and count.",
+        ...buildCondition("seal_kind", "Service penetration"),
+      }),
+      buildCheck("sealed", "Fully sealed and undamaged"),
+      buildCheck("products", "Approved products, not mixed"),
+      buildCheck(
+        "collars",
+        "Plastic pipes have collars or wraps",
+        buildCondition("seal_kind", "Service penetration"),
+      ),
+      buildCheck(
+        "supports",
+        "Services are supported",
+        buildCondition("seal_kind", "Service penetration"),
+      ),
+      buildCheck("labelled", "Installer's label is present"),
+      buildPhoto("seal_photo", "Photo of the seal"),
+      buildNotes(),
+    ],
+  },
+  {
+    name: "Fire stopping repair record",
+    discipline: "passive_fire_protection",
+    frequency_days: FREQUENCY_DAYS.yearly,
+    allow_all_checks_pass: false,
+    source:
+      "Approved Document B, section 9, and the manufacturer's detail tested to BS EN 1366 or BS 476.",
+    fields: [
+      buildPhoto("before_photo", "Before the work"),
+      buildSection("opening_section", "The opening"),
+      buildSelect("rating", "Fire resistance achieved", [
+        "30 minutes",
+        "60 minutes",
+        "90 minutes",
+        "120 minutes",
+      ]),
+      buildNumber("width", "Width", { unit: "mm" }),
+      buildNumber("height", "Height", { unit: "mm" }),
+      buildNumber("depth", "Seal depth", { unit: "mm" }),
+      buildNumber("sides_sealed", "Sides sealed"),
+      buildNumber("collar_count", "Collars or wraps fitted", OPTIONAL),
+      buildSection("installation_section", "The installation"),
+      buildText("product", "Manufacturer and product"),
+      buildText("batch", "Batch number", OPTIONAL),
+      buildText("tested_detail", "Tested detail or engineering judgement"),
+      buildCheck("matches_detail", "Installed as the detail shows"),
+      buildCheck("labelled", "Label fixed beside the seal"),
+      buildPhoto("during_photo", "During the work", OPTIONAL),
+      buildPhoto("after_photo", "After the work"),
+      buildSignature("Installer's signature"),
+    ],
+  },
+];
