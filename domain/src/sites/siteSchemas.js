@@ -19,3 +19,15 @@ export const floorSchema = z.object({
   name: nameSchema,
   level: z.int(LEVEL_MESSAGE).min(-20, LEVEL_MESSAGE).max(200, LEVEL_MESSAGE),
 });
+
+/** The levels of a site, from the top. `detailsSchema` holds the fields that an admin edits. */
+export const SITE_LEVELS = {
+  sites: { entity: "site", parentField: "company_id", detailsSchema: siteSchema },
+  buildings: { entity: "building", parentField: "site_id", detailsSchema: buildingSchema },
+  floors: { entity: "floor", parentField: "building_id", detailsSchema: floorSchema },
+  drawings: {
+    entity: "drawing",
+    parentField: "floor_id",
+    detailsSchema: z.object({ name: nameSchema }),
+  },
+};
