@@ -21,7 +21,7 @@ function normalizeSeparators(digits) {
 
 /** As `parseDecimalInput`, but returns `{ value }` or `{ error }` for text that is being typed. */
 export function tryParseDecimalInput(input) {
-  const text = typeof input === "string" ? input.normalize("NFKC").trim() : "";
+  const text = typeof input === "string" ? input.trim().replace(/\s/g, " ") : "";
   const sign = /^[-−–]/.test(text) ? "-" : "";
   const digits = text.replace(/^[-−–+] ?/, "");
   const normalizedDigits = text.length <= MAX_NUMBER_LENGTH ? normalizeSeparators(digits) : null;
