@@ -1,1 +1,3 @@
-export {};
+export * from "./drawingRevisions.js";
+export * from "./drawingSchemas.js";
+export * from "./pinCopies.js";

@@ -1,6 +1,8 @@
 import { formatByteCount } from "../vocabulary/formatting.js";
 
 export const FILES_ERROR_MESSAGES = {
+  cancelled: "Stopped. Nothing was changed.",
+  file_missing: "The file cannot be found. It may have been moved, or not be uploaded yet.",
   file_empty: "That file is empty. Save it again, then choose it.",
   file_too_large: ({ max_bytes }) =>
     `That file is over the ${formatByteCount(max_bytes)} limit. Choose a smaller one.`,
