@@ -1,1 +1,6 @@
-export {};
+/** Read whole, because a moved or detached tag leaves the drawing. */
+export const drawingTagsQuery = {
+  name: "drawingTags",
+  collection: "tags",
+  parameters: ["site_id", "drawing_id"],
+};
