@@ -1,1 +1,13 @@
-export {};
+export const membersQuery = { name: "members", collection: "memberships" };
+
+export const pendingInvitationsQuery = {
+  name: "pendingInvitations",
+  collection: "invitations",
+  getFilters: () => [["state", "==", "pending"]],
+};
+
+export const drawingGrantsQuery = {
+  name: "drawingGrants",
+  collection: "drawingAccess",
+  parameters: ["site_id", "drawing_id"],
+};

@@ -1,1 +1,3 @@
-export const CREDITS_ERROR_MESSAGES = {};
+export const CREDITS_ERROR_MESSAGES = {
+  no_credits: "No credits left",
+};

@@ -1,1 +1,3 @@
-export {};
+export * from "./invitations.js";
+export * from "./memberAccess.js";
+export * from "./peopleSchemas.js";

@@ -1,0 +1,29 @@
+import {
+  assertPermitted,
+  calculateExtendedExpiry,
+  canManageSite,
+  idSchema,
+} from "@threadmark/domain";
+import { z } from "zod";
+import { updateAuditedDocument } from "../audit/updateAuditedDocument.js";
+import { readCompanyDocument } from "../platform/readCompanyDocument.js";
+import { changeCredits } from "./changeCredits.js";
+
+export const extendDrawing = {
+  schema: z.object({ drawing_id: idSchema }),
+  async run(context, { drawing_id }) {
+    const drawing = await readCompanyDocument(context, "drawings", drawing_id);
+    assertPermitted(canManageSite(context.membership, drawing), `extend drawing "${drawing_id}"`);
+
+    const credits = await changeCredits(context, { delta: -1, reason: "extension", drawing });
+    const expires_at = calculateExtendedExpiry(drawing, context.now);
+    updateAuditedDocument(context, {
+      action: "drawing.extended",
+      collection: "drawings",
+      document: drawing,
+      label: drawing.name,
+      changes: { expires_at },
+    });
+    return { expires_at, credits };
+  },
+};
