@@ -1,4 +1,6 @@
+export * from "./editableLines.js";
 export { formatMoney, roundMoney, sumMoney } from "./money.js";
 export * from "./pricedLines.js";
 export * from "./priceTotal.js";
 export * from "./rateSchedule.js";
+export * from "./rateSchemas.js";

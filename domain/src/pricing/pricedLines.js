@@ -4,7 +4,7 @@ import { idSchema } from "../errors/parseInput.js";
 import { ExactDecimal } from "./money.js";
 import { isQuantityInRange } from "./priceTotal.js";
 
-export const MAX_RATE_LINES = 50;
+export const MAX_RATE_LINES = 100;
 export const QUANTITY_DECIMAL_PLACES = 2;
 export const RATE_FIELDS = ["code", "description", "unit", "unit_price"];
 
