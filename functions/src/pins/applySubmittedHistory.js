@@ -1,0 +1,102 @@
+import {
+  calculateHistoryHash,
+  derivePinState,
+  getEffectiveTime,
+  getFrequencyDays,
+  getSupersededIds,
+  validateHistory,
+} from "@threadmark/domain";
+import { pick } from "es-toolkit";
+import { documentReader, runTransaction } from "../platform/documentStore.js";
+import { readAuthorContext } from "../platform/readAuthorContext.js";
+import { priceHistory } from "../rates/priceHistory.js";
+import { recordPinChange } from "./recordPinChange.js";
+
+const EVENT_HISTORY_FIELDS = ["outcome", "template_name", "effective_at", "supersedes_id"];
+
+function listMedia(store, historyId) {
+  return store.list("media", { history_id: historyId });
+}
+
+/** A history has one successor at most; the first correction that is applied wins. */
+function validateCorrection(history, appliedHistories) {
+  const isSecondCorrection = getSupersededIds(appliedHistories).has(history.supersedes_id);
+  return isSecondCorrection ? { code: "invalid_correction", field_keys: [] } : null;
+}
+
+async function deriveServerFields({ store, actor }, { history, pin, appliedHistories }) {
+  const [template, pinTemplate] = await Promise.all([
+    store.get("templates", history.template_id),
+    store.get("templates", pin.template_id),
+  ]);
+  const [currentPinTemplate = pinTemplate] =
+    template.template_family_id === pin.template_family_id
+      ? [template]
+      : await store.list("templates", {
+          template_family_id: pin.template_family_id,
+          is_current: true,
+        });
+  const supersededHistory = appliedHistories.find(({ id }) => id === history.supersedes_id);
+  return {
+    created_by_name: actor.name,
+    effective_at: getEffectiveTime(history, supersededHistory),
+    frequency_days: getFrequencyDays(template, currentPinTemplate),
+    validation_error:
+      validateCorrection(history, appliedHistories) ?? validateHistory(template, history),
+  };
+}
+
+/** `is_latest` lets a download fetch one history a pin, with its media. */
+async function setLatestFlag(store, historyId, isLatest) {
+  if (!historyId) return;
+  store.update("histories", historyId, { is_latest: isLatest });
+  for (const media of await listMedia(store, historyId)) {
+    store.update("media", media.id, { is_latest: isLatest });
+  }
+}
+
+async function applyHistory(store, historyId) {
+  const history = await store.get("histories", historyId);
+  if (history.effective_at) return;
+
+  const [context, pin, pinHistories, mediaItems] = await Promise.all([
+    readAuthorContext(store, history),
+    store.get("pins", history.pin_id),
+    store.list("histories", { pin_id: history.pin_id }),
+    listMedia(store, historyId),
+  ]);
+  const appliedHistories = pinHistories.filter((candidate) => candidate.effective_at);
+  const serverFields = await deriveServerFields(context, { history, pin, appliedHistories });
+  const appliedHistory = { ...history, ...serverFields };
+  const pinState = derivePinState([...appliedHistories, appliedHistory], context.company.time_zone);
+
+  store.update("histories", historyId, { ...serverFields, is_latest: false });
+  if (pinState.last_history_id !== pin.last_history_id) {
+    await setLatestFlag(store, pin.last_history_id, false);
+    await setLatestFlag(store, pinState.last_history_id, true);
+  }
+  await priceHistory(context, appliedHistory);
+  await recordPinChange(context, pin, {
+    action: history.supersedes_id ? "history.corrected" : "history.submitted",
+    collection: "histories",
+    document: history,
+    changes: pinState,
+    before: pick(pin, ["status", "next_due"]),
+    after: {
+      ...pick(pinState, ["status", "next_due"]),
+      ...pick(appliedHistory, EVENT_HISTORY_FIELDS),
+      history_hash: calculateHistoryHash(appliedHistory, mediaItems),
+    },
+  });
+}
+
+/**
+ * Validates and prices a history, and derives its pin's state from all of the pin's histories.
+ * Triggers arrive twice and in any order; the result is the same.
+ */
+export async function applySubmittedHistory(historyId) {
+  const { supersedes_id: supersededId } = await documentReader.get("histories", historyId);
+  // A correction takes its original's effective time, so the original goes first.
+  if (supersededId) await applySubmittedHistory(supersededId);
+  await runTransaction((store) => applyHistory(store, historyId));
+}
