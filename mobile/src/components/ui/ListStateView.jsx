@@ -1,0 +1,30 @@
+import { getErrorMessage } from "@threadmark/domain";
+import EmptyState from "./EmptyState.jsx";
+import ErrorState from "./ErrorState.jsx";
+import SkeletonList from "./SkeletonList.jsx";
+
+/** Shows `children` once `list` is ready and not `isEmpty`, and otherwise the state that it is in. */
+export default function ListStateView({ list, isEmpty = false, empty, skeleton, children }) {
+  if (list.status === "loading") return skeleton ?? <SkeletonList />;
+  if (list.status === "error") return <ErrorState error={list.error} onRetry={list.refresh} />;
+  if (list.status === "unavailable") {
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        tone="warning"
+        title="Not on this phone yet"
+        message="You are offline. Connect to load this, or download it before you next go to site."
+        action={
+          list.refresh && {
+            label: "Retry",
+            icon: "refresh",
+            variant: "outline",
+            onPress: () => list.refresh(),
+          }
+        }
+      />
+    );
+  }
+  if (isEmpty) return <EmptyState title={getErrorMessage({ code: "not_found" })} {...empty} />;
+  return children;
+}

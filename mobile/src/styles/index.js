@@ -1,0 +1,4 @@
+export * from "./appearance.js";
+export * from "./palettes.js";
+export * from "./tokens.js";
+export * from "./useAppTheme.js";
