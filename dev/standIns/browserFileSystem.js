@@ -67,7 +67,13 @@ export const browserFileSystem = {
     await idb.del(sourcePath, blobStore);
   },
 
-  writeText: (path, text) => writeBlob(path, new Blob([text], { type: "text/plain" })),
+  async write(path, content, encoding) {
+    const blob =
+      encoding === "base64"
+        ? await readBlob(`data:application/octet-stream;base64,${content}`)
+        : new Blob([content], { type: "text/plain;charset=utf-8" });
+    await writeBlob(path, blob);
+  },
 
   remove: removePath,
 

@@ -1,1 +1,2 @@
-export {};
+export * from "./markup.js";
+export * from "./mediaRules.js";

@@ -1,1 +1,2 @@
-export {};
+export * from "./tagCodes.js";
+export * from "./tagSchemas.js";

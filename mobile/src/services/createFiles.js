@@ -100,7 +100,10 @@ export function createFiles(fileSystem) {
     },
 
     writeText: (path, text) =>
-      writeAtomically(path, (partialPath) => fileSystem.writeText(partialPath, text)),
+      writeAtomically(path, (partialPath) => fileSystem.write(partialPath, text, "utf8")),
+
+    writeBase64: (path, base64) =>
+      writeAtomically(path, (partialPath) => fileSystem.write(partialPath, base64, "base64")),
 
     download: (url, path, options = {}) =>
       writeAtomically(path, (partialPath) =>

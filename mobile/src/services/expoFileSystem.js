@@ -40,10 +40,10 @@ export const expoFileSystem = {
   move: async (sourcePath, path) =>
     getFile(sourcePath).move(prepareFile(path), { overwrite: true }),
 
-  async writeText(path, text) {
+  async write(path, content, encoding) {
     const file = prepareFile(path);
     file.create({ overwrite: true });
-    file.write(text);
+    file.write(content, { encoding });
   },
 
   async remove(path) {

@@ -79,7 +79,8 @@ export function createTestFileSystem() {
     move: async (sourcePath, relativePath) =>
       fs.renameSync(resolvePath(sourcePath), prepareWrite(relativePath)),
 
-    writeText: async (relativePath, text) => fs.writeFileSync(prepareWrite(relativePath), text),
+    write: async (relativePath, content, encoding) =>
+      fs.writeFileSync(prepareWrite(relativePath), content, encoding),
 
     remove: async (relativePath) => removeRecursively(resolvePath(relativePath)),
 
