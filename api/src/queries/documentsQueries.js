@@ -1,1 +1,1 @@
-export {};
+export const documentsQuery = { name: "documents", collection: "documents" };

@@ -1,1 +1,2 @@
-export {};
+export * from "./documentSchemas.js";
+export * from "./documentState.js";

@@ -34,19 +34,19 @@ export function listCopyablePins(pins, disciplines) {
 }
 
 /**
- * The fields of each pin to create on the target drawing. A pin whose reference the target already
- * has is left out, so copying twice adds nothing.
+ * The fields of each pin to create on the target. `source` and `target` are `{ pins, level }`. A pin
+ * whose reference the target already has is left out, so copying twice adds nothing.
  */
-export function planPinCopies({ sourcePins, targetPins, sourceLevel, targetLevel }, options) {
+export function planPinCopies(source, target, options) {
   const usedReferences = new Set(
-    targetPins.filter((pin) => !pin.archived).map((pin) => pin.asset_ref),
+    target.pins.filter((pin) => !pin.archived).map((pin) => pin.asset_ref),
   );
-  return listCopyablePins(sourcePins, options.disciplines)
+  return listCopyablePins(source.pins, options.disciplines)
     .map((pin) => ({
       x: pin.x,
       y: pin.y,
       asset_ref: options.renumbers_references
-        ? renumberAssetReference(pin.asset_ref, sourceLevel, targetLevel)
+        ? renumberAssetReference(pin.asset_ref, source.level, target.level)
         : pin.asset_ref,
       description: options.copies_descriptions ? pin.description : "",
       discipline: pin.discipline,

@@ -1,1 +1,3 @@
-export {};
+export { copyPins } from "./copyPins.js";
+export { createDrawing } from "./createDrawing.js";
+export { replaceDrawingPlan } from "./replaceDrawingPlan.js";
