@@ -33,10 +33,10 @@ function getUrlCode(url, pathAndQuery) {
 export function normalizeTagCode(text) {
   const compactText = text
     .normalize("NFKC")
+    .toUpperCase()
     .replace(INVISIBLE_CHARACTERS, "")
     .replace(DASHES, "-")
-    .toUpperCase()
-    .normalize("NFKC");
+    .normalize("NFC");
   const urlMatch = URL_PATTERN.exec(compactText);
   const code = urlMatch ? getUrlCode(compactText, urlMatch[1]) : compactText;
   if (code === "") throw new AppError("tag_code_empty", "The tag code has no visible characters");

@@ -57,8 +57,10 @@ export function createSecureStore(library) {
   }
 
   async function deleteValue(key) {
-    await deleteChunks(key, await readHeader(key));
+    // An entry that cannot be decrypted must still be removable.
+    const header = await readHeader(key).catch(() => null);
     await library.deleteItemAsync(encodeKey(key), options);
+    await deleteChunks(key, header);
   }
 
   return {
