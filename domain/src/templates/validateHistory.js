@@ -15,8 +15,7 @@ const VALIDATION_ERROR_TEXTS = {
   outcome_reason_required: "Its outcome needs a reason, and none was given",
   correction_reason_required: "It corrects a history without giving a reason",
   all_checks_pass_forbidden: "It used All checks pass, which its template does not allow",
-  invalid_correction:
-    "It corrects a history that its author cannot correct, or one already corrected",
+  already_corrected: "The history that it corrects had already been corrected",
 };
 
 export function isSignature(value) {
