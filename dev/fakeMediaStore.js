@@ -23,7 +23,9 @@ export function createFakeMediaStore({ files, seedStore }) {
 
   return {
     async upload(localUri, path, onProgress) {
-      assertFileSize(await files.getUriSize(localUri), parseFilePath(path).maxBytes);
+      const sizeBytes = await files.getUriSize(localUri);
+      if (sizeBytes === null) throw new AppError("file_missing", `No file at uri "${localUri}"`);
+      assertFileSize(sizeBytes, parseFilePath(path).maxBytes);
       onProgress?.(0);
       await simulateRequest();
       if (!(await isStored(path))) await files.importFile(localUri, getStoredPath(path));
@@ -34,7 +36,7 @@ export function createFakeMediaStore({ files, seedStore }) {
       await simulateRequest();
       if (await isStored(path)) return files.getUri(getStoredPath(path));
       if (seedStore) return seedStore.getUrl(path);
-      throw new AppError("not_found", `The fake media store has no "${path}"`);
+      throw new AppError("file_missing", `The fake media store has no "${path}"`);
     },
 
     async remove(path) {

@@ -1,5 +1,7 @@
 import { AppError } from "@threadmark/domain";
 
+// The transfer makes no progress while the function starts and works.
+const RESPONSE_TIMEOUT_MS = 120_000;
 const STATUS_OK = 200;
 const STATUS_REFUSED = 400;
 
@@ -18,6 +20,7 @@ export async function postFile({ api, files }, name, uri, options) {
     },
     onProgress,
     signal,
+    timeoutMs: RESPONSE_TIMEOUT_MS,
   });
   if (status === STATUS_OK) return JSON.parse(body).result;
   if (status !== STATUS_REFUSED) {

@@ -19,9 +19,11 @@ export function createSignedUrlMediaStore({ api, files, createId }) {
   return {
     /** `onProgress` gets the fraction sent, from 0 to 1. */
     async upload(localUri, path, onProgress) {
+      const sizeBytes = await files.getUriSize(localUri);
+      if (sizeBytes === null) throw new AppError("file_missing", `No file at uri "${localUri}"`);
       const { url, headers } = await runFileCommand("signFileUpload", {
         path,
-        size_bytes: await files.getUriSize(localUri),
+        size_bytes: sizeBytes,
       });
       const { status } = await files.upload(localUri, url, { method: "PUT", headers, onProgress });
       if (status !== STATUS_OK && status !== STATUS_ALREADY_STORED) {
