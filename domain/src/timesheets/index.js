@@ -1,1 +1,3 @@
-export {};
+export * from "./timesheetRules.js";
+export * from "./timesheetWeeks.js";
+export * from "./workedTime.js";

@@ -1,1 +1,1 @@
-export {};
+export { approveTimesheets } from "./approveTimesheets.js";
