@@ -27,6 +27,10 @@ export function getTestPorts() {
   return getPorts(Number(process.env.THREADMARK_TEST_PORT ?? 9300));
 }
 
+export function getScreenshotPorts() {
+  return getPorts(Number(process.env.THREADMARK_SCREENSHOT_PORT ?? 9500));
+}
+
 /** The variables that point the Admin SDK at the emulators and keep it off the network. */
 export function getEmulatorEnvironment(ports) {
   return {
