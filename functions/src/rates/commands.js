@@ -1,1 +1,1 @@
-export {};
+export { addRate, changeRate, retireRate } from "./editRates.js";

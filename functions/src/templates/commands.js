@@ -1,1 +1,2 @@
-export {};
+export { publishTemplate } from "./publishTemplate.js";
+export { setTemplateArchived } from "./setTemplateArchived.js";

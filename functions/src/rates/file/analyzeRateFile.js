@@ -1,6 +1,5 @@
 import { AppError, hasRequiredColumns, parseInput, RATE_LIMITS } from "@threadmark/domain";
 import { maxBy } from "es-toolkit";
-import { fileTypeFromBuffer } from "file-type";
 import { z } from "zod";
 import { extractRates } from "./extractRates.js";
 import { findHeader } from "./findHeader.js";
@@ -9,9 +8,16 @@ import { readDelimitedSheet } from "./readDelimitedSheet.js";
 import { readWorkbookSheets } from "./readWorkbookSheets.js";
 
 const NO_COLUMNS = { code: null, description: null, unit: null, unit_price: null };
-const ARCHIVE_EXTENSIONS = ["xlsx", "xlsm", "xltx", "zip"];
-// Other signatures are as short as "BM", which a CSV's first code can also begin with.
-const UNSUPPORTED_EXTENSIONS = ["cfb", "ods", "odt", "docx", "pdf", "rtf", "xml", "png", "jpg"];
+const ZIP_SIGNATURE = "PK\x03\x04";
+// Files that get picked by mistake: XLS or a workbook with a password, PDF, markup, PNG and JPEG.
+const UNSUPPORTED_SIGNATURES = [
+  "\xd0\xcf\x11\xe0",
+  "%PDF",
+  "<?xml",
+  "<html",
+  "\x89PNG",
+  "\xff\xd8",
+];
 
 const columnIndexSchema = z.int().nonnegative().nullable().default(null);
 const optionsSchema = z.object({
@@ -34,10 +40,10 @@ async function readSheets(bytes) {
   if (bytes.length > RATE_LIMITS.file_bytes) {
     throw new AppError("rate_file_too_large", `The file has ${bytes.length} bytes`);
   }
-  const extension = (await fileTypeFromBuffer(bytes))?.ext;
-  if (ARCHIVE_EXTENSIONS.includes(extension)) return readWorkbookSheets(bytes);
-  if (UNSUPPORTED_EXTENSIONS.includes(extension)) {
-    throw new AppError("rate_file_unsupported", `File type "${extension}" is not CSV or XLSX`);
+  const hasSignature = (signature) => bytes.toString("latin1", 0, signature.length) === signature;
+  if (hasSignature(ZIP_SIGNATURE)) return readWorkbookSheets(bytes);
+  if (UNSUPPORTED_SIGNATURES.some(hasSignature)) {
+    throw new AppError("rate_file_unsupported", "The file's signature is not that of CSV or XLSX");
   }
   return [readDelimitedSheet(bytes)];
 }
@@ -47,7 +53,7 @@ function scoreSheet({ rows, isHidden }) {
   const priceIndex = findHeader(rows)?.columnIndexes.unit_price ?? null;
   const hasPrices =
     priceIndex !== null &&
-    rows.some(({ cells }) => cells[priceIndex] && parsePriceCell(cells[priceIndex], ".").unitPrice);
+    rows.some(({ cells }) => cells[priceIndex] && parsePriceCell(cells[priceIndex], {}).unitPrice);
   const visibilityScore = isHidden ? 0 : 4;
   if (hasPrices) return visibilityScore + 2;
   return visibilityScore + Math.min(rows.length / RATE_LIMITS.rate_count, 1);

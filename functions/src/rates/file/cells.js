@@ -1,4 +1,4 @@
-// A sheet is `{ name, isHidden, isDelimited, rows }`, and a row is `{ number, cells }`; blank rows
+// A sheet is `{ name, isHidden, delimiter, rows }`, and a row is `{ number, cells }`; blank rows
 // are left out. A cell is `{ text }`, with `decimal` when the file stores a number and `isDate` when
 // it stores a date.
 
@@ -7,7 +7,7 @@ export const BLANK_CELL = { text: "" };
 /** A cell without line breaks, repeated spaces or invisible characters. */
 export function createTextCell(rawText) {
   const text = rawText
-    .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, "")
+    .replace(/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, "")
     .replace(/[\s\p{Cc}]+/gu, " ")
     .normalize("NFC")
     .trim();

@@ -15,9 +15,13 @@ function isHeading({ code, description, unit, unit_price }, hasUnitColumn) {
   return isBlankCell(unit_price) && !couldBeRate;
 }
 
-function getTableWidth(rows, headerRow) {
+function isTotal({ code, description }) {
+  return /^((sub|grand)[ -]?)?total:?$/i.test(code.text + description.text);
+}
+
+function getTableWidth(candidates, headerRow) {
   if (headerRow) return headerRow.cells.length;
-  const rowCountsByWidth = Object.entries(countBy(rows, (row) => row.cells.length));
+  const rowCountsByWidth = Object.entries(countBy(candidates, ({ row }) => row.cells.length));
   return Number(maxBy(rowCountsByWidth, ([, rowCount]) => rowCount)?.[0]);
 }
 
@@ -32,8 +36,8 @@ function findTextError({ code, description, unit }) {
   return isTooLong ? "rate_text_too_long" : null;
 }
 
-function parseRow({ row, cells }, { decimalSeparator, maxWidth }) {
-  const { unitPrice, errorCode } = parsePriceCell(cells.unit_price, decimalSeparator);
+function parseRow({ row, cells }, { notation, maxWidth }) {
+  const { unitPrice, errorCode } = parsePriceCell(cells.unit_price, notation);
   // An unquoted delimiter shifts the cells after it, so that 1,245.00 would be read as 1.
   const isTooWide = !row.cells.slice(maxWidth).every(isBlankCell);
   return {
@@ -79,19 +83,16 @@ export function extractRates(sheet, headerRow, columnIndexes) {
     .filter((row) => row.number > (headerRow?.number ?? 0))
     .map((row) => ({ row, cells: getRateCells(row, columnIndexes) }))
     .filter(
-      ({ cells }) => !isHeading(cells, columnIndexes.unit !== null) && !isHeaderRepeat(cells),
+      ({ cells }) =>
+        !isHeading(cells, columnIndexes.unit !== null) && !isTotal(cells) && !isHeaderRepeat(cells),
     );
 
-  const options = {
-    decimalSeparator: findDecimalSeparator(candidates.map(({ cells }) => cells.unit_price)),
-    maxWidth: sheet.isDelimited
-      ? getTableWidth(
-          candidates.map(({ row }) => row),
-          headerRow,
-        )
-      : Infinity,
+  const notation = {
+    columnSeparator: findDecimalSeparator(candidates.map(({ cells }) => cells.unit_price)),
+    delimiter: sheet.delimiter,
   };
-  const entries = candidates.map((candidate) => parseRow(candidate, options));
+  const maxWidth = sheet.delimiter ? getTableWidth(candidates, headerRow) : Infinity;
+  const entries = candidates.map((candidate) => parseRow(candidate, { notation, maxWidth }));
   markDuplicates(entries);
   const [refusedRows, acceptedRows] = partition(entries, (entry) => Boolean(entry.error_code));
   if (acceptedRows.length > RATE_LIMITS.rate_count) {

@@ -7,14 +7,15 @@ import { createTextCell, isBlankCell } from "./cells.js";
 
 // The rarer in ordinary text, the earlier: the first wins a tie.
 const DELIMITERS = ["\t", ";", "|", ","];
+const ENCODINGS_BY_BYTE_ORDER_MARK = { fffe: "utf-16le", feff: "utf-16be" };
 const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
 // Leaves room for headings and notes among the rates.
 const MAX_ROW_COUNT = 3 * RATE_LIMITS.rate_count;
 
 /** Excel saves "Unicode text" as UTF-16, "CSV UTF-8" as UTF-8, and "CSV" as Windows-1252. */
 function getExcelEncoding(bytes) {
-  if (bytes.includes(0)) return "utf-16";
-  return isUtf8(bytes) ? "utf-8" : "windows-1252";
+  const markedEncoding = ENCODINGS_BY_BYTE_ORDER_MARK[bytes.toString("hex", 0, 2)];
+  return markedEncoding ?? (isUtf8(bytes) ? "utf-8" : "windows-1252");
 }
 
 /** Papa Parse's own guess is misled by title rows and by decimal commas. */
@@ -34,10 +35,11 @@ function createCell(value) {
 
 export function readDelimitedSheet(bytes) {
   const text = iconv.decode(bytes, getExcelEncoding(bytes)).replace(/\r{1,2}\n|\r/g, "\n");
+  const delimiter = chooseDelimiter(text);
   const rows = [];
   let rowNumber = 0;
   Papa.parse(text, {
-    delimiter: chooseDelimiter(text),
+    delimiter,
     newline: "\n",
     step({ data, errors }) {
       rowNumber += 1;
@@ -54,5 +56,5 @@ export function readDelimitedSheet(bytes) {
       }
     },
   });
-  return { name: "", isHidden: false, isDelimited: true, rows };
+  return { name: "", isHidden: false, delimiter, rows };
 }

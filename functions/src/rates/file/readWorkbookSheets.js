@@ -61,7 +61,7 @@ export async function readWorkbookSheets(bytes) {
     return sheets.map(({ sheet, data = [] }, sheetIndex) => ({
       name: sheet,
       isHidden: scannedSheets[sheetIndex].isHidden,
-      isDelimited: false,
+      delimiter: null,
       rows: createRows(data, scannedSheets[sheetIndex]),
     }));
   } catch (error) {
