@@ -4,6 +4,7 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 
 const TEST_FILES = ["**/*.test.{js,jsx}", "tests/**"];
+const BENCHMARK_FILES = ["benchmarks/**"];
 
 const getWorkspacePatterns = (...names) =>
   names.flatMap((name) => [`@threadmark/${name}`, `**/../${name}/**`]);
@@ -73,4 +74,5 @@ export default defineConfig([
       "jest/expect-expect": ["error", { assertFunctionNames: ["expect*", "assert*", "fc.assert"] }],
     },
   },
+  { files: BENCHMARK_FILES, languageOptions: { globals: globals.jest } },
 ]);

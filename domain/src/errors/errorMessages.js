@@ -11,6 +11,8 @@ export const GENERAL_ERROR_MESSAGES = {
   weak_password: "Choose a longer password.",
   signed_out: "Your session has ended. Sign in again.",
   permission_denied: "You do not have permission to do this. Ask your company admin.",
+  company_left:
+    "You are no longer a member of that company. Any unsent work is still on this phone.",
   access_lost: "You no longer have access to this. Ask your admin, then retry.",
   subscription_lapsed: "Your company's subscription has lapsed, so Threadmark is read-only.",
   drawing_expired: "This drawing has expired. Ask an admin to extend it.",

@@ -1,0 +1,139 @@
+import { isMembershipCurrent, isSubscriptionActive } from "@threadmark/domain";
+import { isEqual, pick } from "es-toolkit";
+import { openWorkspace } from "../../sync/openWorkspace.js";
+import { logBackgroundError } from "./logBackgroundError.js";
+import { selectActiveCompany, selectNow, sessionChanged } from "./sessionSlice.js";
+import { entryChanged, workspaceClosed, workspaceOpened } from "./workspaceSlice.js";
+
+const STORED_SESSION_FIELDS = ["user", "companies", "activeCompanyId", "clockOffsetMs"];
+const ACCESS_FIELDS = ["role", "permissions", "drawing_ids"];
+
+export const saveSession =
+  () =>
+  async (_dispatch, getState, { sessionRepository }) => {
+    const { session } = getState();
+    if (!session.user) return;
+    await sessionRepository.save(pick(session, STORED_SESSION_FIELDS)).catch(logBackgroundError);
+  };
+
+export const stopWorkspace =
+  () =>
+  (_dispatch, _getState, { runtime }) => {
+    runtime.stopCompanyWatch?.();
+    runtime.workspace?.close();
+    runtime.stopCompanyWatch = null;
+    runtime.workspace = null;
+  };
+
+/** Back to the company picker. Unsent work stays in storage. */
+export const closeCompany =
+  (error = null) =>
+  (dispatch) => {
+    dispatch(stopWorkspace());
+    dispatch(sessionChanged({ activeCompanyId: null, blockedCompanyId: null, error }));
+    dispatch(workspaceClosed());
+    return dispatch(saveSession());
+  };
+
+/** Takes in the server's `companies`, and applies what changed to the open one. */
+export const applyCompanies =
+  (companies) =>
+  async (dispatch, getState, { runtime }) => {
+    if (isEqual(companies, getState().session.companies)) return;
+    const { workspace } = runtime;
+    const previous = selectActiveCompany(getState());
+    const next = companies.find(({ company }) => company.id === previous?.company.id);
+
+    if (previous && !next) dispatch(closeCompany({ code: "company_left" }));
+    dispatch(sessionChanged({ companies }));
+    if (
+      previous &&
+      !isEqual(
+        pick(previous.membership, ACCESS_FIELDS),
+        next && pick(next.membership, ACCESS_FIELDS),
+      )
+    ) {
+      if (next) workspace.lists.restart();
+      await workspace.removeRevokedData(next?.membership ?? null).catch(logBackgroundError);
+    }
+    await dispatch(saveSession());
+    if (next) runtime.workspace?.resumeSync();
+  };
+
+/** A change of role, access or subscription reaches the open app through these listeners. */
+const watchCompany =
+  ({ membership, company }) =>
+  (dispatch, getState, { services, runtime }) => {
+    function handleDocument(field, document) {
+      const companies = getState()
+        .session.companies.map((entry) =>
+          entry.company.id === company.id ? { ...entry, [field]: document } : entry,
+        )
+        .filter((entry) => isMembershipCurrent(entry.membership, selectNow(getState())));
+      dispatch(applyCompanies(companies));
+    }
+    const watch = (collection, id, field) =>
+      services.api.watchDocument(
+        collection,
+        id,
+        (document) => handleDocument(field, document),
+        () => runtime.connection?.check(),
+      );
+
+    const stopFunctions = [
+      watch("memberships", membership.id, "membership"),
+      watch("companies", company.id, "company"),
+    ];
+    runtime.stopCompanyWatch = () => stopFunctions.forEach((stop) => stop());
+  };
+
+/** Opens a company from what is stored, with no request. */
+export const startWorkspace =
+  (companyId) =>
+  async (dispatch, getState, { services, runtime }) => {
+    const { user, companies } = getState().session;
+    const entry = companies.find(({ company }) => company.id === companyId);
+    let workspace = null;
+    const isOpen = () => workspace !== null && runtime.workspace === workspace;
+    // A late response for a company that has been closed must not reach the next one's screens.
+    const changeEntry =
+      (table) =>
+      (key, value = null) =>
+        isOpen() && dispatch(entryChanged(table, key, value));
+
+    workspace = await openWorkspace({
+      services,
+      owner: { userId: user.id, companyId },
+      connection: runtime.connection,
+      getMembership: () => (isOpen() ? selectActiveCompany(getState()) : entry).membership,
+      getNow: () => selectNow(getState()),
+      events: {
+        onListChange: changeEntry("lists"),
+        onItem: (item) => changeEntry("queue")(item.id, item),
+        onRemoval: changeEntry("queue"),
+        onProgress: changeEntry("progress"),
+        onError: logBackgroundError,
+      },
+    });
+    if (getState().session.user !== user) return;
+
+    dispatch(stopWorkspace());
+    runtime.workspace = workspace;
+    const { queue, storedDrafts: drafts, storedValues: values } = workspace;
+    dispatch(workspaceOpened({ items: queue.getItems(), drafts, values }));
+    dispatch(sessionChanged({ activeCompanyId: companyId, blockedCompanyId: null, error: null }));
+    dispatch(watchCompany(entry));
+    queue.processSyncQueue();
+    // Access may have changed while this company was closed.
+    workspace.removeRevokedData(entry.membership).catch(logBackgroundError);
+  };
+
+export const openCompany = (companyId) => async (dispatch, getState) => {
+  const { company } = getState().session.companies.find((entry) => entry.company.id === companyId);
+  if (!isSubscriptionActive(company)) {
+    dispatch(sessionChanged({ blockedCompanyId: companyId }));
+    return;
+  }
+  await dispatch(startWorkspace(companyId));
+  await dispatch(saveSession());
+};

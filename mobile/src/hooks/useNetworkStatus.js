@@ -1,0 +1,5 @@
+import { useSelector } from "react-redux";
+
+export function useNetworkStatus() {
+  return { isOnline: useSelector((state) => state.connection.isOnline) };
+}

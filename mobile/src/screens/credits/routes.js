@@ -1,0 +1,1 @@
+export const CREDITS_SCREENS = {};

@@ -1,0 +1,1 @@
+export const DRAWINGS_SCREENS = {};

@@ -1,0 +1,1 @@
+export const HISTORIES_SCREENS = {};

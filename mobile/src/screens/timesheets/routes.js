@@ -1,0 +1,1 @@
+export const TIMESHEETS_SCREENS = {};

@@ -1,0 +1,138 @@
+import { createListMatcher } from "@threadmark/api";
+import { canReadDocument, serializeError } from "@threadmark/domain";
+import { debounce } from "es-toolkit";
+import { getAccessSignature } from "./listKeys.js";
+import { mergeChangedRows, replaceRows } from "./mergeRows.js";
+
+// Live changes to a long list are stored together. Rows and cursor are stored as one, so a save
+// that is lost only means that those changes are read again.
+const LONG_LIST_ROW_COUNT = 500;
+const LONG_LIST_SAVE_DELAY_MS = 10_000;
+
+/** One list, kept in step between storage, the server and `onChange({ rows, error })`. */
+export function createCachedList({ key, getRequest, api, repository, onChange }) {
+  let list = null;
+  let loading = null;
+  let isSaved = true;
+  let liveResultCount = 0;
+
+  function publish(error = null) {
+    onChange({ rows: list?.rows ?? null, error: error && serializeError(error) });
+  }
+
+  function getCursor() {
+    return list?.access_signature === getAccessSignature(getRequest()) ? list.cursor : null;
+  }
+
+  function removeUnreadableRows() {
+    const { query, membership } = getRequest();
+    if (!list || query.isGlobal || list.access_signature === getAccessSignature(getRequest()))
+      return;
+    list = {
+      ...list,
+      rows: list.rows.filter((row) => canReadDocument(membership, query.collection, row)),
+    };
+  }
+
+  async function readStoredList() {
+    try {
+      list ??= await repository.read(key);
+      removeUnreadableRows();
+      publish();
+    } catch (error) {
+      loading = null;
+      publish(error);
+    }
+  }
+
+  function load() {
+    loading ??= readStoredList();
+    return loading;
+  }
+
+  async function save() {
+    if (isSaved) return;
+    isSaved = true;
+    try {
+      await repository.save(list);
+    } catch (error) {
+      isSaved = false;
+      throw error;
+    }
+  }
+
+  const saveInBackground = () => save().catch(publish);
+  const saveAfterDelay = debounce(saveInBackground, LONG_LIST_SAVE_DELAY_MS);
+
+  function applyResult(request, startCursor, result) {
+    const currentRows = list?.rows ?? [];
+    const rows = startCursor
+      ? mergeChangedRows(currentRows, result.rows, createListMatcher(request))
+      : replaceRows(currentRows, result.rows);
+    const signature = getAccessSignature(request);
+    if (rows !== list?.rows || signature !== list.access_signature) isSaved = false;
+    list = {
+      key,
+      query_name: request.query.name,
+      params: request.params,
+      access_signature: signature,
+      cursor: result.cursor,
+      refreshed_at: new Date().toISOString(),
+      rows,
+    };
+    removeUnreadableRows();
+    publish();
+  }
+
+  /** Reads from the server and stores the result. Resolves with the rows. */
+  async function refresh() {
+    await load();
+    const request = getRequest();
+    const cursor = getCursor();
+    const liveResultCountAtStart = liveResultCount;
+    try {
+      const result = await api.readList(request, cursor);
+      const isOutdated = !cursor && liveResultCount !== liveResultCountAtStart;
+      if (!isOutdated) applyResult(request, cursor, result);
+      await save();
+      return list.rows;
+    } catch (error) {
+      publish(error);
+      throw error;
+    }
+  }
+
+  /** Follows the server until the returned function is called. */
+  function listen() {
+    const request = getRequest();
+    const cursor = getCursor();
+    function handleResult(result) {
+      liveResultCount += 1;
+      applyResult(request, cursor, result);
+      if (cursor && list.rows.length > LONG_LIST_ROW_COUNT) saveAfterDelay();
+      else saveInBackground();
+    }
+    const stopWatching = api.watchList(request, cursor, handleResult, publish);
+    return () => {
+      stopWatching();
+      saveAfterDelay.flush();
+    };
+  }
+
+  return {
+    load,
+    refresh,
+    listen,
+    getRows: () => list?.rows ?? null,
+
+    applyAccessChange() {
+      removeUnreadableRows();
+      if (list) publish();
+    },
+
+    /** Makes the next save write the list although it has not changed. */
+    markUnsaved() {
+      isSaved = list === null;
+    },
+  };
+}

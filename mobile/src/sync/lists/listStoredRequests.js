@@ -1,0 +1,10 @@
+import * as queries from "@threadmark/api/queries/index.js";
+
+/** Each stored list as `{ header, request }`, without its rows. */
+export async function listStoredRequests(repository, membership) {
+  const headers = await repository.listHeaders();
+  return headers.map((header) => {
+    const query = Object.values(queries).find(({ name }) => name === header.query_name);
+    return { header, request: { query, params: header.params, membership } };
+  });
+}

@@ -1,0 +1,31 @@
+import { canReadDocument } from "@threadmark/domain";
+import { partition } from "es-toolkit";
+import { getAccessSignature } from "./listKeys.js";
+import { listStoredRequests } from "./listStoredRequests.js";
+
+const COLLECTIONS_WITH_FILES = ["drawings", "media", "messages", "documents"];
+
+/**
+ * Removes the cached rows and files that `membership` no longer covers; all of them when it is null.
+ * Files of `unsentDocumentIds` stay.
+ */
+export async function removeRevokedData({ repository, fileCache, membership, unsentDocumentIds }) {
+  for (const { header, request } of await listStoredRequests(repository, membership)) {
+    const { collection, isGlobal } = request.query;
+    if (membership && (isGlobal || header.access_signature === getAccessSignature(request)))
+      continue;
+
+    const list = await repository.read(header.key);
+    const [readableRows, revokedRows] = partition(
+      list?.rows ?? [],
+      (row) => membership !== null && canReadDocument(membership, collection, row),
+    );
+    if (COLLECTIONS_WITH_FILES.includes(collection)) {
+      for (const row of revokedRows.filter(({ id }) => !unsentDocumentIds.has(id))) {
+        await fileCache.removeFile(`${row.company_id}/${collection}/${row.id}`);
+      }
+    }
+    if (readableRows.length === 0) await repository.remove(header.key);
+    else if (revokedRows.length > 0) await repository.save({ ...list, rows: readableRows });
+  }
+}

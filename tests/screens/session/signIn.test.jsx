@@ -1,0 +1,126 @@
+import { screen } from "@testing-library/react-native";
+import { buildMembership } from "../../support/documentBuilders.js";
+import { writeDocument } from "../../support/emulatorClient.js";
+import { createCompany, createMember } from "../../support/fixtures.js";
+import { renderApp, renderAppAs, signIn } from "../../support/renderApp.jsx";
+import { pressButton, typeInto } from "../../support/screenActions.js";
+
+async function createOperative(companyOverrides) {
+  return createMember(await createCompany(companyOverrides));
+}
+
+describe("signing in", () => {
+  test("leads through the company picker to Home", async () => {
+    await renderAppAs(await createOperative());
+
+    expect(screen.getByText("Northgate Fire Services")).toBeOnTheScreen();
+  });
+
+  test("a wrong password says so", async () => {
+    const member = await createOperative();
+    await renderApp();
+
+    await signIn(member, "not-the-password");
+
+    expect(await screen.findByText("Wrong e-mail or password")).toBeOnTheScreen();
+  });
+
+  test("an unreachable server says so and stays on Sign in", async () => {
+    const member = await createOperative();
+    const phone = await renderApp();
+    phone.goOffline();
+
+    await signIn(member);
+
+    expect(await screen.findByText(/Can't reach Threadmark/)).toBeOnTheScreen();
+  });
+
+  test("a stalled server shows a spinner and then asks to try again", async () => {
+    const member = await createOperative();
+    const phone = await renderApp();
+    phone.proxy.setMode("stalled");
+
+    await signIn(member);
+
+    expect(await screen.findByRole("button", { name: "Sign in", busy: true })).toBeOnTheScreen();
+    expect(await screen.findByText(/taking too long to answer. Try again/)).toBeOnTheScreen();
+  });
+
+  test("a password reset confirms without revealing whether the account exists", async () => {
+    await renderApp();
+    await pressButton("Forgot your password?");
+
+    await typeInto("E-mail", "nobody@threadmark.example");
+    await pressButton("Send reset link");
+
+    expect(await screen.findByText("Check your e-mail")).toBeOnTheScreen();
+  });
+});
+
+describe("a lapsed company", () => {
+  test("allows only Logout", async () => {
+    const member = await createOperative({ subscription_status: "lapsed" });
+    await renderApp();
+
+    await signIn(member);
+
+    await screen.findByText("Subscription required");
+    expect(screen.getByRole("button")).toHaveAccessibleName("Logout");
+  });
+
+  test("offers Change company when another is active", async () => {
+    const member = await createOperative({ name: "Lapsed Ltd", subscription_status: "lapsed" });
+    await writeDocument(
+      "memberships",
+      buildMembership(await createCompany(), { user_id: member.user_id }),
+    );
+    await renderApp();
+    await signIn(member);
+
+    await pressButton(/Lapsed Ltd/);
+    await pressButton("Change company");
+
+    expect(await screen.findByText("Choose a company")).toBeOnTheScreen();
+  });
+});
+
+describe("a stored session", () => {
+  test("keeps its token out of AsyncStorage", async () => {
+    const phone = await renderAppAs(await createOperative());
+    const token = await phone.services.api.getIdToken();
+
+    expect([...phone.controls.storedValues.values()].join()).not.toContain(token);
+  });
+
+  test.each(["cut", "stalled"])("opens on Home with the network %s", async (mode) => {
+    const phone = await renderAppAs(await createOperative());
+    await screen.findByText("0 sites");
+    phone.proxy.setMode(mode);
+
+    await phone.restart();
+
+    expect(await screen.findByText("0 sites")).toBeOnTheScreen();
+  });
+
+  test("ends with Logout", async () => {
+    const phone = await renderAppAs(await createOperative());
+    await pressButton("Logout");
+    await screen.findByText("Forgot your password?");
+
+    await phone.restart();
+
+    expect(await screen.findByText("Forgot your password?")).toBeOnTheScreen();
+  });
+
+  test("survives a failed storage read", async () => {
+    const phone = await renderAppAs(await createOperative());
+    phone.controls.failStorageReads(true);
+    await phone.restart();
+    await screen.findByText(/Nothing was deleted/);
+
+    phone.controls.failStorageReads(false);
+    await pressButton("Retry");
+
+    expect(await screen.findByText("Northgate Fire Services")).toBeOnTheScreen();
+  });
+});
