@@ -11,6 +11,10 @@ import { runRequest } from "./runRequest.js";
 
 const COMMAND_TIMEOUT_MS = 30_000;
 
+// Every failure reaches its caller as an error. The SDKs would also log it, with the user's data.
+liveSdk.setLogLevel("silent");
+liteSdk.setLogLevel("silent");
+
 /**
  * The Firebase client of the phone and the desktop area.
  *

@@ -69,7 +69,8 @@ const watchSession =
   () =>
   (dispatch, getState, { services, runtime }) => {
     const { api, network, appState } = services;
-    const measureClock = () => dispatch(refreshClockOffset()).catch(logBackgroundError);
+    // The last offset stays in use when this fails.
+  const measureClock = () => dispatch(refreshClockOffset()).catch(() => {});
 
     function handleConnectionChange(isOnline) {
       dispatch(connectionChanged(isOnline));
