@@ -1,5 +1,6 @@
 import { getErrorMessage } from "@threadmark/domain";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { SPACING } from "../../styles/index.js";
 import AppText from "../ui/AppText.jsx";
 import Banner from "../ui/Banner.jsx";
@@ -9,6 +10,13 @@ import ModalSurface from "./ModalSurface.jsx";
 
 /** `error` is an error object, or a message that is already in the user's words. */
 export default function DialogFrame({ title, message, error, buttons, onDismiss, children }) {
+  const hasError = Boolean(error);
+
+  // With large text, the error and the buttons do not both fit above the keyboard.
+  useEffect(() => {
+    if (hasError) Keyboard.dismiss();
+  }, [hasError]);
+
   return (
     <ModalSurface label={title} onDismiss={onDismiss}>
       <ScrollView
@@ -25,7 +33,7 @@ export default function DialogFrame({ title, message, error, buttons, onDismiss,
         {children}
       </ScrollView>
       <View style={styles.footer}>
-        {Boolean(error) && (
+        {hasError && (
           <Banner
             rounded
             tone="danger"

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { SPACING } from "../../styles/index.js";
 import AppText from "../ui/AppText.jsx";
 import FieldError from "./FieldError.jsx";
 import FieldLabel from "./FieldLabel.jsx";
@@ -28,4 +29,4 @@ export default function Field({
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 6 } });
+const styles = StyleSheet.create({ field: { gap: SPACING.sm } });

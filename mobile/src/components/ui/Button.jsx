@@ -21,6 +21,7 @@ export default function Button({
   disabled = false,
   compact = false,
   accessibilityLabel = label,
+  maxFontScale,
   style,
   ...pressableProps
 }) {
@@ -42,7 +43,11 @@ export default function Button({
     >
       {loading && <ActivityIndicator size="small" color={text} />}
       {!loading && icon && <Icon name={icon} size={20} color={text} />}
-      <AppText variant="bodyStrong" style={[styles.label, { color: text }]}>
+      <AppText
+        variant="bodyStrong"
+        maxFontSizeMultiplier={maxFontScale}
+        style={[styles.label, { color: text }]}
+      >
         {label}
       </AppText>
     </PressableArea>

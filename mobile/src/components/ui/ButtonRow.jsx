@@ -1,18 +1,19 @@
 import { Children } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../styles/index.js";
 
-const MIN_BUTTON_WIDTH = 150;
+// Leaves room for the gaps, so that buttons with short labels get equal widths.
+const SHARED_WIDTH_PERCENT = 94;
 
 /** Buttons side by side, which stack when their labels do not fit. */
 export default function ButtonRow({ children, style }) {
-  const { width } = useWindowDimensions();
-  const minWidth = Math.min(MIN_BUTTON_WIDTH, width / 3);
+  const buttons = Children.toArray(children);
+  const minWidth = `${SHARED_WIDTH_PERCENT / buttons.length}%`;
   return (
     <View style={[styles.row, style]}>
-      {Children.toArray(children).map((child) => (
-        <View key={child.key} style={[styles.cell, { minWidth }]}>
-          {child}
+      {buttons.map((button) => (
+        <View key={button.key} style={[styles.cell, { minWidth }]}>
+          {button}
         </View>
       ))}
     </View>

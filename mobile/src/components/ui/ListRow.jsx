@@ -22,9 +22,9 @@ export default function ListRow({
   tone,
   plain = false,
   onPress,
-  showChevron = Boolean(onPress) && !trailing && !action,
-  accessibilityLabel,
   children,
+  showChevron = Boolean(onPress) && !trailing && !action && !children,
+  accessibilityLabel,
   style,
   ...pressableProps
 }) {

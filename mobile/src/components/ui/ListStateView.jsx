@@ -1,4 +1,3 @@
-import { getErrorMessage } from "@threadmark/domain";
 import EmptyState from "./EmptyState.jsx";
 import ErrorState from "./ErrorState.jsx";
 import SkeletonList from "./SkeletonList.jsx";
@@ -25,6 +24,6 @@ export default function ListStateView({ list, isEmpty = false, empty, skeleton, 
       />
     );
   }
-  if (isEmpty) return <EmptyState title={getErrorMessage({ code: "not_found" })} {...empty} />;
+  if (isEmpty) return <EmptyState title="No longer available" {...empty} />;
   return children;
 }

@@ -15,7 +15,7 @@ function FocusedStatusBar({ barStyle }) {
   return useIsFocused() ? <StatusBar style={barStyle} /> : null;
 }
 
-/** Without a `title` there is no header, and `children` must clear the top safe area themselves. */
+/** Without `title` and `onBack` there is no header, and `children` must clear the top safe area. */
 export default function Screen({
   variant = "default",
   banner,
@@ -29,6 +29,7 @@ export default function Screen({
   const { bottom, left, right } = useSafeAreaInsets();
   const isInNavigator = Boolean(useContext(NavigationContext));
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const hasHeader = Boolean(headerProps.title || headerProps.onBack);
   const isBrand = variant === "brand";
   const barStyle = isBrand || dark ? "light" : "dark";
   const bottomInset = footer ? 0 : bottom;
@@ -48,7 +49,7 @@ export default function Screen({
       ]}
     >
       {isInNavigator ? <FocusedStatusBar barStyle={barStyle} /> : <StatusBar style={barStyle} />}
-      {headerProps.title !== undefined && <ScreenHeader isBrand={isBrand} {...headerProps} />}
+      {hasHeader && <ScreenHeader isBrand={isBrand} {...headerProps} />}
       {banner}
       <View style={styles.fill}>
         <ScreenLayoutContext value={layout}>{children}</ScreenLayoutContext>

@@ -29,7 +29,7 @@ export default function ScreenHeader({
 
   return (
     <View style={[styles.header, { paddingTop: top, backgroundColor, borderColor }]}>
-      {onBack && <IconButton icon="arrow-left" label="Back" tone={tone} onPress={onBack} />}
+      {onBack && <IconButton icon="arrow-left" label="Back" tone={tone} onPress={() => onBack()} />}
       {leading && <View style={styles.leading}>{leading}</View>}
       <View style={[styles.titles, !onBack && styles.leading]}>
         <AppText
@@ -58,7 +58,12 @@ export default function ScreenHeader({
           action.icon ? (
             <IconButton key={action.label} tone={tone} {...action} />
           ) : (
-            <Button key={action.label} variant="text" {...action} />
+            <Button
+              key={action.label}
+              variant="text"
+              maxFontScale={MAX_HEADER_FONT_SCALE}
+              {...action}
+            />
           ),
         )}
       {trailing}

@@ -34,12 +34,17 @@ export default function ToastProvider({ children }) {
     setToast((previousToast) => ({ id: (previousToast?.id ?? 0) + 1, message, action }));
   }, []);
 
+  // A toast's action may show another toast, which the first one's dismissal must leave.
+  function handleDismiss() {
+    setToast((currentToast) => (currentToast === toast ? null : currentToast));
+  }
+
   return (
     <ToastContext value={showToast}>
       {children}
       {toast && (
         <Portal key={toast.id}>
-          <Toast message={toast.message} action={toast.action} onDismiss={() => setToast(null)} />
+          <Toast message={toast.message} action={toast.action} onDismiss={handleDismiss} />
         </Portal>
       )}
     </ToastContext>
