@@ -61,6 +61,11 @@ const FILTERS_BY_COLLECTION = {
 // Not even a company admin reads another user's documents in these.
 const PERSONAL_COLLECTIONS = ["notifications", "threadReads"];
 
+export const READABLE_COLLECTIONS = [
+  ...Object.keys(FILTERS_BY_COLLECTION),
+  ...PERSONAL_COLLECTIONS,
+];
+
 export function getReadFilters(membership, collection) {
   if (PERSONAL_COLLECTIONS.includes(collection)) return [{ user_id: [membership.user_id] }];
   return isCompanyAdmin(membership) ? ALL : FILTERS_BY_COLLECTION[collection](membership);
