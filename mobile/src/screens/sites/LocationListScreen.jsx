@@ -1,0 +1,118 @@
+import { isAdmin, matchesSearch, SITE_LEVELS } from "@threadmark/domain";
+import { partition } from "es-toolkit";
+import { useState } from "react";
+import Button from "../../components/ui/Button.jsx";
+import FloatingAction from "../../components/ui/FloatingAction.jsx";
+import ListBody from "../../components/ui/ListBody.jsx";
+import SearchField from "../../components/ui/SearchField.jsx";
+import { useSession } from "../../hooks/useSession.js";
+import AppScreen from "../shared/AppScreen.jsx";
+import LocationMenu from "./LocationMenu.jsx";
+import LocationRow from "./LocationRow.jsx";
+
+// A list this short fits on the screen, so a search field would only be in the way.
+const MIN_SEARCHABLE_COUNT = 4;
+
+/**
+ * One level of the hierarchy: `locations` of `collection`, in order. `getRowProps(location)` gives a
+ * LocationRow's props, and `empty` has a `message` for each of admins and others.
+ */
+export default function LocationListScreen({
+  collection,
+  locations,
+  list,
+  heading,
+  header,
+  empty,
+  addAction,
+  getRowProps,
+  onOpen,
+  children,
+  ...screenProps
+}) {
+  const { membership, isReadOnly } = useSession();
+  const [searchText, setSearchText] = useState("");
+  const [isShowingArchived, setIsShowingArchived] = useState(false);
+  const [menuLocation, setMenuLocation] = useState(null);
+
+  const canManage = isAdmin(membership) && !isReadOnly;
+  const matches = locations.filter(({ name, address }) => matchesSearch(searchText, name, address));
+  const [archivedMatches, currentMatches] = partition(matches, (location) => location.archived);
+  const hasCurrentLocations = locations.some((location) => !location.archived);
+  const sections = [
+    { title: heading, rows: currentMatches },
+    { title: "Archived", rows: isShowingArchived ? archivedMatches : [] },
+  ];
+  const isShowingRows = hasCurrentLocations || sections[1].rows.length > 0;
+
+  const emptyProps = searchText
+    ? {
+        icon: "magnify",
+        title: "Nothing found",
+        message: `No ${SITE_LEVELS[collection].entity} matches "${searchText}".`,
+        compact: true,
+      }
+    : {
+        icon: empty.icon,
+        title: empty.title,
+        message: canManage ? empty.adminMessage : empty.message,
+        action: canManage ? addAction : undefined,
+      };
+
+  const renderRow = (location) => (
+    <LocationRow
+      location={location}
+      onPress={location.archived ? undefined : () => onOpen(location)}
+      onOpenMenu={canManage ? () => setMenuLocation(location) : undefined}
+      {...getRowProps(location)}
+    />
+  );
+
+  return (
+    <AppScreen
+      {...screenProps}
+      floatingAction={canManage && isShowingRows && <FloatingAction {...addAction} />}
+    >
+      <ListBody
+        list={list}
+        sections={sections}
+        renderRow={renderRow}
+        empty={emptyProps}
+        header={
+          isShowingRows && (
+            <>
+              {header}
+              {locations.length >= MIN_SEARCHABLE_COUNT && (
+                <SearchField
+                  label={`Search ${collection}`}
+                  placeholder={`Search ${collection}`}
+                  value={searchText}
+                  onChangeText={setSearchText}
+                />
+              )}
+            </>
+          )
+        }
+        footer={
+          isAdmin(membership) &&
+          archivedMatches.length > 0 && (
+            <Button
+              variant="text"
+              icon="archive-outline"
+              label={
+                isShowingArchived ? "Hide archived" : `Show archived (${archivedMatches.length})`
+              }
+              onPress={() => setIsShowingArchived(!isShowingArchived)}
+            />
+          )
+        }
+      />
+      <LocationMenu
+        collection={collection}
+        location={menuLocation}
+        onDismiss={() => setMenuLocation(null)}
+      />
+      {children}
+    </AppScreen>
+  );
+}
