@@ -4,6 +4,7 @@ import { formatCount } from "../vocabulary/formatting.js";
 
 export const EXTENSION_DAYS = 30;
 export const EXPIRY_WARNING_DAYS = 7;
+export const EXTEND_LABEL = `Extend (1 credit / ${EXTENSION_DAYS} days)`;
 
 /** The expiry that one credit buys: 30 days from now, or from the current expiry if that is later. */
 export function calculateExtendedExpiry(drawing, now) {
