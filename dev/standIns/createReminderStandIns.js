@@ -1,3 +1,13 @@
+import { createLocalNotifications } from "@threadmark/mobile/src/services/createLocalNotifications.js";
+import { createFakePush } from "../fakePush.js";
+import { createNotificationsStandIn } from "./createNotificationsStandIn.js";
+
 export function createReminderStandIns() {
-  return {};
+  const notifications = createNotificationsStandIn();
+  const { controls: pushControls, ...pushGateway } = createFakePush();
+  return {
+    localNotifications: createLocalNotifications(notifications.library),
+    pushGateway,
+    reminderControls: { ...notifications.controls, ...pushControls },
+  };
 }

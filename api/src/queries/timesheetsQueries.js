@@ -17,3 +17,12 @@ export const userPeriodTimesheetsQuery = {
   parameters: ["user_id"],
   getFilters: getStartFilters,
 };
+
+/** Its key has no date, so the stored copy still serves when a new week starts offline. */
+export const userRecentTimesheetsQuery = {
+  name: "userRecentTimesheets",
+  collection: "timesheets",
+  parameters: ["user_id"],
+  order: ["start_at", "desc"],
+  limit: 40,
+};

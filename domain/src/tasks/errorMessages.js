@@ -1,1 +1,3 @@
-export const TASKS_ERROR_MESSAGES = {};
+export const TASKS_ERROR_MESSAGES = {
+  push_unavailable: "Reminders are set on this phone instead.",
+};

@@ -1,1 +1,3 @@
-export {};
+export * from "./reminders.js";
+export * from "./taskForm.js";
+export * from "./taskRules.js";

@@ -1,1 +1,2 @@
-export {};
+export { registerPushToken, unregisterPushToken } from "./pushTokens.js";
+export { setTaskState } from "./setTaskState.js";

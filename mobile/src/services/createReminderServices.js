@@ -1,3 +1,10 @@
-export function createReminderServices() {
-  return {};
+import * as library from "expo-notifications";
+import { createLocalNotifications } from "./createLocalNotifications.js";
+import { createPushGateway } from "./createPushGateway.js";
+
+export function createReminderServices({ api, createId }) {
+  return {
+    localNotifications: createLocalNotifications(library),
+    pushGateway: createPushGateway({ library, api, createId }),
+  };
 }
