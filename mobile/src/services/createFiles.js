@@ -84,7 +84,13 @@ export function createFiles(fileSystem) {
     }
   }
 
+  async function importFile(sourceUri, path) {
+    await requireFile(sourceUri);
+    await writeAtomically(path, (partialPath) => fileSystem.copy(sourceUri, partialPath));
+  }
+
   return {
+    importFile,
     getUri: fileSystem.getUri,
     getUriSize: fileSystem.getUriSize,
     listFiles: fileSystem.listFiles,
@@ -94,21 +100,19 @@ export function createFiles(fileSystem) {
       return uri === null ? null : fileSystem.getUriSize(uri);
     },
 
-    async importFile(sourceUri, path) {
-      await requireFile(sourceUri);
-      await writeAtomically(path, (partialPath) => fileSystem.copy(sourceUri, partialPath));
-    },
-
     writeText: (path, text) =>
       writeAtomically(path, (partialPath) => fileSystem.write(partialPath, text, "utf8")),
 
     writeBase64: (path, base64) =>
       writeAtomically(path, (partialPath) => fileSystem.write(partialPath, base64, "base64")),
 
-    download: (url, path, options = {}) =>
-      writeAtomically(path, (partialPath) =>
+    download(url, path, options = {}) {
+      // A MediaStore may answer with a local uri, which the native downloader refuses.
+      if (!url.startsWith("http")) return importFile(url, path);
+      return writeAtomically(path, (partialPath) =>
         runTransfer((transfer) => fileSystem.download(url, partialPath, transfer), options),
-      ),
+      );
+    },
 
     remove: (path) => runWrite(path, () => fileSystem.remove(path)),
 
