@@ -1,1 +1,4 @@
-export const DOWNLOADS_SCREENS = {};
+import { ROUTES } from "../../navigation/routeNames.js";
+import DownloadsScreen from "./DownloadsScreen.jsx";
+
+export const DOWNLOADS_SCREENS = { [ROUTES.Downloads]: DownloadsScreen };

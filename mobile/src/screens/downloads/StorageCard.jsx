@@ -1,0 +1,63 @@
+import { formatByteCount, getErrorMessage } from "@threadmark/domain";
+import { StyleSheet, View } from "react-native";
+import AppText from "../../components/ui/AppText.jsx";
+import Button from "../../components/ui/Button.jsx";
+import Card from "../../components/ui/Card.jsx";
+import DetailItem from "../../components/ui/DetailItem.jsx";
+import Skeleton from "../../components/ui/Skeleton.jsx";
+import { SPACING } from "../../styles/index.js";
+
+export default function StorageCard({ totals, error, onClear }) {
+  if (error) {
+    return (
+      <Card tone="danger">
+        <AppText tone="danger">{getErrorMessage(error)}</AppText>
+      </Card>
+    );
+  }
+  if (!totals) {
+    return (
+      <Card>
+        <Skeleton width="45%" height={38} />
+        <Skeleton height={40} />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <View style={styles.total}>
+        <AppText variant="display">{formatByteCount(totals.total_bytes)}</AppText>
+        <AppText variant="label" tone="secondary">
+          of files on this phone
+        </AppText>
+      </View>
+      <View style={styles.kinds}>
+        <DetailItem label="Plans" value={formatByteCount(totals.plan_bytes)} style={styles.kind} />
+        <DetailItem
+          label="Photos, video"
+          value={formatByteCount(totals.media_bytes)}
+          style={styles.kind}
+        />
+        <DetailItem
+          label="Documents"
+          value={formatByteCount(totals.document_bytes)}
+          style={styles.kind}
+        />
+      </View>
+      {totals.clearable_bytes > 0 && (
+        <Button
+          variant="outline"
+          icon="broom"
+          label={`Free up ${formatByteCount(totals.clearable_bytes)}`}
+          onPress={onClear}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACING.sm },
+  kinds: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
+  kind: { flexGrow: 1, flexBasis: "auto" },
+});
