@@ -1,11 +1,11 @@
-import { minBy, pick } from "es-toolkit";
+import { minBy } from "es-toolkit";
 import { addCalendarDays } from "../calendar/calendarDates.js";
 import { DUE_SOON_DAYS } from "../pins/pinState.js";
 import { compareText } from "../vocabulary/formatting.js";
 
-// A round is `{ id, title, site_id, drawings }` and never changes once started. Each drawing lists
-// its pins' positions, so the next pin is found without loading any drawing. What has been done is
-// a separate, small record: `{ round_id, done_pin_ids, skipped_pin_ids, last_pin_id }`.
+// A round is `{ id, title, site_id, uses_scan, drawings }` and never changes once started. Each
+// drawing lists its pins' positions, so the next pin is found without loading any drawing. Progress
+// is a separate, small record: `{ round_id, done_pin_ids, skipped_pin_ids, last_pin_id }`.
 
 export const MAX_ROUND_PIN_COUNT = 10_000;
 
@@ -43,7 +43,7 @@ export function buildRound({ floors, drawings, pins, ...details }) {
       ),
     )
     .filter((drawing) => drawing.pins.length > 0);
-  return { ...pick(details, ["id", "title", "site_id"]), drawings: roundDrawings };
+  return { ...details, drawings: roundDrawings };
 }
 
 export function buildRoundProgress(round) {

@@ -1,5 +1,6 @@
 import { getErrorMessage } from "../errors/getErrorMessage.js";
 import { getAnswerableFields, isAnswered, normalizeAnswer, normalizeAnswers } from "./answers.js";
+import { MAX_TEXT_ANSWER_LENGTH } from "./fieldTypes.js";
 import { suggestOutcome } from "./findings.js";
 import { tryParseDecimalInput } from "./parseDecimalInput.js";
 import { isOutcomeReasonRequired, isValidAnswer } from "./validateHistory.js";
@@ -66,9 +67,10 @@ function getAnswerMessage(field, value, { isComplete, mediaIds }) {
     return field.required && isComplete ? MISSING_ANSWER_MESSAGES[field.type] : null;
   }
   if (isValidAnswer(field, normalizeAnswer(field, value), mediaIds)) return null;
+  // Only typed answers can be invalid; the other controls offer valid values alone.
   return field.type === "number"
     ? getErrorMessage(tryParseDecimalInput(value).error)
-    : "Clear this answer and enter it again";
+    : `Use ${MAX_TEXT_ANSWER_LENGTH} characters or fewer`;
 }
 
 /**

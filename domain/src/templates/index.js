@@ -1,4 +1,5 @@
 export * from "./answers.js";
+export * from "./drafts.js";
 export * from "./fieldTypes.js";
 export * from "./findings.js";
 export * from "./historyForm.js";
