@@ -1,0 +1,76 @@
+import {
+  DISCIPLINE_LABELS,
+  formatDate,
+  getCalendarDate,
+  getCountedHistories,
+  listFindings,
+  OUTCOME_LABELS,
+} from "@threadmark/domain";
+import { StyleSheet } from "react-native";
+import { Divider } from "react-native-paper";
+import Card from "../../components/ui/Card.jsx";
+import ListRow from "../../components/ui/ListRow.jsx";
+import AppText from "../../components/ui/AppText.jsx";
+import StatusBadge from "../../components/ui/StatusBadge.jsx";
+import { useSession } from "../../hooks/useSession.js";
+import { DISCIPLINE_ICONS, OUTCOME_APPEARANCE, RADIUS, SIZES } from "../../styles/index.js";
+import MediaThumbnail from "../capture/MediaThumbnail.jsx";
+import PlanExcerpt from "./PlanExcerpt.jsx";
+
+function LastResult({ history, templates }) {
+  const { timeZone } = useSession();
+  const template = templates.find(({ id }) => id === history.template_id);
+  const findings = template ? listFindings(template, history.answers) : [];
+  const date = formatDate(getCalendarDate(history.effective_at, timeZone));
+  const photo = history.media.find((media) => media.kind === "photo");
+  const { icon, tone } = OUTCOME_APPEARANCE[history.outcome];
+
+  return (
+    <ListRow
+      plain
+      overline="Last result"
+      title={`${OUTCOME_LABELS[history.outcome]}, ${date}`}
+      subtitle={history.outcome_reason}
+      icon={icon}
+      iconTone={tone}
+      leading={photo && <MediaThumbnail media={photo} style={styles.thumbnail} />}
+    >
+      {findings.length > 0 && (
+        <AppText variant="caption" tone="danger" numberOfLines={3}>
+          {findings.join(". ")}
+        </AppText>
+      )}
+    </ListRow>
+  );
+}
+
+/** Which asset the form is for, where it is and how it did last time. A round adds the plan. */
+export default function AssetCard({ context, onOpenPlan }) {
+  const { pin, drawing, locationText, histories, templates } = context;
+  const [lastHistory] = getCountedHistories(
+    histories.rows.filter((history) => history.sync_state !== "failed"),
+  );
+
+  return (
+    <Card padded={false}>
+      {onOpenPlan && drawing && <PlanExcerpt drawing={drawing} pin={pin} onPress={onOpenPlan} />}
+      <ListRow
+        plain
+        icon={DISCIPLINE_ICONS[pin.discipline]}
+        title={pin.description || DISCIPLINE_LABELS[pin.discipline]}
+        subtitle={locationText}
+        trailing={<StatusBadge status={pin.status} />}
+      />
+      {lastHistory && (
+        <>
+          <Divider />
+          <LastResult history={lastHistory} templates={templates} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: SIZES.tile, height: SIZES.tile, borderRadius: RADIUS.button },
+});

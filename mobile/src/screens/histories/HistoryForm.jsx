@@ -1,0 +1,142 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import TemplateFields from "../../components/form/TemplateFields.jsx";
+import ActionFooter from "../../components/ui/ActionFooter.jsx";
+import Button from "../../components/ui/Button.jsx";
+import ScrollBody from "../../components/ui/ScrollBody.jsx";
+import { useHistoryDraft } from "../../hooks/useHistoryDraft.js";
+import { SPACING } from "../../styles/index.js";
+import { useRoundNavigation } from "../rounds/useRoundNavigation.js";
+import AppScreen from "../shared/AppScreen.jsx";
+import AssetCard from "./AssetCard.jsx";
+import CorrectionCard from "./CorrectionCard.jsx";
+import DraftMediaGrid, { GeneralMediaCard } from "./DraftMediaGrid.jsx";
+import FormBanners from "./FormBanners.jsx";
+import LeaveDialogs from "./LeaveDialogs.jsx";
+import OutcomeCard from "./OutcomeCard.jsx";
+import QuickActions from "./QuickActions.jsx";
+import TemplateSheet from "./TemplateSheet.jsx";
+import { useFieldScroller } from "./useFieldScroller.js";
+import { useFormExit } from "./useFormExit.js";
+import { useFormSubmit } from "./useFormSubmit.js";
+
+export default function HistoryForm({ context, template, initialDraft, params, onRoundFinish }) {
+  const navigation = useNavigation();
+  const { pin, restrictionCode } = context;
+  const isCorrection = Boolean(initialDraft.supersedes_id);
+  const draft = useHistoryDraft(initialDraft, template);
+  const { form } = draft;
+  const exit = useFormExit(draft);
+  const round = useRoundNavigation(params, onRoundFinish);
+  const { scrollViewRef, contentRef, registerView, scrollToField } = useFieldScroller();
+  const submission = useFormSubmit({ context, template, form, exit, round, scrollToField });
+  const [isTemplateSheetVisible, setIsTemplateSheetVisible] = useState(false);
+  const mediaGrids = useRef(new Map());
+
+  const renderPhotos = useCallback(
+    (field) => (
+      <DraftMediaGrid
+        form={form}
+        field={field}
+        gridRef={(grid) => void mediaGrids.current.set(field.key, grid)}
+      />
+    ),
+    [form],
+  );
+
+  const statusText = round.progressText ?? (draft.isStored && !draft.saveError && "Draft saved");
+  const menuItems = [
+    !isCorrection && {
+      label: "Use another template",
+      icon: "swap-horizontal",
+      onPress: () => setIsTemplateSheetVisible(true),
+    },
+    ...round.menuItems.map((item) => ({ ...item, onPress: () => exit.saveAndLeave(item.onPress) })),
+  ];
+
+  return (
+    <AppScreen
+      title={template.name}
+      subtitle={[pin.asset_ref, statusText].filter(Boolean).join(" · ")}
+      actions={[{ label: "Discard", tone: "danger", onPress: exit.requestDiscard }]}
+      menuItems={menuItems}
+      banner={
+        <FormBanners
+          control={form.control}
+          template={template}
+          restrictionCode={restrictionCode}
+          error={submission.error ?? draft.saveError}
+        />
+      }
+      footer={
+        <ActionFooter>
+          <Button variant="outline" label="Save for later" onPress={() => exit.saveAndLeave()} />
+          {!restrictionCode && (
+            <Button
+              label={round.submitLabel}
+              loading={submission.isRunning}
+              onPress={submission.submitForm}
+            />
+          )}
+        </ActionFooter>
+      }
+    >
+      <ScrollBody ref={scrollViewRef}>
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          {isCorrection ? (
+            <CorrectionCard
+              control={form.control}
+              draft={initialDraft}
+              registerView={registerView}
+            />
+          ) : (
+            <AssetCard
+              context={context}
+              onOpenPlan={round.isInRound ? () => exit.saveAndLeave(round.openPlan) : null}
+            />
+          )}
+          {!isCorrection && !restrictionCode && (
+            <QuickActions
+              form={form}
+              template={template}
+              pin={pin}
+              onPhotoRequired={(field) =>
+                mediaGrids.current.get(field.key)?.openCamera({ isQuick: true })
+              }
+              onNoAccess={submission.submitNoAccess}
+              onOtherReason={() => scrollToField("outcome")}
+            />
+          )}
+          <TemplateFields
+            template={template}
+            control={form.control}
+            renderPhotos={renderPhotos}
+            registerView={registerView}
+          />
+          <GeneralMediaCard form={form} />
+          <OutcomeCard
+            control={form.control}
+            template={template}
+            pin={pin}
+            registerView={registerView}
+          />
+        </View>
+      </ScrollBody>
+      <TemplateSheet
+        visible={isTemplateSheetVisible}
+        templates={context.templates}
+        template={template}
+        pin={pin}
+        hasDraft={draft.isStored}
+        onSelect={(template_id) =>
+          exit.saveAndLeave(() => navigation.setParams({ template_id, draft_id: undefined }))
+        }
+        onDismiss={() => setIsTemplateSheetVisible(false)}
+      />
+      <LeaveDialogs exit={exit} assetRef={pin.asset_ref} />
+    </AppScreen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACING.md } });

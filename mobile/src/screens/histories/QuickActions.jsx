@@ -1,0 +1,100 @@
+import {
+  canUseAllChecksPass,
+  listMissingFields,
+  listUnansweredChecks,
+  passUnansweredChecks,
+} from "@threadmark/domain";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import MenuSheet from "../../components/dialogs/MenuSheet.jsx";
+import AppText from "../../components/ui/AppText.jsx";
+import Button from "../../components/ui/Button.jsx";
+import ButtonRow from "../../components/ui/ButtonRow.jsx";
+import { useServices } from "../../hooks/useServices.js";
+
+const NO_ACCESS_REASONS = [
+  { label: "No answer", icon: "bell-off-outline" },
+  { label: "Access refused", icon: "hand-back-left-outline" },
+  { label: "Locked, no key", icon: "lock-outline" },
+  { label: "Obstructed", icon: "package-variant-closed" },
+  { label: "Unsafe to reach", icon: "alert-outline" },
+];
+
+/** "All checks pass" and "No access". Both stay in place once used, so the form does not jump. */
+export default function QuickActions({
+  form,
+  template,
+  pin,
+  onPhotoRequired,
+  onNoAccess,
+  onOtherReason,
+}) {
+  const { haptics } = useServices();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const hasOpenChecks = useWatch({
+    control: form.control,
+    compute: (draft) => listUnansweredChecks(template, draft.answers).length > 0,
+  });
+  const canPassAll = canUseAllChecksPass(template, pin);
+  const isWithheld = !canPassAll && canUseAllChecksPass(template, { ...pin, status: "compliant" });
+
+  function handlePassAll() {
+    const answers = form.getValues("answers");
+    form.setValue("used_all_checks_pass", true);
+    for (const [key, value] of Object.entries(passUnansweredChecks(template, answers))) {
+      if (value === answers[key]) continue;
+      form.setValue(`answers.${key}`, value);
+      form.clearErrors(`answers.${key}`);
+    }
+    haptics.signalSelection();
+    const [nextField] = listMissingFields(template, form.getValues());
+    if (nextField?.type === "photo") onPhotoRequired(nextField);
+  }
+
+  function handleOtherReason() {
+    form.setValue("outcome", "no_access");
+    onOtherReason();
+  }
+
+  return (
+    <>
+      <ButtonRow>
+        {canPassAll && (
+          <Button
+            variant="outline"
+            tone="success"
+            icon="check-all"
+            label="All checks pass"
+            disabled={!hasOpenChecks}
+            onPress={handlePassAll}
+          />
+        )}
+        <Button
+          variant="outline"
+          tone="neutral"
+          icon="lock-outline"
+          label="No access"
+          onPress={() => setIsSheetVisible(true)}
+        />
+      </ButtonRow>
+      {isWithheld && (
+        <AppText variant="caption" tone="secondary">
+          This pin has a defect, so answer each check yourself.
+        </AppText>
+      )}
+      <MenuSheet
+        visible={isSheetVisible}
+        title={`No access to ${pin.asset_ref}`}
+        subtitle="Choose a reason to submit. The status and due date stay as they are."
+        items={[
+          ...NO_ACCESS_REASONS.map((reason) => ({
+            ...reason,
+            onPress: () => onNoAccess(reason.label),
+          })),
+          { label: "Another reason", icon: "pencil-outline", onPress: handleOtherReason },
+        ]}
+        onDismiss={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import { OUTCOME_LABELS } from "@threadmark/domain";
+import { AccessibilityInfo, Keyboard } from "react-native";
+import { useToast } from "../../components/ui/useToast.js";
+import { useAction } from "../../hooks/useAction.js";
+import { listFormErrors } from "../../hooks/useHistoryDraft.js";
+import { useServices } from "../../hooks/useServices.js";
+import { useSubmitHistory } from "../../hooks/useSubmitHistory.js";
+import { ROUTES } from "../../navigation/routeNames.js";
+import { buildRepairTaskParams } from "./buildRepairTaskParams.js";
+
+/** Submits the form and moves on, or shows the first thing that stops it. */
+export function useFormSubmit({ context, template, form, exit, round, scrollToField }) {
+  const navigation = useNavigation();
+  const { haptics } = useServices();
+  const showToast = useToast();
+  const submitHistory = useSubmitHistory(context, template);
+  const { pin } = context;
+
+  const action = useAction(async (draft) => {
+    const { outcome, answers } = await submitHistory(draft);
+    haptics.signalSuccess();
+    const taskAction = {
+      label: "Add task",
+      onPress: () =>
+        navigation.navigate(ROUTES.TaskForm, buildRepairTaskParams(pin, template, answers)),
+    };
+    showToast(
+      `${pin.asset_ref} submitted: ${OUTCOME_LABELS[outcome]}`,
+      outcome === "fail" ? taskAction : undefined,
+    );
+    exit.leave(draft.supersedes_id ? undefined : round.completePin);
+  });
+
+  function showFirstError() {
+    const [error] = listFormErrors(template, form.getValues());
+    haptics.signalError();
+    AccessibilityInfo.announceForAccessibility(error.message);
+    scrollToField(error.name);
+  }
+
+  function submitForm() {
+    Keyboard.dismiss();
+    return form.handleSubmit((draft) => action.run(draft), showFirstError)();
+  }
+
+  function submitNoAccess(reason) {
+    form.setValue("outcome", "no_access");
+    form.setValue("outcome_reason", reason);
+    return submitForm();
+  }
+
+  return { isRunning: action.isRunning, error: action.error, submitForm, submitNoAccess };
+}
