@@ -93,6 +93,12 @@ export function parseQuantityInput(text) {
     : { message: "Use 2 decimal places at most." };
 }
 
+/** The typed quantity moved by `step`, or null when that would leave the range. */
+export function stepQuantityInput(text, step) {
+  const quantity = new ExactDecimal(parseQuantityInput(text).quantity ?? 0).plus(step).toFixed();
+  return isValidQuantity(quantity) ? quantity : null;
+}
+
 function parseActiveLines(lines) {
   return getActiveRateLines(lines).map((line) => ({
     rate_id: line.rate_id,

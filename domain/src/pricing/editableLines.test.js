@@ -12,8 +12,22 @@ import {
 import { rateLinesSchema } from "./pricedLines.js";
 import { indexRatesByCode } from "./rateSchedule.js";
 
-const VISIT = { id: "visit", code: "V1", description: "Visit", unit: "each", unit_price: "45.50" };
-const SEAL = { id: "seal", code: "S1", description: "Seal", unit: "m", unit_price: "12.25" };
+const VISIT = {
+  id: "visit",
+  code: "V1",
+  code_key: "V1",
+  description: "Visit",
+  unit: "each",
+  unit_price: "45.50",
+};
+const SEAL = {
+  id: "seal",
+  code: "S1",
+  code_key: "S1",
+  description: "Seal",
+  unit: "m",
+  unit_price: "12.25",
+};
 const TEMPLATE = {
   fields: [
     { key: "is_sealed", type: "bool" },

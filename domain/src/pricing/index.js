@@ -1,6 +1,7 @@
 export * from "./editableLines.js";
-export { formatMoney, roundMoney, sumMoney } from "./money.js";
+export { formatMoney, formatUnitPrice, roundMoney, sumMoney } from "./money.js";
 export * from "./pricedLines.js";
 export * from "./priceTotal.js";
 export * from "./rateSchedule.js";
 export * from "./rateSchemas.js";
+export * from "./rateSearch.js";

@@ -19,6 +19,12 @@ export function sumMoney(amounts) {
   return roundMoney(amounts.reduce((sum, amount) => sum.plus(amount), new ExactDecimal(0)));
 }
 
+/** "£45.50 each", "£38.00 per hour". */
+export function formatUnitPrice({ unit_price, unit }) {
+  const unitText = /^(each|per .*)?$/i.test(unit) ? unit : `per ${unit}`;
+  return `${formatMoney(unit_price)} ${unitText}`.trim();
+}
+
 /** "£1,245.00". */
 export function formatMoney(amount) {
   return `£${roundMoney(amount).replace(/\B(?=(\d{3})+\.)/g, ",")}`;

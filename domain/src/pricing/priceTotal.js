@@ -31,6 +31,11 @@ function calculateLineAmount(line, lineIndex) {
   return new ExactDecimal(line.quantity).times(line.unit_price);
 }
 
+/** One line's amount as it is shown. A total is not the sum of these, which are each rounded. */
+export function calculateLineTotal(line) {
+  return roundMoney(calculateLineAmount(line, 0));
+}
+
 /** The sum of `quantity` × `unit_price` over `lines`, rounded once, half-up, to 2 places. */
 export function calculatePriceTotal(lines) {
   if (!Array.isArray(lines)) throw new AppError("invalid_input", "lines must be an array");

@@ -22,5 +22,5 @@ export function selectCurrentRates(rates, company) {
 }
 
 export function indexRatesByCode(rates) {
-  return new Map(rates.map((rate) => [getRateCodeKey(rate.code), rate]));
+  return new Map(rates.map((rate) => [rate.code_key, rate]));
 }

@@ -1,0 +1,62 @@
+import {
+  calculateLineTotal,
+  formatMoney,
+  formatUnitPrice,
+  getErrorMessage,
+} from "@threadmark/domain";
+import { StyleSheet, View } from "react-native";
+import AppText from "../../components/ui/AppText.jsx";
+import Banner from "../../components/ui/Banner.jsx";
+import Card from "../../components/ui/Card.jsx";
+import { useHistoryPrice } from "../../hooks/useHistoryPrice.js";
+import { SPACING, useAppTheme } from "../../styles/index.js";
+import PriceSummary from "./PriceSummary.jsx";
+
+function PricedLine({ line }) {
+  const { colors } = useAppTheme();
+  return (
+    <View style={[styles.line, { borderColor: colors.border }]}>
+      <View style={styles.titles}>
+        <AppText>{line.description}</AppText>
+        <AppText variant="caption" tone="secondary">
+          {`${line.code} · ${line.quantity} × ${formatUnitPrice(line)}`}
+        </AppText>
+      </View>
+      <AppText variant="bodyStrong">{formatMoney(calculateLineTotal(line))}</AppText>
+    </View>
+  );
+}
+
+/** Renders nothing for unpriced work, or for a member who may not see its price. */
+export default function HistoryPriceCard({ history }) {
+  const price = useHistoryPrice(history);
+  if (!price) return null;
+
+  return (
+    <Card style={styles.card}>
+      <PriceSummary lineCount={price.rate_lines.length} total={price.price_total} />
+      {price.priced_lines.map((line, index) => (
+        <PricedLine key={index} line={line} />
+      ))}
+      {price.is_estimate && (
+        <AppText variant="caption" tone="secondary">
+          The price is confirmed when this history has synced.
+        </AppText>
+      )}
+      {Boolean(price.validation_error) && (
+        <Banner
+          rounded
+          tone="danger"
+          icon="alert-circle-outline"
+          message={getErrorMessage({ code: price.validation_error })}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  line: { flexDirection: "row", gap: SPACING.md, paddingTop: SPACING.md, borderTopWidth: 1 },
+  titles: { flex: 1 },
+});
