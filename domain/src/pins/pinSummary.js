@@ -30,17 +30,18 @@ export function countPins(pins) {
   return buildCounts(listPinEntries(pins, 1));
 }
 
+function sumEntries(entries) {
+  const totals = listCountEntries(buildCounts(entries));
+  return buildCounts(totals.filter((entry) => entry.pinCount !== 0));
+}
+
 export function mergePinCounts(countsList) {
-  return buildCounts(countsList.flatMap(listCountEntries).filter((entry) => entry.pinCount !== 0));
+  return sumEntries(countsList.flatMap(listCountEntries));
 }
 
 /** The increments that turn the counts of `previousPins` into those of `nextPins`. */
 export function diffPinCounts(previousPins, nextPins) {
-  const increments = buildCounts([
-    ...listPinEntries(previousPins, -1),
-    ...listPinEntries(nextPins, 1),
-  ]);
-  return mergePinCounts([increments]);
+  return sumEntries([...listPinEntries(previousPins, -1), ...listPinEntries(nextPins, 1)]);
 }
 
 /**
