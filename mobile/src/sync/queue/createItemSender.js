@@ -26,14 +26,17 @@ export function createItemSender({ api, mediaStore, fileCache, owner, getNow }) 
     }
   }
 
-  async function commitWrites(item) {
+  async function commitWrites(item, isLastAttempt = false) {
     try {
       await api.commitWrites(addRequestId(item.writes, item.id));
     } catch (error) {
       if (error.code !== "permission_denied") throw error;
       // Rules refuse a second create, which is what a retry after a lost response is.
       if (await isAlreadyWritten(item)) return;
-      throw new AppError(await findRefusalCause(item), error.message);
+      const cause = await findRefusalCause(item);
+      if (cause !== "permission_denied" || isLastAttempt) throw new AppError(cause, error.message);
+      // No cause was found, so it may have ended since the refusal, as when a company renews.
+      await commitWrites(item, true);
     }
   }
 
