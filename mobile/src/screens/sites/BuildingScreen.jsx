@@ -6,6 +6,7 @@ import StatusSummaryCard from "../../components/ui/StatusSummaryCard.jsx";
 import { usePinSummaries } from "../../hooks/usePinSummaries.js";
 import { useSiteHierarchy } from "../../hooks/useSiteHierarchy.js";
 import { ROUTES } from "../../navigation/routeNames.js";
+import DownloadCard from "../downloads/DownloadCard.jsx";
 import AddLocationDialog from "./AddLocationDialog.jsx";
 import LocationListScreen from "./LocationListScreen.jsx";
 import { useLocationMenuItems } from "./useLocationMenuItems.js";
@@ -49,6 +50,7 @@ export default function BuildingScreen({ navigation, route }) {
       header={
         <>
           <StatusSummaryCard summary={getSummary("building_id", building_id)} />
+          <DownloadCard site_id={site_id} building_id={building_id} />
         </>
       }
       getRowProps={getRowProps}

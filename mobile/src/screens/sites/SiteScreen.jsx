@@ -4,6 +4,7 @@ import StatusSummaryCard from "../../components/ui/StatusSummaryCard.jsx";
 import { usePinSummaries } from "../../hooks/usePinSummaries.js";
 import { useSiteHierarchy } from "../../hooks/useSiteHierarchy.js";
 import { ROUTES } from "../../navigation/routeNames.js";
+import DownloadCard from "../downloads/DownloadCard.jsx";
 import AddLocationDialog from "./AddLocationDialog.jsx";
 import LocationListScreen from "./LocationListScreen.jsx";
 import { sortByName } from "./sortByName.js";
@@ -37,6 +38,7 @@ export default function SiteScreen({ navigation, route }) {
       header={
         <>
           <StatusSummaryCard summary={getSummary("site_id", site_id)} />
+          <DownloadCard site_id={site_id} />
         </>
       }
       getRowProps={getRowProps}
