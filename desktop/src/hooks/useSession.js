@@ -1,7 +1,7 @@
 import { useContext } from "react";
 import { SessionContext } from "../context/SessionContext.js";
 
-/** `{ api, company, membership, timeZone, today, changeCompany }`; the last is null with one company. */
+/** The open company, the user's membership of it and the services that act in it; see CompanyGate. */
 export function useSession() {
   return useContext(SessionContext);
 }

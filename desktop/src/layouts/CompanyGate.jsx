@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { createFileUrlSigner } from "@threadmark/api";
 import { compareText, getCalendarDate, isMembershipCurrent } from "@threadmark/domain";
 import { useState } from "react";
 import { useSearchParams } from "react-router-dom";
@@ -20,10 +21,14 @@ async function readCompanyChoices(api, user) {
   return choices.sort((left, right) => compareText(left.company.name, right.company.name));
 }
 
+// `crypto.randomUUID` is absent on a site that is served over plain HTTP.
+const createId = () => crypto.getRandomValues(new Uint32Array(4)).join("-");
+
 /** Shows `children` with a session once the user is in a company, and the picker until then. */
 export default function CompanyGate({ api, user, children }) {
   const storageKey = `threadmark.company.${user.id}`;
   const [companyId, setCompanyId] = useState(() => localStorage.getItem(storageKey));
+  const [getFileUrl] = useState(() => createFileUrlSigner({ api, createId }));
   const [, setSearchParams] = useSearchParams();
   const choicesQuery = useQuery({
     queryKey: ["companyChoices"],
@@ -55,6 +60,9 @@ export default function CompanyGate({ api, user, children }) {
   const session = {
     ...choice,
     api,
+    getFileUrl,
+    runCommand: (name, input) =>
+      api.runCommand(name, input, { companyId: choice.company.id, requestId: createId() }),
     timeZone: choice.company.time_zone,
     changeCompany: hasOneChoice ? null : changeCompany,
   };

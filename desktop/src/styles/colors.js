@@ -44,6 +44,15 @@ export const OUTCOME_TONES = {
   no_access: "neutral",
 };
 
+/** In the order of `listStatusShares`. */
+export const STATUS_SHARE_COLORS = [
+  COLORS.success,
+  COLORS.neutral,
+  COLORS.warning,
+  COLORS.danger,
+  COLORS.primarySoft,
+];
+
 export function applyColorVariables(element) {
   for (const [name, color] of Object.entries(COLORS)) {
     element.style.setProperty(`--${kebabCase(name)}`, color);

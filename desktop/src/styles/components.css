@@ -35,3 +35,113 @@
 .empty-state-icon .pi {
   font-size: 1.6rem;
 }
+.badge {
+  display: inline-flex;
+  flex: none;
+  align-items: center;
+  gap: 6px;
+  height: 24px;
+  padding: 0 10px;
+  border-radius: 12px;
+  background: var(--tone-tint);
+  color: var(--tone-text);
+  font-size: 0.86rem;
+  font-weight: 600;
+  white-space: nowrap;
+}
+.badge .pi {
+  font-size: 0.75rem;
+  font-weight: 700;
+}
+.exclamation-glyph::before {
+  content: "!";
+  padding: 0 2px;
+  font-style: normal;
+  font-weight: 700;
+}
+.metric-cards {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(150px, 1fr));
+  gap: 16px;
+}
+.metric-card {
+  display: flex;
+  flex-direction: column;
+  padding: 16px 20px;
+  color: inherit;
+}
+a.metric-card:hover {
+  border-color: var(--primary);
+}
+.metric-value {
+  color: var(--tone, var(--text));
+  font-size: 2.3rem;
+  font-weight: 700;
+  letter-spacing: -0.02em;
+  line-height: 1.35;
+  overflow-wrap: anywhere;
+}
+.filter-bar {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(140px, 1fr));
+  align-items: end;
+  gap: 12px;
+  padding: 14px;
+}
+.filter-row {
+  display: contents;
+}
+.filter-bar .p-button {
+  min-height: 40px;
+}
+@media (width >= 1240px) {
+  .filter-bar-with-action {
+    grid-template-columns: repeat(6, minmax(0, 1fr)) 64px;
+  }
+}
+.list-status {
+  padding: 4px 14px 12px;
+}
+.view-tabs {
+  display: flex;
+  padding: 3px;
+  border-radius: 10px;
+  background: var(--neutral-tint);
+}
+.view-tabs button {
+  height: 32px;
+  padding: 0 14px;
+  border: 1px solid transparent;
+  border-radius: 8px;
+  background: none;
+  color: var(--secondary-text);
+  font-weight: 500;
+  white-space: nowrap;
+}
+.view-tabs button[aria-pressed="true"] {
+  border-color: var(--navy-text);
+  background: var(--card);
+  color: var(--text);
+  font-weight: 600;
+}
+.skeleton-row {
+  height: 28px;
+}
+.chain-entries {
+  max-height: 280px;
+  overflow-y: auto;
+  border: 1px solid var(--border);
+  border-radius: 10px;
+}
+.chain-entries li {
+  padding: 8px 12px;
+}
+.chain-entries li + li {
+  border-top: 1px solid var(--border);
+}
+code {
+  display: block;
+  color: var(--text);
+  font-size: 0.82rem;
+  overflow-wrap: anywhere;
+}

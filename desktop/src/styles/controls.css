@@ -121,3 +121,11 @@ input[type="checkbox"] {
   margin: 2px 0 0;
   accent-color: var(--primary);
 }
+.p-inputtext[aria-invalid="true"] {
+  border-color: var(--danger);
+  outline-color: var(--danger);
+}
+.wide-dialog {
+  width: auto;
+  max-width: 92vw;
+}

@@ -2,3 +2,6 @@
 @import "./controls.css";
 @import "./layouts.css";
 @import "./components.css";
+@import "./tables.css";
+@import "./overview.css";
+@import "./pinPanel.css";

@@ -1,1 +1,11 @@
-export {};
+export * from "./auditEventText.js";
+export * from "./calculateFileHash.js";
+export * from "./defects.js";
+export * from "./historyText.js";
+export * from "./overview.js";
+export * from "./payroll.js";
+export * from "./pinRows.js";
+export * from "./reportFilters.js";
+export * from "./reportPeriods.js";
+export * from "./valuation.js";
+export * from "./verifyPinRecord.js";

@@ -1,7 +1,60 @@
+import { countDueByMonth, formatDate, summarizeGroups, summarizePinRows } from "@threadmark/domain";
+import EmptyState from "../../components/EmptyState.jsx";
 import PageHeader from "../../components/PageHeader.jsx";
+import QueryResult from "../../components/QueryResult.jsx";
+import ReportSkeleton from "../../components/ReportSkeleton.jsx";
+import SummaryCards from "../../components/SummaryCards.jsx";
+import { readPinRows } from "../../data/readPinRows.js";
+import { useReportQuery } from "../../hooks/useReportQuery.js";
 import { useSession } from "../../hooks/useSession.js";
+import BreakdownCard from "./BreakdownCard.jsx";
+import DueChart from "./DueChart.jsx";
+import StatusChart from "./StatusChart.jsx";
+
+async function readOverview(readList, { today }) {
+  const { rows } = await readPinRows(readList, {});
+  return {
+    summary: summarizePinRows(rows, today),
+    dueMonths: countDueByMonth(rows, today),
+    groups: {
+      site: summarizeGroups(rows, "site", today),
+      building: summarizeGroups(rows, "building", today),
+      discipline: summarizeGroups(rows, "discipline", today),
+    },
+  };
+}
+
+function Overview({ summary, dueMonths, groups }) {
+  if (summary.total === 0) {
+    return (
+      <EmptyState
+        icon="map-marker"
+        title="No pins yet"
+        message="Figures appear here once pins are dropped, in the phone app, on a drawing that you can see."
+      />
+    );
+  }
+  return (
+    <>
+      <SummaryCards summary={summary} filters={{}} />
+      <div className="chart-cards">
+        <StatusChart summary={summary} />
+        <DueChart overdueCount={summary.overdue} months={dueMonths} />
+      </div>
+      <BreakdownCard groups={groups} />
+    </>
+  );
+}
 
 export default function OverviewPage() {
-  const { company } = useSession();
-  return <PageHeader title="Overview" subtitle={company.name} />;
+  const { company, today } = useSession();
+  const query = useReportQuery("overview", readOverview);
+  return (
+    <>
+      <PageHeader title="Overview" subtitle={`${company.name} · ${formatDate(today)}`} />
+      <QueryResult query={query} skeleton={<ReportSkeleton metricCount={5} />}>
+        {(overview) => <Overview {...overview} />}
+      </QueryResult>
+    </>
+  );
 }

@@ -1,0 +1,38 @@
+import { formatCount, SUMMARY_FIGURES } from "@threadmark/domain";
+import { buildSearch } from "../hooks/useFilters.js";
+import MetricCard from "./MetricCard.jsx";
+
+/** The compliance report of the pins behind a figure, within `filters`. */
+export function getFigureUrl(filters, figureFilters) {
+  return `/compliance${buildSearch({ ...filters, ...figureFilters })}`;
+}
+
+export default function SummaryCards({ summary, filters }) {
+  const formatShare = (count) => `${Math.round((100 * count) / summary.total)}% of pins`;
+  const compliantCount = summary.compliant_in_date.toLocaleString("en-GB");
+  const cards = {
+    compliant_in_date: {
+      value: `${summary.compliant_percent}%`,
+      caption: `${compliantCount} of ${formatCount(summary.total, "pin")} in date`,
+      tone: "success",
+    },
+    defect: {
+      caption: `${summary.remedial_done.toLocaleString("en-GB")} more with remedial done`,
+      tone: summary.defect > 0 && "danger",
+    },
+  };
+  return (
+    <div className="metric-cards">
+      {Object.entries(SUMMARY_FIGURES).map(([key, figure]) => (
+        <MetricCard
+          key={key}
+          label={figure.label}
+          value={summary[key]}
+          caption={formatShare(summary[key])}
+          to={getFigureUrl(filters, figure.filters)}
+          {...cards[key]}
+        />
+      ))}
+    </div>
+  );
+}

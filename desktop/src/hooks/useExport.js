@@ -1,0 +1,50 @@
+import { QueryClient } from "@tanstack/react-query";
+import FileSaver from "file-saver";
+import { useEffect, useRef, useState } from "react";
+import { createListReader } from "../data/createListReader.js";
+import { runExportJob } from "../exporters/runExportJob.js";
+import { useSession } from "./useSession.js";
+
+/**
+ * `startExport(title, prepareJob)` runs the job that `prepareJob({ readList, session })` resolves
+ * with, and saves its files. `exportState` is for ExportProgressDialog.
+ */
+export function useExport() {
+  const session = useSession();
+  const [state, setState] = useState(null);
+  const controllerRef = useRef(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  async function startExport(title, prepareJob) {
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    const showState = (fields) => signal.aborted || setState({ title, ...fields });
+    // Its own cache, so that an export's pins and histories are all read now, and agree.
+    const queryClient = new QueryClient({
+      defaultOptions: { queries: { staleTime: Infinity, networkMode: "always" } },
+    });
+    const readList = createListReader({ ...session, queryClient, signal });
+    showState({ progress: { fraction: null, text: "Reading the records" } });
+    try {
+      const { files, missingCount } = await runExportJob(await prepareJob({ readList, session }), {
+        signal,
+        getFileUrl: session.getFileUrl,
+        reportProgress: (fraction, text) => showState({ progress: { fraction, text } }),
+      });
+      for (const { blob, name } of files) FileSaver.saveAs(blob, name);
+      if (missingCount > 0) showState({ missingCount });
+      else setState(null);
+    } catch (error) {
+      showState({ error, onRetry: () => startExport(title, prepareJob) });
+    } finally {
+      queryClient.clear();
+    }
+  }
+
+  function closeExport() {
+    controllerRef.current.abort();
+    setState(null);
+  }
+
+  return { startExport, exportState: state && { ...state, onClose: closeExport } };
+}

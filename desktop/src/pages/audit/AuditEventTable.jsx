@@ -1,0 +1,59 @@
+import { formatAuditAction, formatDateTime, listAuditChanges } from "@threadmark/domain";
+import { Button } from "primereact/button";
+import ReportTable from "../../components/ReportTable.jsx";
+import TwoLineCell from "../../components/TwoLineCell.jsx";
+import { useSession } from "../../hooks/useSession.js";
+
+export default function AuditEventTable({ events, catalog, onVerify }) {
+  const { timeZone } = useSession();
+  const columns = [
+    {
+      header: "When and who",
+      field: "occurred_at",
+      className: "no-wrap",
+      body: (event) => (
+        <TwoLineCell caption={event.actor_name}>
+          {formatDateTime(event.occurred_at, timeZone)}
+        </TwoLineCell>
+      ),
+    },
+    { header: "Action", field: "action", body: (event) => formatAuditAction(event.action) },
+    {
+      header: "Record",
+      field: "entity_label",
+      body: (event) => (
+        <TwoLineCell caption={event.site_name}>
+          <strong>{event.entity_label}</strong>
+        </TwoLineCell>
+      ),
+    },
+    {
+      header: "Changes",
+      className: "changes-column",
+      body: (event) => (
+        <span className="caption">
+          {listAuditChanges(event, { catalog, timeZone }).join(" · ")}
+        </span>
+      ),
+    },
+    {
+      header: "Chain",
+      align: "right",
+      body: (event) =>
+        event.pin_id && (
+          <Button
+            text
+            size="small"
+            label="Verify record"
+            aria-label={`Verify record of ${event.entity_label}`}
+            onClick={() => onVerify(event.pin_id)}
+          />
+        ),
+    },
+  ];
+  return (
+    <div className="card table-card page-table">
+      <ReportTable label="Audit trail" rows={events} columns={columns} />
+    </div>
+  );
+}

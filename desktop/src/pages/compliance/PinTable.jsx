@@ -1,0 +1,64 @@
+import {
+  DISCIPLINE_LABELS,
+  formatDate,
+  formatDueDate,
+  getCalendarDate,
+  isPinOverdue,
+} from "@threadmark/domain";
+import ReportTable from "../../components/ReportTable.jsx";
+import StatusBadge from "../../components/StatusBadge.jsx";
+import TwoLineCell from "../../components/TwoLineCell.jsx";
+import { useSession } from "../../hooks/useSession.js";
+
+export default function PinTable({ rows, selectedRow, reportDate, filters, onChange }) {
+  const { timeZone } = useSession();
+  const columns = [
+    {
+      header: "Asset",
+      field: "asset_ref",
+      body: (row) => <span className="asset-link">{row.asset_ref}</span>,
+    },
+    {
+      header: "Floor",
+      field: "floor_level",
+      body: (row) => (
+        <TwoLineCell caption={!filters.building_id && row.building_name}>
+          {row.floor_name}
+        </TwoLineCell>
+      ),
+    },
+    { header: "Discipline", field: "discipline", body: (row) => DISCIPLINE_LABELS[row.discipline] },
+    { header: "Status", field: "status", body: (row) => <StatusBadge status={row.status} /> },
+    {
+      header: "Last history",
+      field: "last_history_at",
+      className: "no-wrap",
+      body: (row) =>
+        row.last_history_at ? formatDate(getCalendarDate(row.last_history_at, timeZone)) : "–",
+    },
+    {
+      header: "Next due",
+      field: "next_due",
+      className: "no-wrap",
+      body: (row) => (
+        <span className={isPinOverdue(row, reportDate) ? "text-danger" : undefined}>
+          {row.next_due ? formatDueDate(row.next_due, reportDate) : "–"}
+        </span>
+      ),
+    },
+  ];
+  return (
+    <div className="card table-card">
+      <ReportTable
+        label="Pins"
+        rows={rows}
+        columns={columns}
+        sort={filters.sort}
+        onSort={(sort) => onChange({ sort })}
+        selectionMode="single"
+        selection={selectedRow}
+        onSelectionChange={({ value }) => value && onChange({ pin_id: value.id })}
+      />
+    </div>
+  );
+}

@@ -1,0 +1,164 @@
+import {
+  addCalendarDays,
+  buildPayroll,
+  canApproveEntry,
+  formatCount,
+  formatDateTime,
+  formatHours,
+  formatPeriod,
+  getWeekStart,
+  isSubscriptionActive,
+  resolvePeriod,
+} from "@threadmark/domain";
+import { uniq, uniqBy } from "es-toolkit";
+import { Button } from "primereact/button";
+import { useMemo, useState } from "react";
+import EmptyState from "../../components/EmptyState.jsx";
+import LocationFilters from "../../components/LocationFilters.jsx";
+import MetricCard from "../../components/MetricCard.jsx";
+import Notice from "../../components/Notice.jsx";
+import PageHeader from "../../components/PageHeader.jsx";
+import PeriodFilters from "../../components/PeriodFilters.jsx";
+import QueryResult from "../../components/QueryResult.jsx";
+import ReportSkeleton from "../../components/ReportSkeleton.jsx";
+import SelectFilter, { listDistinctOptions } from "../../components/SelectFilter.jsx";
+import TableExportButtons from "../../components/TableExportButtons.jsx";
+import { useFilters } from "../../hooks/useFilters.js";
+import { useReportQuery } from "../../hooks/useReportQuery.js";
+import { useSession } from "../../hooks/useSession.js";
+import ApprovalDialog from "./ApprovalDialog.jsx";
+import PayrollTable from "./PayrollTable.jsx";
+import { buildPayrollTables, describeUncountedEntry } from "./payrollTables.js";
+import { readTimesheets } from "./readTimesheets.js";
+
+function PayrollMetrics({ payroll: { totals, days }, isExtended }) {
+  const personCount = uniqBy(days, (day) => day.entry.user_id).length;
+  const shiftCount = uniq(days.map((day) => day.entry)).length;
+  return (
+    <div className="metric-cards">
+      <MetricCard
+        label="Hours worked"
+        value={formatHours(totals.worked_min)}
+        caption="After breaks"
+      />
+      <MetricCard
+        label="Shifts"
+        value={shiftCount}
+        caption={`By ${formatCount(personCount, "person", "people")}`}
+      />
+      {isExtended && (
+        <>
+          <MetricCard
+            label="Overtime hours"
+            value={formatHours(totals.overtime_min)}
+            caption={`And ${formatHours(totals.travel_min)} of travel`}
+          />
+          <MetricCard
+            label="Hours to approve"
+            value={formatHours(totals.worked_min - totals.approved_min)}
+            caption={`${formatHours(totals.approved_min)} approved`}
+          />
+        </>
+      )}
+    </div>
+  );
+}
+
+function UncountedNotice({ entries, timeZone }) {
+  return (
+    <Notice tone="warning">
+      <strong>{formatCount(entries.length, "shift is", "shifts are")} not counted</strong>
+      {entries.map((entry) => (
+        <p key={entry.id}>
+          {entry.person_name}, {formatDateTime(entry.start_at, timeZone)}:{" "}
+          {describeUncountedEntry(entry)}
+        </p>
+      ))}
+    </Notice>
+  );
+}
+
+export default function TimesheetsPage() {
+  const { company, membership, timeZone, today } = useSession();
+  const { filters, setFilters, bindFilter } = useFilters();
+  const [entriesToApprove, setEntriesToApprove] = useState(null);
+  const weekStart = getWeekStart(today);
+  const { from, to } = resolvePeriod(filters, {
+    from: addCalendarDays(weekStart, -7),
+    to: addCalendarDays(weekStart, 6),
+  });
+  const query = useReportQuery("timesheets", readTimesheets, { from, to });
+  const { data: periodEntries } = query;
+  const payroll = useMemo(() => {
+    const entries = (periodEntries ?? []).filter(
+      (entry) =>
+        (!filters.site_id || entry.site_id === filters.site_id) &&
+        (!filters.person_id || entry.user_id === filters.person_id),
+    );
+    return buildPayroll(entries, { from, to }, timeZone);
+  }, [periodEntries, filters, from, to, timeZone]);
+
+  const isExtended = company.extended_timesheets;
+  const canApprove = (entry) =>
+    isSubscriptionActive(company) && canApproveEntry(membership, company, entry);
+  const approvableEntries = uniq(payroll.days.map((day) => day.entry)).filter(canApprove);
+
+  function renderPayroll() {
+    if (payroll.rows.length === 0) {
+      return (
+        <EmptyState
+          icon="clock"
+          title="No hours in this period"
+          message="Choose other dates. People record their hours under Settings in the phone app."
+        />
+      );
+    }
+    return (
+      <>
+        <PayrollMetrics payroll={payroll} isExtended={isExtended} />
+        <PayrollTable rows={payroll.rows} canApprove={canApprove} onApprove={setEntriesToApprove} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <PageHeader title="Timesheets" subtitle={`Hours from ${formatPeriod({ from, to })}`}>
+        {approvableEntries.length > 0 && (
+          <Button
+            outlined
+            label="Approve all"
+            onClick={() => setEntriesToApprove(approvableEntries)}
+          />
+        )}
+        <TableExportButtons
+          name={`Payroll ${from} to ${to}`}
+          disabled={payroll.rows.length === 0}
+          buildTables={() => buildPayrollTables(payroll, { isExtended, timeZone })}
+        />
+      </PageHeader>
+      <search className="card filter-bar" aria-label="Filters">
+        <LocationFilters levelCount={1} filters={filters} onChange={setFilters} />
+        <SelectFilter
+          label="Person"
+          options={listDistinctOptions(
+            periodEntries ?? [],
+            "user_id",
+            (entry) => entry.person_name,
+          )}
+          {...bindFilter("person_id")}
+        />
+        <PeriodFilters period={{ from, to }} onChange={setFilters} />
+      </search>
+      {payroll.uncounted_entries.length > 0 && (
+        <UncountedNotice entries={payroll.uncounted_entries} timeZone={timeZone} />
+      )}
+      <QueryResult query={query} skeleton={<ReportSkeleton metricCount={isExtended ? 4 : 2} />}>
+        {renderPayroll}
+      </QueryResult>
+      {entriesToApprove && (
+        <ApprovalDialog entries={entriesToApprove} onClose={() => setEntriesToApprove(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,160 @@
+import { kebabCase } from "es-toolkit";
+import path from "node:path";
+import * as actions from "../../desktop/desktopActions.js";
+import { serveDesktopBuild } from "../../desktop/serveDesktopBuild.js";
+import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from "../../testLogins.js";
+
+const { chooseOption, clickButton, goToReport, openReport, startDownload, waitUntilLoaded } =
+  actions;
+
+const REPORT_TITLES = [
+  "Overview",
+  "Compliance report",
+  "Defects",
+  "Valuation",
+  "Timesheets",
+  "Audit trail",
+];
+const QUERY_URL_PATTERN = /documents:runQuery/;
+
+async function captureReports({ page, capture }, suffix) {
+  for (const title of REPORT_TITLES) {
+    await openReport(page, title);
+    await capture(`${title} ${suffix}`);
+  }
+}
+
+async function captureComplianceStates({ page, capture, outputDirectory }) {
+  await openReport(page, "Compliance report");
+  await chooseOption(page, "Site", "Riverside Estate");
+  await chooseOption(page, "Building", "Alder House");
+  await chooseOption(page, "Floor", "Floor 4");
+  await page.getByRole("cell", { name: "FD-402" }).click();
+  await capture("compliance filtered");
+  await page
+    .getByRole("button", { name: /Captured/ })
+    .first()
+    .click();
+  await capture("compliance photo");
+  await page.keyboard.press("Escape");
+  await clickButton(page, "Verify record");
+  await capture("verify record");
+  await page.keyboard.press("Escape");
+  await clickButton(page, "Handover archive");
+  await capture("handover options");
+  await clickButton(page, "Cancel");
+  await clickButton(page, "Export PDF");
+  await capture("pdf options");
+  const download = await startDownload(page, "Download PDF");
+  await download.saveAs(path.join(outputDirectory, "compliance-report.pdf"));
+  await clickButton(page, "More filters");
+  await page.getByLabel("As at").fill(`${new Date().getFullYear() - 1}-12-01`);
+  await page.getByText("This is the position").waitFor();
+  await capture("compliance as at");
+
+  await page.route(QUERY_URL_PATTERN, () => {});
+  await clickButton(page, "XLSX");
+  await capture("export progress");
+  await clickButton(page, "Cancel");
+  await page.route(QUERY_URL_PATTERN, (route) => route.abort());
+  await clickButton(page, "XLSX");
+  await page.getByRole("alert").waitFor();
+  await capture("export error");
+}
+
+async function captureDetails({ page, capture }) {
+  await openReport(page, "Defects");
+  await clickButton(page, "No access");
+  await capture("defects no access");
+  for (const title of ["Valuation", "Timesheets"]) {
+    await openReport(page, title);
+    await page.locator(".p-row-toggler").first().click();
+    await capture(`${title} expanded`);
+  }
+  await clickButton(page, "Approve all");
+  await capture("timesheets approval");
+  await clickButton(page, "Cancel");
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await captureReports({ page, capture }, "narrow");
+}
+
+/** Reloads with every list query handed to `handleRoute`, except the one that opens the company. */
+async function reloadWithRoute(page, handleRoute) {
+  await page.route(QUERY_URL_PATTERN, (route) =>
+    route.request().postData().includes('"memberships"') ? route.continue() : handleRoute(route),
+  );
+  await page.reload();
+}
+
+const SCENES = [
+  { login: "companyAdmin", run: (scene) => captureReports(scene, "") },
+  { login: "companyAdmin", run: captureComplianceStates },
+  { login: "companyAdmin", run: captureDetails },
+  { login: "emptyAdmin", run: (scene) => captureReports(scene, "empty") },
+  { login: "guest", run: ({ capture }) => capture("overview guest") },
+  { login: "lapsedAdmin", run: ({ capture }) => capture("overview lapsed") },
+  {
+    login: "companyAdmin",
+    async run(scene) {
+      await reloadWithRoute(scene.page, (route) => route.abort());
+      await captureReports(scene, "error");
+    },
+  },
+  {
+    login: "companyAdmin",
+    async run({ page, capture }) {
+      await reloadWithRoute(page, () => {});
+      for (const title of REPORT_TITLES) {
+        await goToReport(page, title);
+        await capture(`${title} loading`, { isLoading: true });
+      }
+    },
+  },
+  {
+    async run({ page, capture }) {
+      await capture("sign in");
+      await actions.signIn(page, TEST_LOGINS.consultant.email, "wrong");
+      await page.getByRole("alert").waitFor();
+      await capture("sign in refused");
+      await actions.signIn(page, TEST_LOGINS.consultant.email, TEST_LOGIN_PASSWORD);
+      await page.getByRole("heading", { name: "Choose a company" }).waitFor();
+      await capture("company picker");
+    },
+  },
+];
+
+async function captureScene({ login, run }, { browser, url, outputDirectory }) {
+  const page = await browser.newPage({ viewport: actions.DESKTOP_VIEWPORT, locale: "en-GB" });
+
+  async function capture(name, { isLoading = false } = {}) {
+    if (!isLoading) {
+      await page.waitForFunction(
+        () =>
+          !document.querySelector(".p-skeleton") &&
+          [...document.querySelectorAll(".stored-image")].every(
+            (box) => box.querySelector("img")?.complete,
+          ),
+      );
+    }
+    const filePath = path.join(outputDirectory, `${kebabCase(name)}.png`);
+    await page.screenshot({ path: filePath, animations: "disabled" });
+  }
+
+  await page.goto(url);
+  await page.getByLabel("E-mail").waitFor();
+  if (login) {
+    await actions.signIn(page, TEST_LOGINS[login].email, TEST_LOGIN_PASSWORD);
+    await waitUntilLoaded(page);
+  }
+  await run({ page, capture, outputDirectory });
+  await page.close();
+}
+
+export async function captureOwnPages({ browser, ports, outputDirectory }) {
+  const { url, stop } = await serveDesktopBuild(ports);
+  try {
+    for (const scene of SCENES) await captureScene(scene, { browser, url, outputDirectory });
+  } finally {
+    await stop();
+  }
+}
