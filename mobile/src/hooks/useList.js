@@ -12,6 +12,7 @@ import { useSession } from "./useSession.js";
 import { useWorkspace } from "./useWorkspace.js";
 
 const NO_ROWS = [];
+const SLOW_LOAD_MS = 4000;
 
 function getStatus({ state, rows, isOnline }) {
   if (state?.rows || rows.length > 0) return "ready";
@@ -53,6 +54,15 @@ export function useList(query, params = {}) {
     [serverRows, changes, request],
   );
 
+  const status = request ? getStatus({ state, rows, isOnline }) : "ready";
+
+  // A listener on a dead link reports nothing, so a slow load is the only sign of one.
+  useEffect(() => {
+    if (status !== "loading") return undefined;
+    const timer = setTimeout(() => dispatch(checkConnection()), SLOW_LOAD_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, status]);
+
   const { run, isRunning } = useAction(async () => {
     // The connection check reads the membership, which decides what the list may hold.
     if (request && (await dispatch(checkConnection()))) await lists.refresh(query, params);
@@ -60,7 +70,7 @@ export function useList(query, params = {}) {
 
   return {
     rows,
-    status: request ? getStatus({ state, rows, isOnline }) : "ready",
+    status,
     isComplete: Boolean(state?.rows),
     error: state?.error ?? null,
     refresh: run,
