@@ -1,7 +1,7 @@
 import { kebabCase } from "es-toolkit";
 import path from "node:path";
 import { createPhoneDriver } from "./createPhoneDriver.js";
-import { applyVariant, captureVariant, VARIANTS } from "./variants.js";
+import { applyVariant, captureVariant, DEVICE_SCALE_FACTOR, VARIANTS } from "./variants.js";
 
 const ACTION_TIMEOUT_MS = 25_000;
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
@@ -9,7 +9,7 @@ const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 async function openPhonePage(browser) {
   const context = await browser.newContext({
     viewport: VARIANTS.light.viewport,
-    deviceScaleFactor: 2,
+    deviceScaleFactor: DEVICE_SCALE_FACTOR,
     hasTouch: true,
     locale: "en-GB",
     timezoneId: "Europe/London",

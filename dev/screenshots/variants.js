@@ -3,6 +3,7 @@ const DEFAULTS = { viewport: PHONE_VIEWPORT, colorScheme: "light", textScale: 1 
 const IDLE_MS = 300;
 const IDLE_TIMEOUT_MS = 5000;
 
+export const DEVICE_SCALE_FACTOR = 2;
 export const VARIANTS = {
   light: DEFAULTS,
   dark: { ...DEFAULTS, colorScheme: "dark" },

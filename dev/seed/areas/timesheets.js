@@ -37,7 +37,10 @@ function buildEntry(seed, member, dayOffset, { site, start, end, ...details }) {
   };
 }
 
-/** Two weeks of weekday shifts for both operatives, approved up to the start of this week. */
+/**
+ * Two weeks of weekday shifts for both operatives, approved up to the start of this week. The second
+ * operative forgot to clock out of her last one.
+ */
 export default async function seedTimesheets(seed) {
   const { operative, secondOperative, companyAdmin } = seed.members;
   const entries = range(-SEEDED_DAY_COUNT, 0).flatMap((dayOffset) => {
@@ -48,15 +51,19 @@ export default async function seedTimesheets(seed) {
       buildEntry(seed, secondOperative, dayOffset, SHIFTS_BY_WEEKDAY.at(-1 - weekdayIndex)),
     ];
   });
+  const lastEntry = entries.at(-1);
+  lastEntry.end_at = null;
   await seed.writeDocuments("timesheets", entries);
   for (const entry of entries) {
     await applyTimesheetChange({
       id: entry.id,
       before: null,
-      after: { ...entry, updated_at: entry.end_at },
+      after: { ...entry, updated_at: entry.start_at },
     });
   }
-  const earlierEntries = entries.filter((entry) => entry.start_at < getWeekStart(seed.today));
+  const earlierEntries = entries.filter(
+    (entry) => entry.end_at && entry.end_at < getWeekStart(seed.today),
+  );
   await seed.runCommand(companyAdmin, "approveTimesheets", {
     timesheet_ids: earlierEntries.map((entry) => entry.id),
   });

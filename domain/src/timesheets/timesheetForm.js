@@ -89,7 +89,7 @@ function describePeriod({ start_at, end_at }, timeZone) {
 }
 
 /** Why the user may not save `entry` among their `entries`: `{ field, message }`, or null. */
-export function findEntryProblem(entry, { entries, now, timeZone }) {
+function findEntryProblem(entry, { entries, now, timeZone }) {
   const buildProblem = (field, code, details) => ({
     field,
     message: getErrorMessage({ code, details }),
@@ -128,4 +128,15 @@ export function createEntryFormSchema({ entry, entries, now, timeZone }) {
       return fields;
     },
   );
+}
+
+/** Turns the break and the note that the user confirms into the changes that end `entry` at `endAt`. */
+export function createClockOutSchema(entry, endAt) {
+  return formFieldsSchema.pick({ break_min: true, note: true }).transform((values, context) => {
+    const changes = { ...values, end_at: endAt, break_started_at: null };
+    const code = findEntryError({ ...entry, ...changes });
+    if (code)
+      context.addIssue({ code: "custom", path: ["break_min"], message: getErrorMessage({ code }) });
+    return changes;
+  });
 }

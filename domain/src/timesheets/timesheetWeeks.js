@@ -34,6 +34,15 @@ export function getEntryStartRange(startDate, endDate, timeZone) {
   };
 }
 
+/** Whether `entry` starts in the period, or starts before it and runs into it. */
+export function hasTimeInPeriod({ start_at, end_at }, { startDate, endDate }, timeZone) {
+  const periodStart = getInstant(startDate, "00:00", timeZone);
+  const periodEnd = getInstant(addCalendarDays(endDate, 1), "00:00", timeZone);
+  return (
+    start_at < periodEnd && (start_at >= periodStart || (end_at !== null && end_at > periodStart))
+  );
+}
+
 /** The week from the Monday `weekStart`: the totals of `sumMinutes`, and the same for its `days`. */
 export function summarizeWeek(entries, weekStart, timeZone) {
   const rows = entries.filter(isEntryCounted).flatMap((entry) => splitEntryByDay(entry, timeZone));

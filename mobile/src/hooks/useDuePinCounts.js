@@ -1,0 +1,27 @@
+import { companySummariesQuery, siteSummariesQuery } from "@threadmark/api";
+import { mergePinCounts, summarizePinCounts } from "@threadmark/domain";
+import { groupBy } from "es-toolkit";
+import { useMemo } from "react";
+import { useToday } from "./useClock.js";
+import { useList } from "./useList.js";
+
+/**
+ * A `{ id, overdue, due_soon }` for each unarchived site that has such pins, or with `siteId` for each
+ * of that site's drawings. It reads summaries, never pins.
+ */
+export function useDuePinCounts(siteId) {
+  const today = useToday();
+  const list = useList(siteId ? siteSummariesQuery : companySummariesQuery, { site_id: siteId });
+  const rows = useMemo(() => {
+    const summaries = list.rows.filter((summary) => !summary.archived);
+    const groups = groupBy(summaries, (summary) => (siteId ? summary.drawing_id : summary.site_id));
+    return Object.entries(groups)
+      .map(([id, group]) => {
+        const counts = mergePinCounts(group.map((summary) => summary.counts));
+        const { overdue, due_soon } = summarizePinCounts(counts, today);
+        return { id, overdue, due_soon };
+      })
+      .filter((row) => row.overdue + row.due_soon > 0);
+  }, [list.rows, siteId, today]);
+  return { ...list, rows };
+}

@@ -1,0 +1,1 @@
+export const TASK_ROUTES = { TaskDetail: "TaskDetail", DuePins: "DuePins" };

@@ -1,0 +1,158 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import {
+  addCalendarDays,
+  countDaysBetween,
+  createEntryFormSchema,
+  getEntryFormValues,
+  getNewEntryFormValues,
+  isEntryOpen,
+} from "@threadmark/domain";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
+import ControlledField from "../../components/inputs/ControlledField.jsx";
+import ControlledTextField from "../../components/inputs/ControlledTextField.jsx";
+import DateTimeField from "../../components/inputs/DateTimeField.jsx";
+import FieldRow from "../../components/inputs/FieldRow.jsx";
+import SelectField from "../../components/inputs/SelectField.jsx";
+import AppText from "../../components/ui/AppText.jsx";
+import Card from "../../components/ui/Card.jsx";
+import { useAction } from "../../hooks/useAction.js";
+import { useGetNow, useToday } from "../../hooks/useClock.js";
+import { useSession } from "../../hooks/useSession.js";
+import { useSiteOptions } from "../../hooks/useSiteOptions.js";
+import { useOwnTimesheets, useTimesheetActions } from "../../hooks/useTimesheets.js";
+import FormScreen from "../shared/FormScreen.jsx";
+
+const MINUTES_PROPS = { suffix: "min", placeholder: "0", keyboardType: "number-pad" };
+
+/** Edits `entry`, or adds one on `date` with `site_id` suggested. */
+export default function EntryFormScreen({ route }) {
+  const { entry, date, site_id } = route.params;
+  const { company, timeZone } = useSession();
+  const getNow = useGetNow();
+  const today = useToday();
+  const sites = useSiteOptions(entry?.site_id);
+  const { createEntry, updateEntry } = useTimesheetActions();
+  const suggestedSiteId = sites.options.some((option) => option.value === site_id) ? site_id : null;
+  const defaultValues = entry
+    ? getEntryFormValues(entry, timeZone)
+    : getNewEntryFormValues({ date, site_id: suggestedSiteId });
+  const [startDate, setStartDate] = useState(defaultValues.start_date);
+  const { entries } = useOwnTimesheets(startDate, addCalendarDays(startDate, 1));
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const [isRemoved, setIsRemoved] = useState(false);
+  const form = useForm({
+    defaultValues,
+    resolver: (...resolverArguments) =>
+      zodResolver(createEntryFormSchema({ entry, entries, now: getNow(), timeZone }))(
+        ...resolverArguments,
+      ),
+  });
+  const { control } = form;
+
+  const removal = useAction(async () => {
+    await updateEntry(entry, { archived: true }, "Hours removed");
+    setIsRemoved(true);
+  });
+
+  // The end keeps its distance from the start, so a shift moves to another day in one step.
+  function handleStartDateChange(newDate) {
+    form.setValue(
+      "end_date",
+      addCalendarDays(form.getValues("end_date"), countDaysBetween(startDate, newDate)),
+    );
+    setStartDate(newDate);
+  }
+
+  // One rule can span several fields, so a change to any of them may clear another's error.
+  const handleTimeChange = () => form.clearErrors();
+  const dateProps = { as: DateTimeField, control, maximumDate: today, onChange: handleTimeChange };
+  const timeProps = {
+    as: DateTimeField,
+    control,
+    mode: "time",
+    placeholder: "Choose",
+    onChange: handleTimeChange,
+  };
+
+  return (
+    <FormScreen
+      title={entry ? "Edit hours" : "Add hours"}
+      actions={[
+        entry && { label: "Remove", tone: "danger", onPress: () => setIsConfirmingRemoval(true) },
+      ]}
+      saveLabel="Save hours"
+      savedMessage="Hours saved"
+      form={form}
+      isFinished={isRemoved}
+      onSave={(fields) =>
+        entry ? updateEntry(entry, fields, "Hours changed") : createEntry(fields)
+      }
+    >
+      <Card>
+        <ControlledField
+          as={SelectField}
+          control={control}
+          name="site_id"
+          label="Site"
+          options={sites.options}
+        />
+        <FieldRow>
+          <ControlledField
+            {...dateProps}
+            name="start_date"
+            label="Start date"
+            onChange={handleStartDateChange}
+          />
+          <ControlledField {...timeProps} name="start_time" label="Start time" />
+        </FieldRow>
+        <FieldRow>
+          <ControlledField {...dateProps} name="end_date" label="End date" />
+          <ControlledField
+            {...timeProps}
+            name="end_time"
+            label="End time"
+            isClearable={entry && isEntryOpen(entry)}
+          />
+        </FieldRow>
+        <ControlledTextField control={control} name="break_min" label="Break" {...MINUTES_PROPS} />
+      </Card>
+      {company.extended_timesheets && (
+        <Card>
+          <FieldRow>
+            <ControlledTextField
+              control={control}
+              name="overtime_min"
+              label="Overtime"
+              {...MINUTES_PROPS}
+            />
+            <ControlledTextField
+              control={control}
+              name="travel_min"
+              label="Travel"
+              {...MINUTES_PROPS}
+            />
+          </FieldRow>
+          <AppText variant="caption" tone="secondary">
+            Both are part of the hours above. The rest counts as standard time.
+          </AppText>
+        </Card>
+      )}
+      <Card>
+        <ControlledTextField control={control} name="note" label="Note" multiline />
+      </Card>
+      <ConfirmDialog
+        visible={isConfirmingRemoval && !isRemoved}
+        destructive
+        title="Remove these hours?"
+        message="They leave your total. The change stays on your company's record."
+        confirmLabel="Remove"
+        busy={removal.isRunning}
+        error={removal.error}
+        onConfirm={removal.run}
+        onDismiss={() => setIsConfirmingRemoval(false)}
+      />
+    </FormScreen>
+  );
+}

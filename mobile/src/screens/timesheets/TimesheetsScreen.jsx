@@ -1,0 +1,109 @@
+import { hasTimeInPeriod, isAdmin, summarizeWeek } from "@threadmark/domain";
+import Banner from "../../components/ui/Banner.jsx";
+import Card from "../../components/ui/Card.jsx";
+import ListBody from "../../components/ui/ListBody.jsx";
+import { useNow } from "../../hooks/useClock.js";
+import { useSession } from "../../hooks/useSession.js";
+import { useSiteOptions } from "../../hooks/useSiteOptions.js";
+import { useOwnTimesheets } from "../../hooks/useTimesheets.js";
+import AppScreen from "../shared/AppScreen.jsx";
+import ClockFooter from "./ClockFooter.jsx";
+import EntryRow from "./EntryRow.jsx";
+import { TIMESHEET_ROUTES } from "./routeNames.js";
+import ShiftCard from "./ShiftCard.jsx";
+import { useWeek } from "./useWeek.js";
+import WeekPicker from "./WeekPicker.jsx";
+import WeekSummary from "./WeekSummary.jsx";
+
+const EMPTY_STATE = {
+  compact: true,
+  icon: "clock-outline",
+  title: "No finished shifts this week",
+  message: "Clock in when you reach site, or add hours afterwards.",
+};
+
+export default function TimesheetsScreen({ navigation }) {
+  const { membership, company, timeZone, isReadOnly } = useSession();
+  const now = useNow();
+  const week = useWeek();
+  const { getSiteName } = useSiteOptions();
+  const clock = useOwnTimesheets(week.startDate, week.endDate);
+  const { list, entries, openEntry } = clock;
+  const rows = entries
+    .filter((entry) => entry !== openEntry && hasTimeInPeriod(entry, week, timeZone))
+    .reverse();
+
+  const addEntry = () =>
+    navigation.navigate(TIMESHEET_ROUTES.TimesheetEntry, {
+      date: week.offset === 0 ? week.today : week.startDate,
+      site_id: clock.latestEntry?.site_id,
+    });
+  const editEntry = (entry) => navigation.navigate(TIMESHEET_ROUTES.TimesheetEntry, { entry });
+  const getEditHandler = (entry) =>
+    isReadOnly || entry.approved_at ? undefined : () => editEntry(entry);
+
+  const header = (
+    <>
+      {openEntry && (
+        <ShiftCard
+          entry={openEntry}
+          siteName={getSiteName(openEntry.site_id)}
+          now={now}
+          onPress={getEditHandler(openEntry)}
+        />
+      )}
+      <Card>
+        <WeekPicker week={week} />
+        {list.status === "ready" && (
+          <WeekSummary
+            summary={summarizeWeek(entries, week.startDate, timeZone)}
+            today={week.today}
+            isExtended={company.extended_timesheets}
+          />
+        )}
+      </Card>
+      {list.status === "ready" && !list.isComplete && (
+        <Banner
+          rounded
+          icon="cloud-off-outline"
+          message="Only hours recorded on this phone are shown until it connects."
+        />
+      )}
+    </>
+  );
+  const actions = [
+    isAdmin(membership) && {
+      icon: "account-multiple-outline",
+      label: "Team hours",
+      onPress: () => navigation.navigate(TIMESHEET_ROUTES.TeamHours),
+    },
+    openEntry && !isReadOnly && { icon: "plus", label: "Add hours", onPress: addEntry },
+  ];
+
+  return (
+    <AppScreen
+      title="Timesheets"
+      subtitle={membership.display_name}
+      actions={actions}
+      footer={
+        !isReadOnly && (
+          <ClockFooter clock={clock} now={now} onAddEntry={addEntry} onEditEntry={editEntry} />
+        )
+      }
+    >
+      <ListBody
+        list={list}
+        sections={[{ title: "Shifts", rows }]}
+        header={header}
+        empty={EMPTY_STATE}
+        renderRow={(entry) => (
+          <EntryRow
+            entry={entry}
+            siteName={getSiteName(entry.site_id)}
+            onPress={getEditHandler(entry)}
+          />
+        )}
+      />
+    </AppScreen>
+  );
+}

@@ -1,0 +1,1 @@
+export const TIMESHEET_ROUTES = { TimesheetEntry: "TimesheetEntry", TeamHours: "TeamHours" };
