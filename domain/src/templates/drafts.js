@@ -1,6 +1,7 @@
 import { maxBy } from "es-toolkit";
 import { hasEnteredRateLines } from "../pricing/editableLines.js";
 import { isAnswered } from "./answers.js";
+import { suggestOutcome } from "./findings.js";
 
 /** A draft with nothing in it. Its `id` becomes the history's `client_uuid`. */
 export function buildDraft({ id, pin, template }) {
@@ -26,18 +27,19 @@ export function buildDraft({ id, pin, template }) {
 }
 
 /** A draft that starts as a copy of `history`. `media` and `rate_lines` are its own copies. */
-export function buildCorrectionDraft({ history, media, rate_lines, ...draftDetails }) {
-  const photoKeys = draftDetails.template.fields
+export function buildCorrectionDraft({ id, pin, template, history, media, rate_lines }) {
+  const photoKeys = template.fields
     .filter((field) => field.type === "photo")
     .map((field) => field.key);
   return {
-    ...buildDraft(draftDetails),
+    ...buildDraft({ id, pin, template }),
     answers: Object.fromEntries(
       Object.entries(history.answers).filter(([key]) => !photoKeys.includes(key)),
     ),
     media,
     rate_lines,
-    outcome: history.outcome,
+    // An outcome that was only the suggestion keeps following the answers as they are corrected.
+    outcome: history.outcome === suggestOutcome(template, history.answers) ? null : history.outcome,
     outcome_reason: history.outcome_reason ?? "",
     used_all_checks_pass: history.used_all_checks_pass,
     supersedes_id: history.id,
@@ -45,9 +47,10 @@ export function buildCorrectionDraft({ history, media, rate_lines, ...draftDetai
   };
 }
 
-/** False until the user has entered something, so that opening a form leaves no draft. */
+/** False until the user enters or saves something, so that opening a form leaves no draft. */
 export function hasDraftContent(draft) {
   return (
+    draft.state === "saved_for_later" ||
     Object.values(draft.answers).some(isAnswered) ||
     draft.media.length > 0 ||
     hasEnteredRateLines(draft.rate_lines) ||

@@ -11,6 +11,7 @@ import { useHistoryContext } from "../../hooks/useHistoryContext.js";
 import { combineLists } from "../../hooks/useList.js";
 import { useSession } from "../../hooks/useSession.js";
 import { ROUTES } from "../../navigation/routeNames.js";
+import HistoryPriceCard from "../pricing/HistoryPriceCard.jsx";
 import AppScreen from "../shared/AppScreen.jsx";
 import { buildRepairTaskParams } from "./buildRepairTaskParams.js";
 import HistoryAnswers from "./HistoryAnswers.jsx";
@@ -98,6 +99,7 @@ export default function HistoryDetailScreen({ navigation, route: { params } }) {
               />
               <HistorySummaryCard history={history} template={template} />
               <HistoryAnswers history={history} template={template} />
+              <HistoryPriceCard history={history} />
             </>
           )}
         </ListStateView>

@@ -12,6 +12,7 @@ import AppScreen from "../shared/AppScreen.jsx";
 import AssetCard from "./AssetCard.jsx";
 import CorrectionCard from "./CorrectionCard.jsx";
 import DraftMediaGrid, { GeneralMediaCard } from "./DraftMediaGrid.jsx";
+import DraftPrice from "./DraftPrice.jsx";
 import FormBanners from "./FormBanners.jsx";
 import LeaveDialogs from "./LeaveDialogs.jsx";
 import OutcomeCard from "./OutcomeCard.jsx";
@@ -52,7 +53,7 @@ export default function HistoryForm({ context, template, initialDraft, params, o
       icon: "swap-horizontal",
       onPress: () => setIsTemplateSheetVisible(true),
     },
-    ...round.menuItems.map((item) => ({ ...item, onPress: () => exit.saveAndLeave(item.onPress) })),
+    ...round.menuItems.map((item) => ({ ...item, onPress: () => exit.keepAndLeave(item.onPress) })),
   ];
 
   return (
@@ -93,7 +94,7 @@ export default function HistoryForm({ context, template, initialDraft, params, o
           ) : (
             <AssetCard
               context={context}
-              onOpenPlan={round.isInRound ? () => exit.saveAndLeave(round.openPlan) : null}
+              onOpenPlan={round.isInRound ? () => exit.keepAndLeave(round.openPlan) : null}
             />
           )}
           {!isCorrection && !restrictionCode && (
@@ -121,6 +122,12 @@ export default function HistoryForm({ context, template, initialDraft, params, o
             pin={pin}
             registerView={registerView}
           />
+          <DraftPrice
+            control={form.control}
+            template={template}
+            appliesLinks={!isCorrection}
+            registerView={registerView}
+          />
         </View>
       </ScrollBody>
       <TemplateSheet
@@ -130,7 +137,7 @@ export default function HistoryForm({ context, template, initialDraft, params, o
         pin={pin}
         hasDraft={draft.isStored}
         onSelect={(template_id) =>
-          exit.saveAndLeave(() => navigation.setParams({ template_id, draft_id: undefined }))
+          exit.keepAndLeave(() => navigation.setParams({ template_id, draft_id: undefined }))
         }
         onDismiss={() => setIsTemplateSheetVisible(false)}
       />

@@ -13,12 +13,11 @@ export default function HistoryNotices({ history, template, histories, onOpenHis
       title: "Not sent.",
       message: "It is kept on this phone. Sync queue, in Settings, says why.",
     },
-    history.sync_state &&
-      !["failed", "sent"].includes(history.sync_state) && {
-        icon: "cloud-upload-outline",
-        title: "Waiting to sync.",
-        message: "It is saved on this phone.",
-      },
+    history.sync_state === "waiting" && {
+      icon: "cloud-upload-outline",
+      title: "Waiting to sync.",
+      message: "It is saved on this phone.",
+    },
     history.validation_error && {
       tone: "danger",
       icon: "alert-circle-outline",

@@ -16,7 +16,7 @@ export default function HistorySummaryCard({ history, template }) {
     ["Recorded by", history.created_by_name],
     ["Template", `Version ${history.template_version}`],
     ["Corrected", history.supersedes_id && formatDateTime(history.created_at, timeZone)],
-    ["Synced", !history.sync_state && formatDateTime(history.received_at, timeZone)],
+    ["Synced", history.received_at && formatDateTime(history.received_at, timeZone)],
   ].filter(([, value]) => value);
 
   return (

@@ -39,6 +39,8 @@ export function useFormExit({ isStored, isEdited, saveForLater, discard }) {
     prompt,
     leave,
     saveAndLeave: saveAction.run,
+    /** Leaves without a question, keeping the draft only if there is one. */
+    keepAndLeave: (navigate) => (isStored || isEdited ? saveAction.run(navigate) : leave(navigate)),
     discardAction,
     requestDiscard: () =>
       isStored || isEdited ? setPrompt({ kind: "discard", navigate: goBack }) : leave(),
