@@ -1,2 +1,4 @@
+export * from "./labelSheets.js";
+export * from "./tagAccess.js";
 export * from "./tagCodes.js";
 export * from "./tagSchemas.js";

@@ -1,0 +1,62 @@
+const ADD_BUTTON = "Add to Photos and video";
+
+async function openDoor(phone) {
+  await phone.signIn("operative");
+  await phone.tapEach("Scan tag", "Enter code");
+  await phone.type("Label code", "7K4-M2Q");
+  await phone.tap("Find pin");
+}
+
+/** Drags through points given as fractions of the photo. */
+async function drawOnPhoto({ page }, ...points) {
+  const box = await page.getByTestId("markup-canvas").boundingBox();
+  const moveTo = ([x, y]) =>
+    page.mouse.move(box.x + x * box.width, box.y + y * box.height, { steps: 3 });
+  await moveTo(points[0]);
+  await page.mouse.down();
+  for (const point of points.slice(1)) await moveTo(point);
+  await page.mouse.up();
+}
+
+export default {
+  async "taking and marking up a photo"(phone) {
+    await openDoor(phone);
+    await phone.tapEach("Add history", ADD_BUTTON);
+    await phone.capture("camera");
+    await phone.tap("Take photo");
+    await phone.waitFor("Retake");
+    await phone.capture("retake or keep");
+    await phone.tapEach("Keep and add another", "Video", "Start recording");
+    await phone.waitFor("0:58 left");
+    await phone.capture("recording");
+    await phone.tapEach("Stop recording", "Keep");
+    await phone.waitFor("Video 2");
+    await phone.tapEach("Photo 1", "Mark up");
+    await drawOnPhoto(phone, [0.9, 0.35], [0.72, 0.5]);
+    await phone.tapEach("Circle", "Yellow");
+    await drawOnPhoto(phone, [0.26, 0.17], [0.5, 0.17]);
+    await phone.tapEach("Freehand", "White");
+    await drawOnPhoto(phone, [0.28, 0.9], [0.4, 0.87], [0.5, 0.9], [0.6, 0.87], [0.72, 0.9]);
+    await phone.capture("markup");
+    await phone.tap("Save markup");
+    await phone.capture("draft photo");
+    await phone.tap("Close");
+    await phone.scrollTo("Video 2");
+    await phone.capture("media in a draft");
+  },
+
+  async "a saved photo"(phone) {
+    await openDoor(phone);
+    await phone.tap("Photo 1");
+    await phone.capture("viewer");
+    await phone.page.getByTestId("fitted-frame").dblclick();
+    await phone.capture("viewer zoomed");
+  },
+
+  async "a denied camera"(phone) {
+    await openDoor(phone);
+    await phone.page.evaluate(() => window.threadmarkDevice.setCameraPermission(false));
+    await phone.tapEach("Add history", ADD_BUTTON);
+    await phone.capture("camera denied");
+  },
+};

@@ -1,0 +1,75 @@
+/** Calls one of the stand-in device's controls in the page. */
+function controlDevice(phone, name, value) {
+  return phone.page.evaluate(
+    ([control, argument]) => window.threadmarkDevice[control](argument),
+    [name, value],
+  );
+}
+
+async function scanCode(phone, code) {
+  await phone.page.waitForFunction(() => window.threadmarkDevice.isCameraScanning());
+  await controlDevice(phone, "scanBarcode", code);
+}
+
+export default {
+  async "scanning an unknown tag"(phone) {
+    await phone.signIn("operative");
+    await phone.tap("Scan tag");
+    await phone.capture("scan tag");
+    await phone.tap("Read NFC");
+    await phone.capture("nfc");
+    await phone.tap("Enter code instead");
+    await phone.type("Label code", "ng-2001");
+    await phone.capture("enter code");
+    await phone.tap("Find pin");
+    await phone.waitFor("Unknown tag");
+    await phone.capture("unknown tag");
+    await phone.tapEach(
+      "Attach to a pin",
+      "Site",
+      "Riverside Estate",
+      "Drawing",
+      "Alder House · Floor 4",
+    );
+    await phone.waitFor("FD-402");
+    await phone.capture("choose pin");
+  },
+
+  async "moving a tag"(phone) {
+    await phone.signIn("operative");
+    await phone.tap("Scan tag");
+    await scanCode(phone, "7K4-M2Q");
+    await phone.tapEach("Attach tag", "2 tags on this pin");
+    await phone.capture("tags on a pin");
+    await phone.tap("Close");
+    await scanCode(phone, "NG-1044");
+    await phone.waitFor("Move the tag?");
+    await phone.capture("move tag");
+  },
+
+  async "scanning with nothing allowed"(phone) {
+    await phone.signIn("operative");
+    await controlDevice(phone, "setCameraPermission", false);
+    await controlDevice(phone, "setNfcAvailability", "off");
+    await phone.goOffline();
+    await phone.tap("Scan tag");
+    await phone.capture("camera denied");
+    await phone.tap("Read NFC");
+    await phone.capture("nfc off");
+  },
+
+  async "printing labels"(phone) {
+    await phone.signIn("siteAdmin");
+    await phone.tapEach("Scan tag", "Print labels");
+    await phone.capture("blank labels");
+    await phone.tapEach(
+      "For a drawing",
+      "Site",
+      "Riverside Estate",
+      "Drawing",
+      "Alder House · Floor 4",
+    );
+    await phone.waitFor("will get a new QR tag");
+    await phone.capture("labels for a drawing");
+  },
+};

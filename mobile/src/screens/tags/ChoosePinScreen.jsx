@@ -1,0 +1,104 @@
+import { drawingTagsQuery } from "@threadmark/api";
+import { compareText, formatTag, matchesSearch } from "@threadmark/domain";
+import { useMemo, useState } from "react";
+import SelectField from "../../components/inputs/SelectField.jsx";
+import Badge from "../../components/ui/Badge.jsx";
+import ListBody from "../../components/ui/ListBody.jsx";
+import ListRow from "../../components/ui/ListRow.jsx";
+import SearchField from "../../components/ui/SearchField.jsx";
+import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
+import { useToast } from "../../components/ui/useToast.js";
+import { useAction } from "../../hooks/useAction.js";
+import { useDrawingPins } from "../../hooks/useDrawingPins.js";
+import { combineLists, useList } from "../../hooks/useList.js";
+import { useStoredValue } from "../../hooks/useStoredValue.js";
+import { useTags } from "../../hooks/useTags.js";
+import { ROUTES } from "../../navigation/routeNames.js";
+import { DISCIPLINE_ICONS } from "../../styles/index.js";
+import AppScreen from "../shared/AppScreen.jsx";
+import { useDrawingChoice } from "./useDrawingChoice.js";
+
+export const CHOOSE_PIN_ROUTE = "ChoosePinForTag";
+
+function getEmptyState({ place, searchText }) {
+  if (!place)
+    return {
+      icon: "floor-plan",
+      title: "Choose a drawing",
+      message: "Its pins will be listed here.",
+    };
+  if (searchText)
+    return { icon: "magnify", title: "No matching pins", message: "Try part of the reference." };
+  return {
+    icon: "map-marker-outline",
+    title: "No pins on this drawing",
+    message: "Open the drawing and drop a pin, then attach the tag to it.",
+  };
+}
+
+/** Attaches the unknown tag in `route.params` (`{ code, kind }`) to a pin that the user finds. */
+export default function ChoosePinScreen({ navigation, route: { params: tag } }) {
+  const showToast = useToast();
+  const { attachTag } = useTags();
+  // Labels go on one floor after another, so the last drawing is the likely one.
+  const [lastPlace, saveLastPlace] = useStoredValue("lastTaggedDrawing");
+  const { place, list, siteField, drawingField } = useDrawingChoice(lastPlace);
+  const pins = useDrawingPins(place);
+  const tags = useList(drawingTagsQuery, place);
+  const [searchText, setSearchText] = useState("");
+  const [selectedPin, setSelectedPin] = useState(null);
+
+  const taggedPinIds = useMemo(() => new Set(tags.rows.map((row) => row.pin_id)), [tags.rows]);
+  const sortedPins = useMemo(
+    () =>
+      pins.rows
+        .filter((pin) => !pin.archived)
+        .sort((left, right) => compareText(left.asset_ref, right.asset_ref)),
+    [pins.rows],
+  );
+
+  const attachment = useAction(async () => {
+    await saveLastPlace(place);
+    await attachTag(selectedPin, tag);
+    showToast(`Tag attached to ${selectedPin.asset_ref}`);
+    navigation.replace(ROUTES.PinDetail, { ...place, pin_id: selectedPin.id });
+  });
+
+  return (
+    <AppScreen title="Attach to a pin" subtitle={formatTag(tag)}>
+      <ListBody
+        list={combineLists(list, pins)}
+        rows={sortedPins.filter((pin) => matchesSearch(searchText, pin.asset_ref, pin.description))}
+        header={
+          <>
+            <SelectField {...siteField} />
+            <SelectField {...drawingField} />
+            {sortedPins.length > 0 && (
+              <SearchField label="Search pins" value={searchText} onChangeText={setSearchText} />
+            )}
+          </>
+        }
+        empty={{ compact: true, ...getEmptyState({ place, searchText }) }}
+        renderRow={(pin) => (
+          <ListRow
+            icon={DISCIPLINE_ICONS[pin.discipline]}
+            title={pin.asset_ref}
+            subtitle={pin.description}
+            trailing={taggedPinIds.has(pin.id) && <Badge icon="tag-outline" label="Tagged" />}
+            onPress={() => setSelectedPin(pin)}
+          />
+        )}
+      />
+      <ConfirmDialog
+        visible={selectedPin !== null}
+        title={`Attach to ${selectedPin?.asset_ref}?`}
+        message={`Scanning ${formatTag(tag)} will open this pin.`}
+        confirmLabel="Attach tag"
+        busy={attachment.isRunning}
+        error={attachment.error}
+        onConfirm={attachment.run}
+        onDismiss={() => setSelectedPin(null)}
+      />
+    </AppScreen>
+  );
+}

@@ -1,0 +1,150 @@
+import { formatCount, getErrorMessage } from "@threadmark/domain";
+import { useState } from "react";
+import SelectField from "../../../components/inputs/SelectField.jsx";
+import ActionFooter from "../../../components/ui/ActionFooter.jsx";
+import AppText from "../../../components/ui/AppText.jsx";
+import Banner from "../../../components/ui/Banner.jsx";
+import Button from "../../../components/ui/Button.jsx";
+import Card from "../../../components/ui/Card.jsx";
+import ListStateView from "../../../components/ui/ListStateView.jsx";
+import ScrollBody from "../../../components/ui/ScrollBody.jsx";
+import SegmentedControl from "../../../components/ui/SegmentedControl.jsx";
+import { combineLists } from "../../../hooks/useList.js";
+import { useSession } from "../../../hooks/useSession.js";
+import AppScreen from "../../shared/AppScreen.jsx";
+import { useDrawingChoice } from "../useDrawingChoice.js";
+import DrawingLabelFields from "./DrawingLabelFields.jsx";
+import LabelPreview from "./LabelPreview.jsx";
+import SheetFields from "./SheetFields.jsx";
+import { useLabelJob } from "./useLabelJob.js";
+
+const EXAMPLE_CODE = "XXXXXXXXX";
+const SUBJECT_OPTIONS = [
+  { value: false, label: "For a drawing" },
+  { value: true, label: "Blank batch" },
+];
+const BLANK_PAGE_OPTIONS = [1, 2, 5, 10, 20].map((count) => ({
+  value: count,
+  label: formatCount(count, "sheet"),
+}));
+
+function describeCodes({ isBlank, newCodeCount }) {
+  if (isBlank)
+    return "Each label gets a new code. Stick one on an asset, scan it and choose its pin.";
+  if (newCodeCount === 0) return "These are reprints, so labels already in place keep working.";
+  return `${formatCount(newCodeCount, "pin")} will get a new QR tag, which needs a connection.`;
+}
+
+function JobFooter({ job: { labelCount, pageCount, output }, isReady }) {
+  const summary = (
+    <>
+      {output.error && (
+        <Banner
+          rounded
+          tone="danger"
+          icon="alert-circle-outline"
+          message={getErrorMessage(output.error)}
+        />
+      )}
+      {isReady && (
+        <AppText variant="label" tone="secondary" aria-live="polite">
+          {output.isRunning ? "Preparing " : ""}
+          {formatCount(labelCount, "label")} on {formatCount(pageCount, "sheet")}
+          {output.isRunning ? "…" : ""}
+        </AppText>
+      )}
+    </>
+  );
+
+  return (
+    <ActionFooter summary={summary}>
+      <Button
+        label="Share PDF"
+        icon="share-variant-outline"
+        variant="outline"
+        disabled={!isReady || output.isRunning}
+        onPress={() => output.run("share")}
+      />
+      <Button
+        label="Print"
+        icon="printer-outline"
+        disabled={!isReady}
+        loading={output.isRunning}
+        onPress={() => output.run("print")}
+      />
+    </ActionFooter>
+  );
+}
+
+/** Labels for the pin or the drawing in `route.params`, or with neither, a blank batch. */
+export default function PrintLabelsScreen({ route: { params = {} } }) {
+  const { site_id, drawing_id, pin_id } = params;
+  const { company } = useSession();
+  const [isBlank, setIsBlank] = useState(!drawing_id);
+  const choice = useDrawingChoice({ site_id, drawing_id });
+  const place = pin_id ? { site_id, drawing_id } : choice.place;
+  const job = useLabelJob({ place, pinId: pin_id, isBlank });
+  const list = isBlank || pin_id ? job.list : combineLists(choice.list, job.list);
+  const [firstPin] = job.selectedPins;
+  const empty = place
+    ? { icon: "tag-off-outline", title: "No pins to label" }
+    : { icon: "floor-plan", title: "Choose a drawing", message: "Each of its pins gets a label." };
+
+  return (
+    <AppScreen
+      title={pin_id ? "Print a label" : "Print labels"}
+      subtitle={pin_id && firstPin?.asset_ref}
+      footer={<JobFooter job={job} isReady={list.status === "ready" && job.labelCount > 0} />}
+    >
+      <ScrollBody>
+        {!pin_id && (
+          <Card>
+            <SegmentedControl
+              label="Labels to print"
+              options={SUBJECT_OPTIONS}
+              value={isBlank}
+              onChange={setIsBlank}
+            />
+            {isBlank ? (
+              <SelectField
+                label="How many"
+                options={BLANK_PAGE_OPTIONS}
+                value={job.options.blankPageCount}
+                onChange={(value) => job.setOption("blankPageCount", value)}
+              />
+            ) : (
+              <DrawingLabelFields choice={choice} job={job} />
+            )}
+          </Card>
+        )}
+        {job.unsyncedCount > 0 && (
+          <Banner
+            rounded
+            icon="cloud-upload-outline"
+            message={`${formatCount(job.unsyncedCount, "new pin")} must sync before getting a label.`}
+          />
+        )}
+        <ListStateView
+          list={list}
+          isEmpty={job.labelCount === 0}
+          empty={{ compact: true, ...empty }}
+        >
+          <Card>
+            <LabelPreview
+              sheet={job.sheet}
+              label={{
+                code: firstPin?.code ?? EXAMPLE_CODE,
+                asset_ref: firstPin?.asset_ref,
+                company_name: company.name,
+              }}
+            />
+            <AppText variant="caption" tone="secondary">
+              {describeCodes({ isBlank, newCodeCount: job.newCodeCount })}
+            </AppText>
+            <SheetFields job={job} />
+          </Card>
+        </ListStateView>
+      </ScrollBody>
+    </AppScreen>
+  );
+}

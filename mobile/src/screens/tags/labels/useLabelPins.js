@@ -1,0 +1,53 @@
+import { drawingTagsQuery } from "@threadmark/api";
+import { compareText, findPrintableTag, MAX_LABEL_PINS_PER_REQUEST } from "@threadmark/domain";
+import { chunk, groupBy } from "es-toolkit";
+import { useMemo, useState } from "react";
+import { useCommand } from "../../../hooks/useCommand.js";
+import { useDrawingPins } from "../../../hooks/useDrawingPins.js";
+import { combineLists, useList } from "../../../hooks/useList.js";
+
+/**
+ * The pins of `place` (or its one pin `pinId`) that can be labelled, in reference order, each with its
+ * `code` or null. `issueCodes(pins)` resolves with those pins, every one with a code.
+ */
+export function useLabelPins(place, pinId) {
+  const pinList = useDrawingPins(place);
+  const tagList = useList(drawingTagsQuery, place);
+  const issuePinLabels = useCommand("issuePinLabels");
+  const [issuedCodes, setIssuedCodes] = useState({});
+
+  const { pins, unsyncedCount } = useMemo(() => {
+    const tagsByPin = groupBy(
+      tagList.rows.filter((tag) => tag.sync_state !== "failed"),
+      (tag) => tag.pin_id,
+    );
+    const candidates = pinList.rows
+      .filter((pin) => !pin.archived && (!pinId || pin.id === pinId))
+      .map((pin) => ({
+        ...pin,
+        code: issuedCodes[pin.id] ?? findPrintableTag(tagsByPin[pin.id] ?? [])?.code ?? null,
+        // A pin labelled on this visit stays in the list, so that a jammed sheet can be printed again.
+        is_unlabelled: pin.id in issuedCodes || !findPrintableTag(tagsByPin[pin.id] ?? []),
+      }));
+    // The server cannot give a code to a pin that it does not have yet.
+    const readyPins = candidates.filter((pin) => pin.code || !pin.sync_state);
+    return {
+      pins: readyPins.sort((left, right) => compareText(left.asset_ref, right.asset_ref)),
+      unsyncedCount: candidates.length - readyPins.length,
+    };
+  }, [pinList.rows, tagList.rows, pinId, issuedCodes]);
+
+  async function issueCodes(selectedPins) {
+    const codes = {};
+    const pinIds = selectedPins.filter((pin) => !pin.code).map((pin) => pin.id);
+    for (const pin_ids of chunk(pinIds, MAX_LABEL_PINS_PER_REQUEST)) {
+      const { result, error } = await issuePinLabels.run({ pin_ids });
+      if (error) throw error;
+      for (const { pin_id, code } of result) codes[pin_id] = code;
+      setIssuedCodes((currentCodes) => ({ ...currentCodes, ...codes }));
+    }
+    return selectedPins.map((pin) => ({ ...pin, code: pin.code ?? codes[pin.id] }));
+  }
+
+  return { list: combineLists(pinList, tagList), pins, unsyncedCount, issueCodes };
+}

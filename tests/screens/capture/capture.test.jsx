@@ -1,0 +1,258 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { range } from "es-toolkit";
+import { createPhotoBytes } from "../../support/device/createTestMedia.js";
+import { buildMedia } from "../../support/documentBuilders.js";
+import { listDocuments, writeDocument } from "../../support/emulatorClient.js";
+import { createScenario } from "../../support/fixtures.js";
+import { renderAppAs } from "../../support/renderApp.jsx";
+import { pressButton, typeInto } from "../../support/screenActions.js";
+import { waitUntil } from "../../support/waitUntil.js";
+
+const ADD_BUTTON = "Add to Photos and video";
+const TEMPLATE = { fields: [{ key: "notes", label: "Notes", type: "text", required: false }] };
+
+async function openHistoryForm(options) {
+  const scenario = await createScenario({ template: TEMPLATE });
+  const pin = await scenario.addPin();
+  const phone = await renderAppAs(scenario.admin, options);
+  const params = { site_id: pin.site_id, drawing_id: pin.drawing_id, pin_id: pin.id };
+  phone.navigate("HistoryForm", params);
+  await screen.findByRole("button", { name: ADD_BUTTON });
+
+  return {
+    scenario,
+    pin,
+    phone,
+    params,
+    controls: phone.controls,
+    /** Ends the process with no lifecycle event, and opens the draft again. */
+    async relaunch(changeDevice) {
+      await phone.terminate();
+      changeDevice?.();
+      phone.launch();
+      await screen.findByText("Change company");
+      phone.navigate("HistoryForm", params);
+    },
+    /** Submits, and resolves with the media documents once `count` of them are uploaded. */
+    async submit(count) {
+      await chooseOption("Pass");
+      await pressButton("Submit");
+      return waitUntil(async () => {
+        const media = await listDocuments("media", { pin_id: pin.id, upload_state: "uploaded" });
+        return media.length === count && media;
+      });
+    },
+  };
+}
+
+async function chooseOption(name) {
+  fireEvent.press(await screen.findByRole("radio", { name }));
+}
+
+async function takePhoto() {
+  await pressButton(ADD_BUTTON);
+  await pressButton("Take photo");
+  await pressButton("Keep");
+  await waitUntil(() => !screen.queryByLabelText("Camera"));
+}
+
+async function recordVideo() {
+  await pressButton(ADD_BUTTON);
+  await pressButton("Video");
+  await pressButton("Start recording");
+  await screen.findByText("1:00 left");
+  await pressButton("Stop recording");
+  await pressButton("Keep");
+  await waitUntil(() => !screen.queryByLabelText("Camera"));
+}
+
+async function chooseFromGallery(controls, files) {
+  controls.queuePickedMedia(files);
+  await pressButton(ADD_BUTTON);
+  await pressButton("Choose from gallery");
+}
+
+const listStoredText = (controls) => [...controls.storedValues.values()].join();
+const waitForStoredDraft = (controls, text) =>
+  waitUntil(() => listStoredText(controls).includes(text));
+
+describe("a draft", () => {
+  test("keeps its answers when the process is killed with the camera open", async () => {
+    const form = await openHistoryForm();
+    await typeInto("Notes", "Closer is leaking");
+    await pressButton(ADD_BUTTON);
+    await screen.findByTestId("camera-view");
+
+    await form.relaunch();
+
+    expect(await screen.findByDisplayValue("Closer is leaking")).toBeOnTheScreen();
+  });
+
+  test("uploads two photos and a video after a restart, an emptied cache and an app update", async () => {
+    const form = await openHistoryForm();
+    await takePhoto();
+    await takePhoto();
+    await recordVideo();
+    await waitForStoredDraft(form.controls, "original.mp4");
+    expect(listStoredText(form.controls)).not.toContain("file://");
+
+    await form.relaunch(() => {
+      form.controls.emptyCacheDirectory();
+      form.controls.moveAppContainer();
+    });
+    await waitUntil(() => screen.queryAllByTestId("media-thumbnail").length === 3);
+
+    const media = await form.submit(3);
+    expect(media.map(({ kind }) => kind).sort()).toEqual(["photo", "photo", "video"]);
+  });
+});
+
+describe("the camera", () => {
+  test("keeps nothing of a photo that was retaken", async () => {
+    const form = await openHistoryForm();
+    await pressButton(ADD_BUTTON);
+    await pressButton("Take photo");
+    await pressButton("Retake");
+    await pressButton("Take photo");
+    await pressButton("Keep");
+    expect(await screen.findByText("1 of 20")).toBeOnTheScreen();
+    expect(await form.phone.device.files.listFiles("")).toHaveLength(2);
+  });
+
+  test("holds a photo on screen while the disk is full, and keeps it afterwards", async () => {
+    const { controls } = await openHistoryForm();
+    await pressButton(ADD_BUTTON);
+    await pressButton("Take photo");
+    controls.setDiskFull(true);
+    await pressButton("Keep");
+    await screen.findByText(/Free up some space/);
+
+    controls.setDiskFull(false);
+    await pressButton("Keep");
+
+    expect(await screen.findByRole("button", { name: "Photo 1" })).toBeOnTheScreen();
+  });
+
+  test("explains a denied permission, and opens once it is allowed in the settings", async () => {
+    const { controls } = await openHistoryForm();
+    controls.setCameraPermission(false);
+    await pressButton(ADD_BUTTON);
+    await screen.findByText(/uses the camera to record the condition/);
+    await pressButton("Open settings");
+    expect(controls.openedUrls).toEqual(["app-settings:"]);
+
+    controls.setCameraPermission(true);
+    act(() => controls.setForeground(true));
+
+    expect(await screen.findByTestId("camera-view")).toBeOnTheScreen();
+  });
+});
+
+describe("the gallery", () => {
+  test("gives a resized photo that is marked as an import, with the time that it was taken", async () => {
+    const form = await openHistoryForm();
+    const content = await createPhotoBytes({ width: 4000, height: 3000 });
+    await chooseFromGallery(form.controls, [
+      { name: "a.jpg", content, exif: { DateTimeOriginal: "2026:07:01 09:30:00" } },
+    ]);
+    await screen.findByText("Gallery");
+
+    expect(await form.submit(1)).toMatchObject([
+      {
+        source: "gallery",
+        captured_at: "2026-07-01T08:30:00.000Z",
+        width_px: 2048,
+        height_px: 1536,
+      },
+    ]);
+  });
+
+  test("refuses a long video before reading it, and adds the photo chosen with it", async () => {
+    const { controls, phone } = await openHistoryForm();
+    const createPoster = jest.spyOn(phone.device.videoProcessor, "createPoster");
+    await chooseFromGallery(controls, [
+      { name: "a.mp4", content: "video", kind: "video", content_type: "video/mp4", duration_s: 95 },
+      { name: "b.jpg", content: await createPhotoBytes() },
+    ]);
+
+    await screen.findByText(/That video is 1:35 long/);
+
+    expect(screen.getByText("1 of 20")).toBeOnTheScreen();
+    expect(createPoster).not.toHaveBeenCalled();
+  });
+
+  test("stops at 20 items, though the system picker returns more", async () => {
+    const { controls } = await openHistoryForm();
+    const content = await createPhotoBytes({ width: 40, height: 30 });
+    await chooseFromGallery(
+      controls,
+      range(21).map(() => ({ name: "a.jpg", content })),
+    );
+
+    await screen.findByText("Not everything was added.");
+
+    expect(screen.getByText("20 of 20")).toBeOnTheScreen();
+    expect(screen.queryByLabelText(ADD_BUTTON)).toBeNull();
+  });
+});
+
+describe("the viewer", () => {
+  function drag(...points) {
+    const canvas = screen.getByTestId("markup-canvas");
+    const events = points.map(([x, y]) => ({
+      nativeEvent: { pageX: x + 10, pageY: y + 80, locationX: x, locationY: y },
+    }));
+    fireEvent(canvas, "responderGrant", events[0]);
+    events.slice(1).forEach((event) => fireEvent(canvas, "responderMove", event));
+    fireEvent(canvas, "responderRelease", events.at(-1));
+  }
+
+  test("stores markup, less what was undone, on the media document", async () => {
+    const form = await openHistoryForm();
+    await takePhoto();
+    await pressButton("Photo 1");
+    await pressButton("Mark up");
+    await screen.findByTestId("markup-canvas");
+    fireEvent(screen.getByTestId("fitted-frame"), "layout", {
+      nativeEvent: { layout: { width: 400, height: 600 } },
+    });
+
+    drag([40, 30], [100, 100], [200, 150]);
+    await pressButton("Circle");
+    drag([0, 0], [200, 200]);
+    await pressButton("Undo");
+    await pressButton("Save markup");
+    await pressButton("Close");
+
+    const [media] = await form.submit(1);
+    expect(media.markup).toEqual([{ type: "arrow", color: "red", points: [0.1, 0.1, 0.5, 0.5] }]);
+  });
+
+  test("removes a photo and its files after asking", async () => {
+    const { phone } = await openHistoryForm();
+    await takePhoto();
+    await pressButton("Photo 1");
+    await pressButton("Remove");
+    await screen.findByText("Remove this photo?");
+    fireEvent.press(screen.getByText("Remove"));
+
+    await screen.findByText("0 of 20");
+    expect(await waitUntil(async () => (await phone.device.files.listFiles("")).length === 0)).toBe(
+      true,
+    );
+  });
+
+  test("tells a colleague that a photo has not been uploaded yet", async () => {
+    const { scenario, pin, phone, params } = await openHistoryForm();
+    const history = await scenario.addHistory(pin, { answers: {}, media_ids: [`photo-${pin.id}`] });
+    await writeDocument("media", buildMedia(history, { id: history.media_ids[0] }));
+    phone.navigate("HistoryDetail", { ...params, history_id: history.id });
+
+    await screen.findByText("Pending");
+    await pressButton("Photo 1");
+
+    expect(
+      await screen.findByText(/still waiting to upload from the phone that took it/),
+    ).toBeOnTheScreen();
+  });
+});
