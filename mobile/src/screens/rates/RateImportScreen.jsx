@@ -1,0 +1,89 @@
+import { formatCount, getErrorMessage, hasRequiredColumns } from "@threadmark/domain";
+import { useState } from "react";
+import AppText from "../../components/ui/AppText.jsx";
+import Banner from "../../components/ui/Banner.jsx";
+import ListBody from "../../components/ui/ListBody.jsx";
+import { useToast } from "../../components/ui/useToast.js";
+import { useRateImport } from "../../hooks/useRateImport.js";
+import AppScreen from "../shared/AppScreen.jsx";
+import ImportFooter from "./ImportFooter.jsx";
+import ImportPreviewRow from "./ImportPreviewRow.jsx";
+import ImportSourceCard from "./ImportSourceCard.jsx";
+import ImportStatus from "./ImportStatus.jsx";
+import ImportSummary, { listPreviewGroups } from "./ImportSummary.jsx";
+
+export default function RateImportScreen({ navigation }) {
+  const showToast = useToast();
+  const rateImport = useRateImport();
+  const { file, preview, picking, reading, confirmation } = rateImport;
+  const [chosenGroup, setChosenGroup] = useState(null);
+  // Consent to retire rates is given to one preview, and never carries over to the next.
+  const [retiringPreview, setRetiringPreview] = useState(null);
+
+  const isReady =
+    Boolean(preview) &&
+    !reading.isRunning &&
+    !reading.error &&
+    hasRequiredColumns(preview.column_indexes);
+  const retiresMissing = isReady && retiringPreview === preview;
+  const groups = isReady ? listPreviewGroups(preview) : [];
+  const group = groups.includes(chosenGroup) ? chosenGroup : groups[0];
+  const { rows = [], count = 0 } = group ? preview[group] : {};
+
+  async function handleConfirm() {
+    const { result } = await confirmation.run({ retiresMissing });
+    if (!result) return;
+    const { added_count, changed_count, retired_count } = result;
+    showToast(`Imported: ${added_count} new, ${changed_count} changed, ${retired_count} retired`);
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <AppScreen
+      title="Upload rates"
+      actions={[
+        file && { label: "Change file", disabled: rateImport.isBusy, onPress: () => picking.run() },
+      ]}
+      banner={picking.error && <Banner tone="danger" message={getErrorMessage(picking.error)} />}
+      footer={
+        isReady && (
+          <ImportFooter
+            rateImport={rateImport}
+            changeCount={
+              preview.added.count +
+              preview.changed.count +
+              (retiresMissing ? preview.missing.count : 0)
+            }
+            onConfirm={handleConfirm}
+          />
+        )
+      }
+    >
+      <ListBody
+        rows={rows}
+        getRowKey={(_, index) => `${group}${index}`}
+        renderRow={(row) => <ImportPreviewRow row={row} />}
+        header={
+          <>
+            {file && <ImportSourceCard rateImport={rateImport} />}
+            <ImportStatus rateImport={rateImport} />
+            {isReady && (
+              <ImportSummary
+                preview={preview}
+                group={group}
+                retiresMissing={retiresMissing}
+                onGroupChange={setChosenGroup}
+                onRetiresMissingChange={(isOn) => setRetiringPreview(isOn ? preview : null)}
+              />
+            )}
+          </>
+        }
+        footer={
+          count > rows.length && (
+            <AppText tone="secondary">{`And ${formatCount(count - rows.length, "more row")}.`}</AppText>
+          )
+        }
+      />
+    </AppScreen>
+  );
+}
