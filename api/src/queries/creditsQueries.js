@@ -7,3 +7,15 @@ export const creditLedgerQuery = {
   order: ["created_at", "desc"],
   limit: 200,
 };
+
+/** The drawings whose expiry is nearest to `params.expires_before`, and not after it. */
+export const expiringDrawingsQuery = {
+  name: "expiringDrawings",
+  collection: "drawings",
+  getFilters: (_membership, params) => [
+    ["archived", "==", false],
+    ["expires_at", "<", params.expires_before],
+  ],
+  order: ["expires_at", "desc"],
+  limit: 20,
+};

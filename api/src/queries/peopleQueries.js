@@ -11,3 +11,9 @@ export const drawingGrantsQuery = {
   collection: "drawingAccess",
   parameters: ["site_id", "drawing_id"],
 };
+
+export const memberGrantsQuery = {
+  name: "memberGrants",
+  collection: "drawingAccess",
+  parameters: ["site_id", "user_id"],
+};

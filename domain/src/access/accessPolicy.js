@@ -41,11 +41,13 @@ export function canReadDrawing(membership, scope) {
     : canReadSite(membership, scope);
 }
 
+export function hasPinPermission(membership) {
+  return isAdmin(membership) || (isStaff(membership) && membership.permissions.can_edit_pins);
+}
+
 /** Covers creating and changing pins, adding histories and attaching tags. */
 export function canEditPins(membership, scope) {
-  const hasPermission =
-    isAdmin(membership) || (isStaff(membership) && membership.permissions.can_edit_pins);
-  return hasPermission && canReadDrawing(membership, scope);
+  return hasPinPermission(membership) && canReadDrawing(membership, scope);
 }
 
 export function canViewDocuments(membership) {

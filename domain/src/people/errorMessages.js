@@ -5,6 +5,7 @@ export const PEOPLE_ERROR_MESSAGES = {
   invitation_revoked: "This invitation was withdrawn. Ask your company admin for a new one.",
   invitation_email_mismatch: ({ email }) =>
     `This invitation is for ${email}. Log out, then join with that e-mail.`,
+  account_deleted: "Your account has been deleted.",
   already_member: ({ email }) => `${email} is already in this company.`,
   access_end_passed: "The last day of access has passed. Choose today or a later date.",
   last_company_admin: ({ company_name }) =>

@@ -13,19 +13,27 @@ export const memberEmailSchema = z
   .toLowerCase()
   .pipe(z.email(EMAIL_MESSAGE).max(254, EMAIL_MESSAGE));
 
-export const currentPasswordSchema = z.string().min(1, "Enter your password");
-
-export const newPasswordSchema = z
-  .string()
-  .min(8, "Use 8 characters or more")
-  .max(128, "Use 128 characters or fewer");
-
 export const profileSchema = z.object({ display_name: nameSchema });
 
-export const passwordChangeSchema = z.object({
-  current_password: currentPasswordSchema,
-  new_password: newPasswordSchema,
+export const passwordConfirmationSchema = z.object({
+  current_password: z.string().min(1, "Enter your password"),
 });
+
+export const passwordChangeSchema = passwordConfirmationSchema.extend({
+  new_password: z
+    .string()
+    .min(8, "Use 8 characters or more")
+    .max(128, "Use 128 characters or fewer"),
+});
+
+/** What the holder of a previewed `invitation` must still give in order to join. */
+export function buildJoinSchema(invitation, isSignedIn) {
+  const passwordField = invitation.has_account ? "current_password" : "new_password";
+  return z.object({
+    ...(!invitation.has_name && profileSchema.shape),
+    ...(!isSignedIn && { [passwordField]: passwordChangeSchema.shape[passwordField] }),
+  });
+}
 
 export const memberAccessSchema = z.object({
   role: z.enum(ROLES),

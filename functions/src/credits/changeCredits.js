@@ -1,6 +1,9 @@
 import { AppError } from "@threadmark/domain";
 
-/** Adds `delta` to the company's balance, with its ledger entry, and returns the new balance. */
+/**
+ * Adds `delta` to the company's balance, with its ledger entry, and returns the new balance.
+ * `drawing` is the one that a credit is spent on, with its `location` in words.
+ */
 export async function changeCredits({ store, company, actor, now }, { delta, reason, drawing }) {
   const { credits } = await store.get("companyCredits", company.id);
   const balance = credits + delta;
@@ -16,6 +19,7 @@ export async function changeCredits({ store, company, actor, now }, { delta, rea
     site_id: drawing?.site_id ?? null,
     drawing_id: drawing?.id ?? null,
     drawing_name: drawing?.name ?? null,
+    drawing_location: drawing?.location ?? null,
     created_by: actor.id,
     created_by_name: actor.name,
     created_at: now,

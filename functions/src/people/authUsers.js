@@ -1,8 +1,9 @@
 import { getAdminAuth } from "../platform/firebaseAdmin.js";
 
-export async function hasAuthUser(email) {
+/** The id of the user who signs in with `email`, or null. */
+export async function findAuthUserId(email) {
   const { users } = await getAdminAuth().getUsers([{ email }]);
-  return users.length > 0;
+  return users[0]?.uid ?? null;
 }
 
 /** Succeeds for a user who is already deleted, so that a retry does. */

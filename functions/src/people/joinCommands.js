@@ -10,7 +10,7 @@ import {
 import { pick } from "es-toolkit";
 import { writeAuditEvent } from "../audit/writeAuditEvent.js";
 import { runTransaction } from "../platform/documentStore.js";
-import { hasAuthUser } from "./authUsers.js";
+import { findAuthUserId } from "./authUsers.js";
 import { findInvitationId } from "./findInvitationId.js";
 import { closeInvitation } from "./invitationRecords.js";
 import { ACCESS_FIELDS } from "./memberRecords.js";
@@ -71,10 +71,13 @@ export const previewInvitation = {
     const { store, caller } = context;
     const invitation = await store.get("invitations", await findInvitationId(context, code));
     const company = await readInvitingCompany(context, invitation);
+    const userId = caller.userId ?? (await findAuthUserId(invitation.email));
+    const user = userId && (await store.get("users", userId));
     return {
       ...pick(invitation, ["email", "role", "invited_by_name"]),
       company_name: company.name,
-      has_account: Boolean(caller.userId) || (await hasAuthUser(invitation.email)),
+      has_account: Boolean(userId),
+      has_name: Boolean(user?.display_name),
     };
   },
 };

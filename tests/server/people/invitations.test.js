@@ -55,6 +55,7 @@ test("a signed-out caller previews the company and role", async () => {
     role: "operative",
     invited_by_name: "Priya Shah",
     has_account: false,
+    has_name: false,
   });
 });
 

@@ -10,12 +10,8 @@ import { useState } from "react";
 import Banner from "../../components/ui/Banner.jsx";
 import { useNow } from "../../hooks/useClock.js";
 import { useSession } from "../../hooks/useSession.js";
+import { EXPIRY_APPEARANCE } from "./expiryAppearance.js";
 import ExtendDrawingDialog from "./ExtendDrawingDialog.jsx";
-
-const APPEARANCE = {
-  expired: { tone: "danger", icon: "calendar-remove-outline" },
-  expiring: { tone: "warning", icon: "calendar-clock-outline" },
-};
 
 /** Shows in a drawing's last 7 days and after its expiry. */
 export default function DrawingExpiryBanner({ drawing }) {
@@ -31,7 +27,7 @@ export default function DrawingExpiryBanner({ drawing }) {
     <>
       {isShown && isDrawingInUse(drawing) && (
         <Banner
-          {...APPEARANCE[state]}
+          {...EXPIRY_APPEARANCE[state]}
           title={formatDrawingExpiry(drawing, now, timeZone)}
           message={needsAdmin && "· Ask an admin to extend it."}
           action={canExtend && { label: EXTEND_LABEL, onPress: () => setIsDialogVisible(true) }}

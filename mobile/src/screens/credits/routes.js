@@ -1,1 +1,4 @@
-export const CREDITS_SCREENS = {};
+import { ROUTES } from "../../navigation/routeNames.js";
+import CreditsScreen from "./CreditsScreen.jsx";
+
+export const CREDITS_SCREENS = { [ROUTES.Credits]: CreditsScreen };

@@ -1,0 +1,81 @@
+async function openSetting(phone, login, ...names) {
+  await phone.signIn(login);
+  await phone.tapEach("Settings", ...names);
+}
+
+export default {
+  async "people and their access"(phone) {
+    await openSetting(phone, "companyAdmin", "People");
+    await phone.waitFor("aisha@northgate.example");
+    await phone.capture("people");
+    await phone.tap("aisha@northgate.example");
+    await phone.capture("pending invitation");
+    await phone.tapEach("Close", "Megan");
+    await phone.capture("edit access");
+    await phone.tap("Sites");
+    await phone.capture("choose sites");
+    await phone.tapEach("Done", "Remove from company");
+    await phone.capture("remove");
+  },
+
+  async "an invitation, from the admin to the guest"(phone) {
+    await openSetting(phone, "companyAdmin", "People", "Invite", "Create invitation");
+    await phone.capture("invite with an error");
+    await phone.type("E-mail", "j.mercer@riverside-homes.example");
+    await phone.tap("Guest");
+    await phone.scrollTo("Last day of access");
+    await phone.capture("invite a guest");
+    await phone.tap("Create invitation");
+    const code = await phone.page.getByText(/^\w{4}-\w{4}-\w{4}$/).textContent();
+    await phone.capture("invitation code");
+
+    await phone.tapEach("Done", "Back", "Back", "Logout", "Join with an invitation");
+    await phone.type("Invitation code", "0000-0000-0000");
+    await phone.tap("Continue");
+    await phone.waitFor("That code is not right");
+    await phone.capture("wrong code");
+    await phone.tap("Scan the QR code");
+    await phone.capture("scan an invitation");
+    await phone.page.evaluate((text) => globalThis.threadmarkDevice.scanBarcode(text), code);
+    await phone.waitFor("Create your account");
+    await phone.capture("create an account");
+  },
+
+  async "drawing access"(phone) {
+    await phone.signIn("companyAdmin");
+    await phone.tapEach("Sites", "Riverside Estate", "Alder House");
+    await phone.waitFor("Floor 4");
+    await phone.tapEach("More options", "Drawing access");
+    await phone.waitFor("No access");
+    await phone.capture("access to a building");
+    await phone.tap("Megan");
+    await phone.waitFor("Granted by");
+    await phone.capture("an operative's drawings");
+    await phone.tapEach("Close", "Back", "Floor 4", "More options", "Drawing access");
+    await phone.waitFor("Granted by");
+    await phone.capture("access to one drawing");
+  },
+
+  async credits(phone) {
+    await openSetting(phone, "companyAdmin", "Credits");
+    await phone.waitFor("Drawing expired");
+    await phone.capture("credits");
+    await phone.tap("Extend");
+    await phone.capture("extend");
+  },
+
+  async "no credits"(phone) {
+    await openSetting(phone, "emptyAdmin", "Credits");
+    await phone.waitFor("Company balance");
+    await phone.capture("credits of a new company");
+  },
+
+  async profile(phone) {
+    await openSetting(phone, "operative", "Profile");
+    await phone.capture("profile");
+    await phone.tapEach("Change password", "Save");
+    await phone.capture("change password");
+    await phone.tapEach("Cancel", "Delete account");
+    await phone.capture("delete account");
+  },
+};

@@ -1,0 +1,35 @@
+import { formatDrawingExpiry, getExpiryState } from "@threadmark/domain";
+import Badge from "../../components/ui/Badge.jsx";
+import Button from "../../components/ui/Button.jsx";
+import ListRow from "../../components/ui/ListRow.jsx";
+import { useNow } from "../../hooks/useClock.js";
+import { useSession } from "../../hooks/useSession.js";
+import { useSiteHierarchy } from "../../hooks/useSiteHierarchy.js";
+import { EXPIRY_APPEARANCE } from "./expiryAppearance.js";
+
+export default function ExpiringDrawingRow({ drawing, onExtend }) {
+  const { timeZone, isReadOnly } = useSession();
+  const { building, floor } = useSiteHierarchy(drawing);
+  const now = useNow();
+  return (
+    <ListRow
+      overline={building && floor && `${building.name}, ${floor.name}`}
+      title={drawing.name}
+      action={
+        !isReadOnly && (
+          <Button
+            variant="text"
+            label="Extend"
+            accessibilityLabel={`Extend ${drawing.name}`}
+            onPress={() => onExtend(drawing)}
+          />
+        )
+      }
+    >
+      <Badge
+        {...EXPIRY_APPEARANCE[getExpiryState(drawing, now)]}
+        label={formatDrawingExpiry(drawing, now, timeZone)}
+      />
+    </ListRow>
+  );
+}

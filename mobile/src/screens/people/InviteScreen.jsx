@@ -1,0 +1,70 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { invitationSchema, isCompanyAdmin } from "@threadmark/domain";
+import { useForm } from "react-hook-form";
+import Card from "../../components/ui/Card.jsx";
+import ScrollBody from "../../components/ui/ScrollBody.jsx";
+import { useCommand } from "../../hooks/useCommand.js";
+import { useSession } from "../../hooks/useSession.js";
+import EmailField from "../session/EmailField.jsx";
+import AppScreen from "../shared/AppScreen.jsx";
+import { useDiscardPrompt } from "../shared/useDiscardPrompt.jsx";
+import AccessFields from "./accessForm/AccessFields.jsx";
+import CommandFooter from "./CommandFooter.jsx";
+import { PEOPLE_ROUTES } from "./peopleRouteNames.js";
+import RestrictedScreen from "./RestrictedScreen.jsx";
+
+const TITLE = "Invite someone";
+
+function InviteForm({ navigation, siteId }) {
+  const { company, isReadOnly } = useSession();
+  const creation = useCommand("createInvitation");
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(invitationSchema),
+    defaultValues: {
+      email: "",
+      role: "operative",
+      site_ids: siteId ? [siteId] : [],
+      can_view_docs: true,
+      can_edit_pins: true,
+      last_access_date: null,
+    },
+  });
+  const { allowExit, discardPrompt } = useDiscardPrompt(formState.isDirty);
+
+  const handleInvite = handleSubmit(async (values) => {
+    const { result } = await creation.run(values);
+    if (!result) return;
+    allowExit();
+    navigation.replace(PEOPLE_ROUTES.InvitationCode, result);
+  });
+
+  return (
+    <AppScreen
+      title={TITLE}
+      subtitle={company.name}
+      footer={
+        !isReadOnly && (
+          <CommandFooter action={creation} label="Create invitation" onPress={handleInvite} />
+        )
+      }
+    >
+      <ScrollBody>
+        <Card>
+          <EmailField
+            control={control}
+            autoComplete="off"
+            help="They sign in with this. You share their code on the next screen."
+          />
+        </Card>
+        <AccessFields control={control} />
+      </ScrollBody>
+      {discardPrompt}
+    </AppScreen>
+  );
+}
+
+export default function InviteScreen({ navigation, route }) {
+  const { membership } = useSession();
+  if (!isCompanyAdmin(membership)) return <RestrictedScreen title={TITLE} />;
+  return <InviteForm navigation={navigation} siteId={route.params?.site_id} />;
+}

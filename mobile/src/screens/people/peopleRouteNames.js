@@ -1,0 +1,5 @@
+export const PEOPLE_ROUTES = {
+  Member: "Member",
+  Invite: "Invite",
+  InvitationCode: "InvitationCode",
+};
