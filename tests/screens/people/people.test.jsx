@@ -95,7 +95,7 @@ describe("inviting", () => {
     await pressInDialog("Revoke");
 
     await screen.findByText("Invitation revoked");
-    await waitFor(() => expect(screen.queryByText(email)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(email)).not.toBeOnTheScreen());
   });
 });
 
@@ -171,9 +171,9 @@ describe("People", () => {
 
     await typeInto("Search people", "priya");
 
-    await waitFor(() => expect(screen.queryByText("Sam Okafor (you)")).toBeNull());
+    await waitFor(() => expect(screen.queryByText("Sam Okafor (you)")).not.toBeOnTheScreen());
     expect(screen.getByText("Priya Shah")).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: /Invite|Priya/ })).toBeNull();
+    expect(screen.queryByRole("button", { name: /Invite|Priya/ })).not.toBeOnTheScreen();
   });
 });
 
@@ -248,7 +248,7 @@ describe("an open app", () => {
     await writeDocument("companies", { id: scenario.company.id, subscription_status: "lapsed" });
 
     await screen.findByText("Your company's subscription has lapsed.");
-    expect(screen.queryByRole("button", { name: "Invite" })).toBeNull();
+    expect(screen.queryByRole("button", { name: "Invite" })).not.toBeOnTheScreen();
   });
 });
 
