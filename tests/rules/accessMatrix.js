@@ -28,6 +28,8 @@ export const SERVER_COLLECTIONS = {
   invitations: { readers: ["companyAdmin"] },
   invitationAttempts: { readers: [] },
   commandReceipts: { readers: [] },
+  pushTokens: { readers: [] },
+  rateImports: { readers: [] },
   sites: { readers: SITE_READERS, fields: ["site_id"] },
   buildings: { readers: SITE_READERS, fields: ["site_id"] },
   floors: { readers: SITE_READERS, fields: ["site_id"] },

@@ -8,14 +8,23 @@ import * as rules from "./rulesEnvironment.js";
 const { buildCreate, buildDelete, buildUpdate, canCommit, seedDocuments } = rules;
 const QUERY_FIELDS = ["company_id", "site_id", "drawing_id", "user_id", "created_by"];
 
+function readServerSource() {
+  return fs
+    .readdirSync("functions/src", { recursive: true })
+    .filter((file) => file.endsWith(".js"))
+    .map((file) => fs.readFileSync(`functions/src/${file}`, "utf8"))
+    .join("\n");
+}
+
 function listNames(text, pattern) {
   return [...text.matchAll(pattern)].map(([, name]) => name);
 }
 
-test("every collection in the rules and the data model has a case", () => {
+test("every collection in the rules, the data model and the server has a case", () => {
   const collections = [
     ...listNames(rules.RULES_SOURCE, /match \/(?!databases)(\w+)\//g),
     ...listNames(fs.readFileSync("docs/data-model.md", "utf8"), /^\| `(\w+)/gm),
+    ...listNames(readServerSource(), /store\.(?:create|set|merge|update)\(\s*"(\w+)"/g),
   ];
 
   const cases = { ...SERVER_COLLECTIONS, ...OWNER_COLLECTIONS };

@@ -9,6 +9,7 @@ import { deleteMembership } from "./memberRecords.js";
 const PERSONAL_OWNER_FIELDS = {
   threadReads: "user_id",
   notifications: "user_id",
+  pushTokens: "user_id",
   invitations: "accepted_by",
 };
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { buildDrawing, getInstantInDays } from "../../support/documentBuilders.js";
 import {
@@ -10,6 +10,7 @@ import {
 import { createScenario } from "../../support/fixtures.js";
 import { openApi } from "../../support/openApi.js";
 import { renderApp, renderAppAs, signIn } from "../../support/renderApp.jsx";
+import { scanQrCode } from "../../support/scanActions.js";
 import { pressButton, pressText, typeInto } from "../../support/screenActions.js";
 
 const HOME_TEXT = "Reports and exports are in the desktop area.";
@@ -105,8 +106,7 @@ describe("joining", () => {
     const phone = await renderApp();
     await pressButton("Join with an invitation");
     await pressButton("Scan the QR code");
-    await screen.findByTestId("camera-view");
-    act(() => phone.controls.scanBarcode(code));
+    await scanQrCode(phone, code, 3);
 
     await typeInto("Your name", "Ada Byrne");
     await typeInto("New password", "a-long-password");

@@ -1,52 +1,22 @@
 import { StyleSheet, View } from "react-native";
 import BottomSheet from "../../../components/dialogs/BottomSheet.jsx";
-import EmptyState from "../../../components/ui/EmptyState.jsx";
-import { useCameraPermission } from "../../../hooks/useCameraPermission.js";
-import { useServices } from "../../../hooks/useServices.js";
-import { FIXED_COLORS, RADIUS } from "../../../styles/index.js";
-
-const SCANNER_SETTINGS = { barcodeTypes: ["qr"] };
+import { RADIUS } from "../../../styles/index.js";
+import QrScanner from "../../tags/QrScanner.jsx";
 
 export default function ScanInvitationSheet({ onScan, onDismiss }) {
-  const { CameraView } = useServices();
-  const permission = useCameraPermission();
   return (
-    <BottomSheet
-      visible
-      title="Scan the QR code"
-      subtitle="It is on your company admin's screen"
-      onDismiss={onDismiss}
-    >
-      {permission.status === "denied" ? (
-        <EmptyState
-          compact
-          icon="camera-off-outline"
-          title="The camera is not allowed"
-          message="Threadmark needs it to read the QR code. You can type the code instead."
-          action={permission.action}
-          secondaryAction={{ label: "Type the code", onPress: onDismiss }}
+    <BottomSheet visible title="Scan the QR code" onDismiss={onDismiss}>
+      <View style={styles.viewfinder}>
+        <QrScanner
+          hint="It is on your company admin's screen"
+          permissionMessage="Threadmark needs it to read the QR code. You can close this and type the code instead."
+          onScan={onScan}
         />
-      ) : (
-        <View style={styles.viewfinder}>
-          {permission.status === "granted" && (
-            <CameraView
-              barcodeScannerSettings={SCANNER_SETTINGS}
-              onBarcodeScanned={({ data }) => onScan(data)}
-              style={styles.camera}
-            />
-          )}
-        </View>
-      )}
+      </View>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  viewfinder: {
-    aspectRatio: 1,
-    overflow: "hidden",
-    borderRadius: RADIUS.card,
-    backgroundColor: FIXED_COLORS.black,
-  },
-  camera: { flex: 1 },
+  viewfinder: { height: 400, overflow: "hidden", borderRadius: RADIUS.card },
 });
