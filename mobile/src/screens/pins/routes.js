@@ -1,1 +1,4 @@
-export const PINS_SCREENS = {};
+import { ROUTES } from "../../navigation/routeNames.js";
+import PinDetailScreen from "./PinDetailScreen.jsx";
+
+export const PINS_SCREENS = { [ROUTES.PinDetail]: PinDetailScreen };

@@ -1,0 +1,11 @@
+import { listFindings } from "@threadmark/domain";
+
+/** A history's findings and the reason for its outcome as sentences; empty when it has neither. */
+export function summarizeHistory(history, templates) {
+  const template = templates.find((row) => row.id === history.template_id);
+  const findings = template ? listFindings(template, history.answers) : [];
+  return [...findings, history.outcome_reason]
+    .filter(Boolean)
+    .map((text) => (/[.!?]$/.test(text) ? text : `${text}.`))
+    .join(" ");
+}

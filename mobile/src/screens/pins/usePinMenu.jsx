@@ -1,0 +1,88 @@
+import { useNavigation } from "@react-navigation/native";
+import { getErrorMessage } from "@threadmark/domain";
+import { useState } from "react";
+import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
+import { useToast } from "../../components/ui/useToast.js";
+import { useAction } from "../../hooks/useAction.js";
+import { usePinActions } from "../../hooks/usePinActions.js";
+import { ROUTES } from "../../navigation/routeNames.js";
+import PinDetailsDialog from "./PinDetailsDialog.jsx";
+
+/** Pin detail's `menuItems`, the `dialogs` that they open, and `restorePin`. */
+export function usePinMenu({ pin, pins, canChange }) {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { updatePin, setPinArchived } = usePinActions();
+  const [openDialog, setOpenDialog] = useState(null);
+  const closeDialog = () => setOpenDialog(null);
+  const scope = { site_id: pin.site_id, drawing_id: pin.drawing_id };
+  const canEdit = canChange && !pin.archived;
+
+  const archiving = useAction(async () => {
+    await setPinArchived(pin, true);
+    closeDialog();
+  });
+
+  function restorePin() {
+    setPinArchived(pin, false).catch((error) => showToast(getErrorMessage(error)));
+  }
+
+  function openPlan({ is_moving }) {
+    const params = { ...scope, focus_pin_id: pin.id, is_moving };
+    const isOverViewer = navigation.getState().routes.at(-2)?.name === ROUTES.DrawingViewer;
+    if (isOverViewer) navigation.popTo(ROUTES.DrawingViewer, params);
+    else navigation.navigate(ROUTES.DrawingViewer, params);
+  }
+
+  const menuItems = [
+    {
+      label: "Show on plan",
+      icon: "crosshairs-gps",
+      onPress: () => openPlan({ is_moving: false }),
+    },
+    canEdit && { label: "Edit pin", icon: "pencil-outline", onPress: () => setOpenDialog("edit") },
+    canEdit && {
+      label: "Move pin",
+      icon: "cursor-move",
+      onPress: () => openPlan({ is_moving: true }),
+    },
+    canEdit && {
+      label: "Print label",
+      icon: "printer-outline",
+      onPress: () => navigation.navigate(ROUTES.PrintLabels, { ...scope, pin_id: pin.id }),
+    },
+    canEdit && {
+      label: "Archive pin",
+      icon: "archive-outline",
+      destructive: true,
+      onPress: () => setOpenDialog("archive"),
+    },
+  ];
+
+  const dialogs = (
+    <>
+      {openDialog === "edit" && (
+        <PinDetailsDialog
+          title="Edit pin"
+          pin={pin}
+          pins={pins}
+          onSubmit={(details) => updatePin(pin, details)}
+          onDismiss={closeDialog}
+        />
+      )}
+      <ConfirmDialog
+        visible={openDialog === "archive"}
+        destructive
+        title={`Archive ${pin.asset_ref}?`}
+        message="It leaves the plan and the totals. Its histories are kept, and you can restore it from the drawing's filters."
+        confirmLabel="Archive"
+        busy={archiving.isRunning}
+        error={archiving.error}
+        onConfirm={() => archiving.run()}
+        onDismiss={closeDialog}
+      />
+    </>
+  );
+
+  return { menuItems, dialogs, restorePin };
+}

@@ -1,0 +1,157 @@
+import { useIsFocused, useNavigation, usePreventRemove } from "@react-navigation/native";
+import { EMPTY_PIN_FILTER, filterPins, isDrawingInUse } from "@threadmark/domain";
+import { isEqual } from "es-toolkit";
+import { useMemo, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import Banner from "../../components/ui/Banner.jsx";
+import { useToday } from "../../hooks/useClock.js";
+import { useDrawingPins } from "../../hooks/useDrawingPins.js";
+import { usePinPermissions } from "../../hooks/usePinActions.js";
+import { useSession } from "../../hooks/useSession.js";
+import { ROUTES } from "../../navigation/routeNames.js";
+import DrawingExpiryBanner from "../credits/DrawingExpiryBanner.jsx";
+import ExtendDrawingDialog from "../credits/ExtendDrawingDialog.jsx";
+import StartRoundDialog from "../rounds/StartRoundDialog.jsx";
+import AppScreen from "../shared/AppScreen.jsx";
+import FilterSheet from "./FilterSheet.jsx";
+import FloorSheet, { listBuildingDrawings } from "./FloorSheet.jsx";
+import { listDrawingMenuItems } from "./listDrawingMenuItems.js";
+import PinList from "./PinList.jsx";
+import PlanView from "./PlanView.jsx";
+import { useFocusedValue } from "./useFocusedValue.js";
+import { useViewerRound } from "./useViewerRound.js";
+
+export default function DrawingViewer({ hierarchy, params }) {
+  const { drawing, floor, building } = hierarchy;
+  const scope = { site_id: drawing.site_id, drawing_id: drawing.id };
+  const navigation = useNavigation();
+  const session = useSession();
+  const today = useToday();
+  const permissions = usePinPermissions(drawing);
+  const viewerRound = useViewerRound(drawing);
+  const pinList = useDrawingPins(scope);
+  const pins = useFocusedValue(pinList.rows);
+  const planRef = useRef(null);
+  const [filter, setFilter] = useState(EMPTY_PIN_FILTER);
+  const [openDialog, setOpenDialog] = useState(null);
+
+  const filteredPins = useMemo(() => filterPins(pins, filter, today), [pins, filter, today]);
+  const isFiltered = !isEqual(filter, EMPTY_PIN_FILTER);
+  const buildingDrawings = listBuildingDrawings(hierarchy);
+  const isOnlyDrawing = !buildingDrawings.some(
+    (row) => row.floor.id === floor.id && row.drawing.id !== drawing.id,
+  );
+  const isListShown = Boolean(params.view);
+  const closeDialog = () => setOpenDialog(null);
+  const showView = (view) => navigation.setParams({ view });
+  const openPin = (pin) => navigation.navigate(ROUTES.PinDetail, { ...scope, pin_id: pin.id });
+
+  usePreventRemove(useIsFocused() && isListShown, () => showView(null));
+
+  function handleLocate(pin) {
+    navigation.setParams({ view: null, focus_pin_id: pin.id, is_moving: false });
+    planRef.current?.locatePin(pin);
+  }
+
+  const viewProps = {
+    drawing,
+    pinList,
+    pins,
+    filteredPins,
+    today,
+    filter,
+    isFiltered,
+    onChangeFilter: setFilter,
+    onOpenFilters: () => setOpenDialog("filters"),
+    onOpenPin: openPin,
+  };
+
+  return (
+    <AppScreen
+      title={isOnlyDrawing ? floor.name : drawing.name}
+      subtitle={[
+        building?.name,
+        viewerRound.progressText ?? (isOnlyDrawing ? drawing.name : floor.name),
+      ]
+        .filter(Boolean)
+        .join(" · ")}
+      actions={[
+        isListShown
+          ? { icon: "floor-plan", label: "Show plan", onPress: () => showView(null) }
+          : { icon: "format-list-bulleted", label: "Show list", onPress: () => showView("list") },
+      ]}
+      menuItems={listDrawingMenuItems({
+        drawing,
+        session,
+        permissions,
+        navigation,
+        hasPins: pins.some((pin) => !pin.archived),
+        onStartRound: () => setOpenDialog("round"),
+        onExtend: () => setOpenDialog("extend"),
+      })}
+      banner={
+        <>
+          <DrawingExpiryBanner drawing={drawing} />
+          {!isDrawingInUse(drawing) && (
+            <Banner icon="archive-outline" title="Archived." message="This drawing is read-only." />
+          )}
+        </>
+      }
+    >
+      {/* The plan stays mounted under the list, to keep its zoom. */}
+      <View aria-hidden={isListShown} style={styles.plan}>
+        <PlanView
+          {...viewProps}
+          planRef={planRef}
+          floor={floor}
+          params={params}
+          permissions={permissions}
+          viewerRound={viewerRound}
+          onSearch={() => showView("search")}
+          onSwitchFloor={buildingDrawings.length > 1 ? () => setOpenDialog("floors") : null}
+        />
+      </View>
+      {isListShown && (
+        <PinList
+          {...viewProps}
+          isSearchFocused={params.view === "search"}
+          onLocatePin={handleLocate}
+        />
+      )}
+
+      {openDialog === "filters" && (
+        <FilterSheet
+          pins={pins}
+          filter={filter}
+          matchCount={filteredPins.length}
+          onChange={setFilter}
+          onDismiss={closeDialog}
+        />
+      )}
+      {openDialog === "floors" && (
+        <FloorSheet
+          building={building}
+          rows={buildingDrawings}
+          drawing={drawing}
+          onSelect={(drawing_id) => navigation.replaceParams({ ...scope, drawing_id })}
+          onDismiss={closeDialog}
+        />
+      )}
+      {openDialog === "round" && (
+        <StartRoundDialog
+          visible
+          {...scope}
+          pin_ids={isFiltered ? filteredPins.map((pin) => pin.id) : undefined}
+          onDismiss={closeDialog}
+        />
+      )}
+      <ExtendDrawingDialog
+        drawing={drawing}
+        visible={openDialog === "extend"}
+        onDismiss={closeDialog}
+      />
+    </AppScreen>
+  );
+}
+
+const styles = StyleSheet.create({ plan: { flex: 1, zIndex: 0 } });

@@ -1,0 +1,100 @@
+import {
+  DISCIPLINE_LABELS,
+  DISCIPLINES,
+  DUE_SOON_DAYS,
+  EMPTY_PIN_FILTER,
+  formatCount,
+  PIN_STATUSES,
+} from "@threadmark/domain";
+import { xor } from "es-toolkit";
+import BottomSheet from "../../components/dialogs/BottomSheet.jsx";
+import CheckboxRow from "../../components/inputs/CheckboxRow.jsx";
+import Field from "../../components/inputs/Field.jsx";
+import SwitchRow from "../../components/inputs/SwitchRow.jsx";
+import Button from "../../components/ui/Button.jsx";
+import ButtonRow from "../../components/ui/ButtonRow.jsx";
+import SegmentedControl from "../../components/ui/SegmentedControl.jsx";
+import { STATUS_APPEARANCE } from "../../styles/index.js";
+import { View } from "react-native";
+
+const DUE_OPTIONS = [
+  { value: "any", label: "Any" },
+  { value: "due", label: "Due" },
+  { value: "overdue", label: "Overdue" },
+];
+const STATUS_OPTIONS = PIN_STATUSES.map((value) => ({
+  value,
+  label: STATUS_APPEARANCE[value].label,
+}));
+
+function CheckboxGroup({ label, options, values, onChange }) {
+  return (
+    <Field label={label}>
+      <View>
+        {options.map((option) => (
+          <CheckboxRow
+            key={option.value}
+            label={option.label}
+            value={values.includes(option.value)}
+            onChange={() => onChange(xor(values, [option.value]))}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+export default function FilterSheet({ pins, filter, matchCount, onChange, onDismiss }) {
+  const usedDisciplines = new Set(pins.map((pin) => pin.discipline));
+  const disciplineOptions = DISCIPLINES.filter((value) => usedDisciplines.has(value)).map(
+    (value) => ({ value, label: DISCIPLINE_LABELS[value] }),
+  );
+  const archivedCount = pins.filter((pin) => pin.archived).length;
+  const createSetter = (field) => (value) => onChange({ ...filter, [field]: value });
+
+  return (
+    <BottomSheet
+      visible
+      title="Filter pins"
+      onDismiss={onDismiss}
+      footer={
+        <ButtonRow>
+          <Button variant="outline" label="Clear" onPress={() => onChange(EMPTY_PIN_FILTER)} />
+          <Button label={`Show ${formatCount(matchCount, "pin")}`} onPress={onDismiss} />
+        </ButtonRow>
+      }
+    >
+      <Field
+        label="Due date"
+        help={`Due means not inspected, overdue, or due within ${DUE_SOON_DAYS} days.`}
+      >
+        <SegmentedControl
+          label="Due date"
+          options={DUE_OPTIONS}
+          value={filter.due}
+          onChange={createSetter("due")}
+        />
+      </Field>
+      <CheckboxGroup
+        label="Status"
+        options={STATUS_OPTIONS}
+        values={filter.statuses}
+        onChange={createSetter("statuses")}
+      />
+      {disciplineOptions.length > 1 && (
+        <CheckboxGroup
+          label="Discipline"
+          options={disciplineOptions}
+          values={filter.disciplines}
+          onChange={createSetter("disciplines")}
+        />
+      )}
+      <SwitchRow
+        label="Archived pins only"
+        description={`${formatCount(archivedCount, "archived pin")} on this drawing.`}
+        value={filter.archived}
+        onChange={createSetter("archived")}
+      />
+    </BottomSheet>
+  );
+}

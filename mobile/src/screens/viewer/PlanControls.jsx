@@ -1,0 +1,90 @@
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import RoundButton from "../../components/ui/RoundButton.jsx";
+import { SIZES, SPACING } from "../../styles/index.js";
+
+const ZOOM_STEP = 2;
+
+/** Everything that floats over the plan. Touches between the controls reach the plan. */
+export default function PlanControls({
+  planRef,
+  chips,
+  notice,
+  panel,
+  isFiltered,
+  onSearch,
+  onOpenFilters,
+  onSwitchFloor,
+}) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={styles.overlay}>
+      <View style={styles.chips}>{chips}</View>
+      <View style={styles.stack}>
+        {onSearch && <RoundButton icon="magnify" label="Search" onPress={onSearch} />}
+        {onOpenFilters && (
+          <RoundButton
+            icon="filter-variant"
+            label="Filters"
+            selected={isFiltered}
+            onPress={onOpenFilters}
+          />
+        )}
+        {onSwitchFloor && (
+          <RoundButton icon="layers-outline" label="Switch floor" onPress={onSwitchFloor} />
+        )}
+      </View>
+      {!panel && <View style={styles.notice}>{notice}</View>}
+      <View style={[styles.zoom, !panel && { marginBottom: bottom }]}>
+        <RoundButton
+          icon="fit-to-screen-outline"
+          label="Fit plan to screen"
+          onPress={() => planRef.current?.fitPlan()}
+        />
+        <RoundButton
+          icon="minus"
+          label="Zoom out"
+          onPress={() => planRef.current?.zoomBy(1 / ZOOM_STEP)}
+        />
+        <RoundButton
+          icon="plus"
+          label="Zoom in"
+          onPress={() => planRef.current?.zoomBy(ZOOM_STEP)}
+        />
+      </View>
+      {panel}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: "absolute",
+    inset: 0,
+    justifyContent: "flex-end",
+    pointerEvents: "box-none",
+  },
+  chips: {
+    position: "absolute",
+    top: SPACING.md,
+    left: SPACING.md,
+    right: SIZES.target + SPACING.lg + SPACING.xs,
+    alignItems: "flex-start",
+    pointerEvents: "box-none",
+  },
+  stack: {
+    position: "absolute",
+    top: SPACING.md,
+    right: SPACING.md,
+    gap: SPACING.sm,
+    pointerEvents: "box-none",
+  },
+  notice: { paddingHorizontal: SPACING.md, pointerEvents: "box-none" },
+  zoom: {
+    flexDirection: "row",
+    alignSelf: "flex-start",
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    pointerEvents: "box-none",
+  },
+});

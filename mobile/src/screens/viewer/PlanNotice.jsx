@@ -1,0 +1,40 @@
+import { EMPTY_PIN_FILTER, getErrorMessage } from "@threadmark/domain";
+import Banner from "../../components/ui/Banner.jsx";
+import { SHADOWS } from "../../styles/index.js";
+
+function getNotice({ pinList, matchCount, isFiltered, canAdd, onChangeFilter }) {
+  const retryAction = { label: "Retry", onPress: () => pinList.refresh() };
+  if (pinList.status === "loading") return { icon: "map-marker-outline", message: "Loading pins" };
+  if (pinList.status === "error") {
+    return {
+      tone: "danger",
+      icon: "alert-circle-outline",
+      message: getErrorMessage(pinList.error),
+      action: retryAction,
+    };
+  }
+  if (!pinList.isComplete) {
+    return {
+      tone: "warning",
+      icon: "cloud-off-outline",
+      message: "This drawing's pins are not on this phone yet.",
+      action: retryAction,
+    };
+  }
+  if (matchCount > 0) return null;
+  if (isFiltered) {
+    const action = { label: "Clear filter", onPress: () => onChangeFilter(EMPTY_PIN_FILTER) };
+    return { icon: "filter-off-outline", title: "No pins match.", action };
+  }
+  return {
+    icon: "gesture-tap",
+    title: "No pins yet.",
+    message: canAdd && "Tap the plan to drop the first one.",
+  };
+}
+
+/** Says why the plan shows no pins, or not all of them. */
+export default function PlanNotice(props) {
+  const notice = getNotice(props);
+  return notice && <Banner rounded tone="primary" style={SHADOWS.control} {...notice} />;
+}

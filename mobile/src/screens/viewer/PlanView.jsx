@@ -1,0 +1,125 @@
+import { useNavigation } from "@react-navigation/native";
+import { EMPTY_PIN_FILTER, isPinInRound } from "@threadmark/domain";
+import { useState } from "react";
+import ZoomablePlan from "../../components/drawing/ZoomablePlan.jsx";
+import { useFileUri } from "../../hooks/useFileUri.js";
+import { ROUTES } from "../../navigation/routeNames.js";
+import MovePinPanel from "./MovePinPanel.jsx";
+import NewPinPanel from "./NewPinPanel.jsx";
+import OverlapSheet from "./OverlapSheet.jsx";
+import PlanControls from "./PlanControls.jsx";
+import PlanFileState from "./PlanFileState.jsx";
+import PlanNotice from "./PlanNotice.jsx";
+import QuickFilters from "./QuickFilters.jsx";
+import SelectedPinPanel from "./SelectedPinPanel.jsx";
+import { usePlanSelection } from "./usePlanSelection.js";
+
+export default function PlanView({
+  planRef,
+  drawing,
+  floor,
+  params,
+  permissions,
+  viewerRound,
+  pinList,
+  isFiltered,
+  onOpenPin,
+  onSearch,
+  onSwitchFloor,
+  ...filterProps
+}) {
+  const { pins, filteredPins, today, onChangeFilter, onOpenFilters } = filterProps;
+  const navigation = useNavigation();
+  const file = useFileUri(drawing.file_path);
+  const [overlappingPins, setOverlappingPins] = useState(null);
+  const { mode, selectedPin, position, activePin, clearSelection, handlePressPlan } =
+    usePlanSelection({ pins, params, permissions, viewerRound });
+
+  if (!file.uri)
+    return <PlanFileState file={file} onShowList={() => navigation.setParams({ view: "list" })} />;
+
+  function handleAddHistory() {
+    const is_round = Boolean(viewerRound.round) && isPinInRound(viewerRound.round, selectedPin.id);
+    const { site_id, drawing_id, id: pin_id } = selectedPin;
+    navigation.navigate(ROUTES.HistoryForm, { site_id, drawing_id, pin_id, is_round });
+    // The round's next pin takes over when the user returns.
+    if (is_round) navigation.setParams({ focus_pin_id: null });
+  }
+
+  function handleCreated() {
+    clearSelection();
+    // A filter could hide the new pin.
+    onChangeFilter(EMPTY_PIN_FILTER);
+  }
+
+  function renderPanel() {
+    if (mode === "move")
+      return <MovePinPanel pin={selectedPin} position={position} onClose={clearSelection} />;
+    if (mode === "new") {
+      return (
+        <NewPinPanel
+          drawing={drawing}
+          floor={floor}
+          pins={pins}
+          position={position}
+          onCreated={handleCreated}
+          onClose={clearSelection}
+        />
+      );
+    }
+    return (
+      <SelectedPinPanel
+        pin={selectedPin}
+        today={today}
+        overline={selectedPin.id === viewerRound.nextPinId && "Next in your round"}
+        onOpen={() => onOpenPin(selectedPin)}
+        onAddHistory={permissions.canAdd && !selectedPin.archived ? handleAddHistory : null}
+        onClose={clearSelection}
+      />
+    );
+  }
+
+  const canBrowse = !activePin?.is_provisional;
+  const canFilter = canBrowse && pins.length > 0;
+  return (
+    <>
+      <ZoomablePlan
+        ref={planRef}
+        plan={drawing}
+        uri={file.uri}
+        pins={filteredPins}
+        today={today}
+        activePin={activePin}
+        onPressPin={onOpenPin}
+        onPressOverlap={setOverlappingPins}
+        onPressPlan={handlePressPlan}
+      />
+      <PlanControls
+        planRef={planRef}
+        chips={canFilter && <QuickFilters raised {...filterProps} style={{ maxWidth: "100%" }} />}
+        notice={
+          <PlanNotice
+            pinList={pinList}
+            matchCount={filteredPins.length}
+            isFiltered={isFiltered}
+            canAdd={permissions.canAdd}
+            onChangeFilter={onChangeFilter}
+          />
+        }
+        panel={mode && renderPanel()}
+        isFiltered={isFiltered}
+        onSearch={canFilter && onSearch}
+        onOpenFilters={canFilter && onOpenFilters}
+        onSwitchFloor={canBrowse && onSwitchFloor}
+      />
+      {overlappingPins && (
+        <OverlapSheet
+          pins={overlappingPins}
+          today={today}
+          onOpenPin={onOpenPin}
+          onDismiss={() => setOverlappingPins(null)}
+        />
+      )}
+    </>
+  );
+}

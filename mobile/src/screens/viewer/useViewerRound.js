@@ -1,0 +1,21 @@
+import { useIsFocused } from "@react-navigation/native";
+import { formatRoundProgress } from "@threadmark/domain";
+import { useState } from "react";
+import { useRound } from "../../hooks/useRound.js";
+import { useFocusedValue } from "./useFocusedValue.js";
+
+/** The user's round as this drawing shows it. `round` is null unless it covers the drawing. */
+export function useViewerRound(drawing) {
+  const isFocused = useIsFocused();
+  const { round, counts, findNextPin } = useRound();
+  const [isNextPinHidden, setIsNextPinHidden] = useState(false);
+  const isCovered = Boolean(round?.drawings.some(({ drawing_id }) => drawing_id === drawing.id));
+  const nextPinId = useFocusedValue(isCovered && isFocused ? findNextPin()?.pin_id : null);
+
+  return {
+    round: isCovered ? round : null,
+    progressText: isCovered ? formatRoundProgress(counts) : null,
+    nextPinId: isNextPinHidden ? null : nextPinId,
+    hideNextPin: () => setIsNextPinHidden(true),
+  };
+}
