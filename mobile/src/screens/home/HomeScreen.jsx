@@ -4,6 +4,7 @@ import Screen from "../../components/ui/Screen.jsx";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
 import { useSession } from "../../hooks/useSession.js";
 import { ROUTES } from "../../navigation/routeNames.js";
+import RoundCard from "../rounds/RoundCard.jsx";
 import DesktopNote from "./DesktopNote.jsx";
 import HomeTiles from "./HomeTiles.jsx";
 import LeaveActions from "./LeaveActions.jsx";
@@ -27,6 +28,7 @@ export default function HomeScreen({ navigation }) {
       banner={<SyncBanner onView={() => navigation.navigate(ROUTES.SyncQueue)} />}
     >
       <ScrollBody>
+        <RoundCard />
         <HomeTiles onOpen={(routeName) => navigation.navigate(routeName)} />
         <DesktopNote />
         <LeaveActions />

@@ -1,4 +1,4 @@
-import { isAdmin, isCompanyAdmin, isStaff, ROLE_LABELS } from "@threadmark/domain";
+import { isAdmin, isCompanyAdmin, isStaff } from "@threadmark/domain";
 import { StyleSheet } from "react-native";
 import AppText from "../../components/ui/AppText.jsx";
 import Avatar from "../../components/ui/Avatar.jsx";
@@ -113,7 +113,7 @@ export default function SettingsScreen({ navigation }) {
         <ListRow
           overline="Profile"
           title={membership.display_name}
-          subtitle={`${ROLE_LABELS[membership.role]} · ${membership.email}`}
+          subtitle={membership.email}
           leading={<Avatar name={membership.display_name} />}
           onPress={() => navigation.navigate(ROUTES.Profile)}
         />

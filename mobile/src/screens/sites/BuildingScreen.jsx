@@ -8,6 +8,7 @@ import { useSiteHierarchy } from "../../hooks/useSiteHierarchy.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import DownloadCard from "../downloads/DownloadCard.jsx";
 import AddLocationDialog from "./AddLocationDialog.jsx";
+import StartRoundButton from "./StartRoundButton.jsx";
 import LocationListScreen from "./LocationListScreen.jsx";
 import { useLocationMenuItems } from "./useLocationMenuItems.js";
 
@@ -49,7 +50,9 @@ export default function BuildingScreen({ navigation, route }) {
       list={list}
       header={
         <>
-          <StatusSummaryCard summary={getSummary("building_id", building_id)} />
+          <StatusSummaryCard summary={getSummary("building_id", building_id)}>
+            <StartRoundButton site_id={site_id} building_id={building_id} />
+          </StatusSummaryCard>
           <DownloadCard site_id={site_id} building_id={building_id} />
         </>
       }

@@ -5,6 +5,7 @@ import { useNow } from "../../hooks/useClock.js";
 import { usePinSummaries } from "../../hooks/usePinSummaries.js";
 import { useSiteHierarchy } from "../../hooks/useSiteHierarchy.js";
 import { ROUTES } from "../../navigation/routeNames.js";
+import StartRoundButton from "./StartRoundButton.jsx";
 import LocationListScreen from "./LocationListScreen.jsx";
 import { sortByName } from "./sortByName.js";
 import { useLocationMenuItems } from "./useLocationMenuItems.js";
@@ -34,7 +35,11 @@ export default function FloorScreen({ navigation, route }) {
       heading="Drawings"
       locations={sortByName(drawings.filter((drawing) => drawing.floor_id === floor_id))}
       list={list}
-      header={<StatusSummaryCard summary={getSummary("floor_id", floor_id)} />}
+      header={
+        <StatusSummaryCard summary={getSummary("floor_id", floor_id)}>
+          <StartRoundButton site_id={site_id} floor_id={floor_id} />
+        </StatusSummaryCard>
+      }
       getRowProps={getRowProps}
       onOpen={({ id }) => navigation.navigate(ROUTES.DrawingViewer, { site_id, drawing_id: id })}
       addAction={{
