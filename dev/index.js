@@ -6,7 +6,7 @@ import { startApp } from "@threadmark/mobile/src/startApp.jsx";
 import Constants from "expo-constants";
 import { browserLocalPersistence } from "firebase/auth";
 import { Platform } from "react-native";
-import { createFakeMediaStore } from "./fakeMediaStore.js";
+import { addLocalDownloads, createFakeMediaStore } from "./fakeMediaStore.js";
 import { getApiSettings } from "./getApiSettings.js";
 import { getPorts } from "./runner/backendSettings.js";
 import { createReminderStandIns } from "./standIns/createReminderStandIns.js";
@@ -37,12 +37,15 @@ function createPhoneServices() {
 }
 
 const services = isBrowser ? createBrowserServices() : createPhoneServices();
-const signedUrlMediaStore = createSignedUrlMediaStore(services);
+const mediaStore = createSignedUrlMediaStore(services);
+const fakeMediaServices = process.env.EXPO_PUBLIC_THREADMARK_FAKE_MEDIA && {
+  mediaStore: createFakeMediaStore({ files: services.files, seedStore: mediaStore }),
+  files: addLocalDownloads(services.files),
+};
 
 startApp({
   ...services,
-  mediaStore: process.env.EXPO_PUBLIC_THREADMARK_FAKE_MEDIA
-    ? createFakeMediaStore({ files: services.files, seedStore: signedUrlMediaStore })
-    : signedUrlMediaStore,
+  mediaStore,
+  ...fakeMediaServices,
   config: { desktopUrl: `http://${host}:${ports.desktop}`, version: Constants.expoConfig.version },
 });

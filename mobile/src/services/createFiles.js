@@ -106,13 +106,10 @@ export function createFiles(fileSystem) {
     writeBase64: (path, base64) =>
       writeAtomically(path, (partialPath) => fileSystem.write(partialPath, base64, "base64")),
 
-    download(url, path, options = {}) {
-      // A MediaStore may answer with a local uri, which the native downloader refuses.
-      if (!url.startsWith("http")) return importFile(url, path);
-      return writeAtomically(path, (partialPath) =>
+    download: (url, path, options = {}) =>
+      writeAtomically(path, (partialPath) =>
         runTransfer((transfer) => fileSystem.download(url, partialPath, transfer), options),
-      );
-    },
+      ),
 
     remove: (path) => runWrite(path, () => fileSystem.remove(path)),
 

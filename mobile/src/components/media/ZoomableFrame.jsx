@@ -63,6 +63,7 @@ function ZoomableContent({ size, bounds, onSwipe, children }) {
     });
 
   const swipe = Gesture.Pan()
+    .enabled(Boolean(onSwipe))
     .maxPointers(1)
     .onEnd(({ translationX }, isComplete) => {
       const isSwipe =
@@ -87,7 +88,7 @@ function ZoomableContent({ size, bounds, onSwipe, children }) {
   );
 }
 
-/** Pinch, drag and double-tap zoom. Unzoomed, a sideways drag calls `onSwipe` with 1 or -1. */
+/** Pinch, drag and double-tap zoom. Unzoomed, a sideways drag calls any `onSwipe` with 1 or -1. */
 export default function ZoomableFrame({ aspectRatio, ...contentProps }) {
   return (
     <FittedFrame aspectRatio={aspectRatio}>
