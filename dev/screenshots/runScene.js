@@ -34,6 +34,8 @@ export async function runScene({ browser, url, outputDirectory, variantNames }, 
   page.on("console", (message) => message.type() === "error" && consoleErrors.push(message.text()));
 
   async function capture(name, capturedVariantNames = variantNames) {
+    // A phone has no pointer to leave a control highlighted.
+    await page.mouse.move(0, 0);
     for (const variantName of capturedVariantNames) {
       const suffix = variantName === "light" ? "" : `.${variantName}`;
       const filePath = path.join(outputDirectory, `${kebabCase(name)}${suffix}.png`);

@@ -29,7 +29,7 @@ const formFieldsSchema = z.object({
   start_date: z.iso.date("Choose a date"),
   start_time: z.iso.time("Choose a time"),
   end_date: z.iso.date("Choose a date"),
-  end_time: z.iso.time().nullable(),
+  end_time: z.iso.time("Choose a time"),
   break_min: minutesSchema,
   overtime_min: minutesSchema,
   travel_min: minutesSchema,
@@ -111,7 +111,11 @@ function findEntryProblem(entry, { entries, now, timeZone }) {
  * open one may be left without an end.
  */
 export function createEntryFormSchema({ entry, entries, now, timeZone }) {
-  return formFieldsSchema.transform(
+  const isEndOptional = entry && isEntryOpen(entry);
+  const fieldsSchema = isEndOptional
+    ? formFieldsSchema.extend({ end_time: z.iso.time().nullable() })
+    : formFieldsSchema;
+  return fieldsSchema.transform(
     ({ start_date, start_time, end_date, end_time, ...values }, context) => {
       const fields = {
         ...values,
@@ -119,10 +123,7 @@ export function createEntryFormSchema({ entry, entries, now, timeZone }) {
         end_at: end_time && resolveInstant(end_date, end_time, entry?.end_at, timeZone),
         break_started_at: end_time ? null : (entry?.break_started_at ?? null),
       };
-      const problem =
-        end_time || (entry && isEntryOpen(entry))
-          ? findEntryProblem({ ...fields, id: entry?.id }, { entries, now, timeZone })
-          : { field: "end_time", message: "Choose a time" };
+      const problem = findEntryProblem({ ...fields, id: entry?.id }, { entries, now, timeZone });
       if (problem)
         context.addIssue({ code: "custom", path: [problem.field], message: problem.message });
       return fields;

@@ -1,8 +1,7 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { getErrorMessage } from "@threadmark/domain";
 import { useEffect, useState } from "react";
 import { useFormState } from "react-hook-form";
-import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
 import FieldError from "../../components/inputs/FieldError.jsx";
 import ActionFooter from "../../components/ui/ActionFooter.jsx";
 import Button from "../../components/ui/Button.jsx";
@@ -12,6 +11,7 @@ import { useAction } from "../../hooks/useAction.js";
 import { useServices } from "../../hooks/useServices.js";
 import { useSession } from "../../hooks/useSession.js";
 import AppScreen from "./AppScreen.jsx";
+import { useDiscardPrompt } from "./useDiscardPrompt.jsx";
 
 /**
  * A screen of fields for a react-hook-form `form`. It closes once `onSave(values)` resolves, or when
@@ -32,10 +32,9 @@ export default function FormScreen({
   const { isReadOnly } = useSession();
   const { isDirty, errors } = useFormState({ control: form.control });
   const [isSaved, setIsSaved] = useState(false);
-  const [blockedAction, setBlockedAction] = useState(null);
   const shouldClose = isSaved || isFinished;
+  const { discardPrompt } = useDiscardPrompt(isDirty && !shouldClose);
 
-  usePreventRemove(isDirty && !shouldClose, ({ data }) => setBlockedAction(data.action));
   useEffect(() => {
     if (shouldClose) navigation.goBack();
   }, [shouldClose, navigation]);
@@ -65,15 +64,7 @@ export default function FormScreen({
   return (
     <AppScreen footer={footer} {...screenProps}>
       <ScrollBody>{children}</ScrollBody>
-      <ConfirmDialog
-        visible={blockedAction !== null}
-        destructive
-        title="Discard your changes?"
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={() => navigation.dispatch(blockedAction)}
-        onDismiss={() => setBlockedAction(null)}
-      />
+      {discardPrompt}
     </AppScreen>
   );
 }

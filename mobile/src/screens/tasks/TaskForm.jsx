@@ -16,7 +16,7 @@ import { useForm, useWatch } from "react-hook-form";
 import ControlledField from "../../components/inputs/ControlledField.jsx";
 import ControlledTextField from "../../components/inputs/ControlledTextField.jsx";
 import DateTimeField from "../../components/inputs/DateTimeField.jsx";
-import FieldRow from "../../components/inputs/FieldRow.jsx";
+import FieldRow, { DATE_AND_TIME_WIDTHS } from "../../components/inputs/FieldRow.jsx";
 import SelectField from "../../components/inputs/SelectField.jsx";
 import Card from "../../components/ui/Card.jsx";
 import { useGetNow } from "../../hooks/useClock.js";
@@ -123,7 +123,7 @@ export default function TaskForm({ task, pinIds, initialTitle = "" }) {
         )}
       </Card>
       <Card>
-        <FieldRow>
+        <FieldRow minWidths={DATE_AND_TIME_WIDTHS}>
           <ControlledField as={DateTimeField} control={control} name="due_date" label="Due date" />
           <ControlledField
             as={DateTimeField}

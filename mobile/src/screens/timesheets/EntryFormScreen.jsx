@@ -13,7 +13,7 @@ import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
 import ControlledField from "../../components/inputs/ControlledField.jsx";
 import ControlledTextField from "../../components/inputs/ControlledTextField.jsx";
 import DateTimeField from "../../components/inputs/DateTimeField.jsx";
-import FieldRow from "../../components/inputs/FieldRow.jsx";
+import FieldRow, { DATE_AND_TIME_WIDTHS } from "../../components/inputs/FieldRow.jsx";
 import SelectField from "../../components/inputs/SelectField.jsx";
 import AppText from "../../components/ui/AppText.jsx";
 import Card from "../../components/ui/Card.jsx";
@@ -98,7 +98,7 @@ export default function EntryFormScreen({ route }) {
           label="Site"
           options={sites.options}
         />
-        <FieldRow>
+        <FieldRow minWidths={DATE_AND_TIME_WIDTHS}>
           <ControlledField
             {...dateProps}
             name="start_date"
@@ -107,7 +107,7 @@ export default function EntryFormScreen({ route }) {
           />
           <ControlledField {...timeProps} name="start_time" label="Start time" />
         </FieldRow>
-        <FieldRow>
+        <FieldRow minWidths={DATE_AND_TIME_WIDTHS}>
           <ControlledField {...dateProps} name="end_date" label="End date" />
           <ControlledField
             {...timeProps}

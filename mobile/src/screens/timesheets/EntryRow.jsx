@@ -19,6 +19,7 @@ import { useSession } from "../../hooks/useSession.js";
 import { SPACING } from "../../styles/index.js";
 import SyncStateBadge from "../shared/SyncStateBadge.jsx";
 
+const NO_BREAK_SPACE = "\u00a0";
 const PART_LABELS = { break_min: "break", overtime_min: "overtime", travel_min: "travel" };
 
 const getWeekdayName = (date) => WEEKDAY_NAMES[getWeekdayIndex(date)].slice(0, 3);
@@ -44,7 +45,9 @@ export default function EntryRow({ entry, siteName, ...rowProps }) {
   const { day, times } = describeTimes(entry, timeZone);
   const parts = Object.entries(PART_LABELS)
     .filter(([field]) => entry[field] > 0)
-    .map(([field, label]) => `${formatMinutes(entry[field])} ${label}`);
+    .map(([field, label]) =>
+      `${formatMinutes(entry[field])} ${label}`.replaceAll(" ", NO_BREAK_SPACE),
+    );
 
   return (
     <ListRow

@@ -18,8 +18,8 @@ import WeekSummary from "./WeekSummary.jsx";
 const EMPTY_STATE = {
   compact: true,
   icon: "clock-outline",
-  title: "No finished shifts this week",
-  message: "Clock in when you reach site, or add hours afterwards.",
+  title: "No shifts in this week",
+  message: "A shift is listed here when you clock out or add its hours.",
 };
 
 export default function TimesheetsScreen({ navigation }) {
