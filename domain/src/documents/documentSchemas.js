@@ -23,8 +23,8 @@ export function canCategoryExpire(category) {
 
 export const documentDetailsSchema = z.object({
   title: z.string().trim().min(1, "Enter a title").max(150, "Use 150 characters or fewer"),
-  category: z.enum(DOCUMENT_CATEGORIES, "Choose a folder"),
-  site_id: idSchema.nullable(),
+  category: z.enum(DOCUMENT_CATEGORIES, "Choose a type"),
+  site_id: z.union([idSchema, z.null()], "Choose a site"),
   expiry_date: z.string().refine(isCalendarDate, "Choose a date").nullable(),
 });
 

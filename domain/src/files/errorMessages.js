@@ -1,6 +1,7 @@
 import { formatByteCount } from "../vocabulary/formatting.js";
 
 export const FILES_ERROR_MESSAGES = {
+  already_uploaded: "Your earlier attempt was saved after all. Go back to see it.",
   cancelled: "Stopped. Nothing was changed.",
   file_missing: "The file cannot be found. It may have been moved, or not be uploaded yet.",
   file_empty: "That file is empty. Save it again, then choose it.",

@@ -1,6 +1,7 @@
 import { AppError } from "../errors/AppError.js";
 import { CONTENT_TYPES, FILE_KINDS } from "./fileKinds.js";
 
+const MAX_SUGGESTION_LENGTH = 100;
 const PATH_PATTERN = /^([\w-]{1,128})\/(\w+)\/([\w-]{1,128})\/([\w.-]{1,160})$/;
 
 /** A file's path in the object store, and in the phone's copy of it. */
@@ -28,4 +29,13 @@ export function parseFilePath(path) {
 
 export function getContentType(path) {
   return CONTENT_TYPES[getFileExtension(path)];
+}
+
+/** "Level_4 fire plan.pdf" gives "Level 4 fire plan". */
+export function suggestTitle(fileName) {
+  return fileName
+    .replace(/\.[^.]+$/, "")
+    .replace(/[\s_]+/g, " ")
+    .trim()
+    .slice(0, MAX_SUGGESTION_LENGTH);
 }

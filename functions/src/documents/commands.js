@@ -13,6 +13,7 @@ import {
 import { z } from "zod";
 import { updateAuditedDocument } from "../audit/updateAuditedDocument.js";
 import { writeAuditEvent } from "../audit/writeAuditEvent.js";
+import { assertNotUploaded } from "../files/assertNotUploaded.js";
 import { readCompanyDocument } from "../platform/readCompanyDocument.js";
 
 const collection = "documents";
@@ -61,6 +62,7 @@ export const createDocument = {
       earlier_versions: [],
       archived: false,
     };
+    await assertNotUploaded(context.store, collection, id);
     context.store.create(collection, id, document);
     writeAuditEvent(context, {
       action: "document.created",

@@ -8,6 +8,7 @@ import {
 } from "@threadmark/domain";
 import { pick } from "es-toolkit";
 import { writeAuditEvent } from "../audit/writeAuditEvent.js";
+import { assertNotUploaded } from "../files/assertNotUploaded.js";
 import { createPinSummary } from "../pins/createPinSummary.js";
 import { assertNameIsFree } from "../sites/assertNameIsFree.js";
 import { readManagedLocation } from "../sites/readManagedLocation.js";
@@ -50,6 +51,7 @@ export const createDrawing = {
       archived: false,
       has_archived_parent: false,
     };
+    await assertNotUploaded(store, "drawings", id);
     await assertNameIsFree(store, "drawings", drawing);
     store.create("drawings", id, drawing);
     createPinSummary(store, "drawing", drawing);

@@ -75,6 +75,15 @@ describe("createDrawing", () => {
     await expect(result).rejects.toMatchObject({ code: "name_in_use" });
   });
 
+  test("a second request for one drawing id leaves the first drawing", async () => {
+    const { run } = await createDrawingScenario();
+    await run("createDrawing");
+
+    const result = run("createDrawing", { input: { name: "Fire strategy" } });
+
+    await expect(result).rejects.toMatchObject({ code: "already_uploaded" });
+  });
+
   test("a floor of an archived building is refused", async () => {
     const { run } = await createDrawingScenario({ building: { archived: true } });
 

@@ -1,0 +1,76 @@
+import { isNetworkError } from "@threadmark/domain";
+import { sumBy } from "es-toolkit";
+import { useEffect, useRef, useState } from "react";
+import { useDispatch } from "react-redux";
+import { logBackgroundError } from "../context/store/logBackgroundError.js";
+import { runOnline } from "../context/store/sessionThunks.js";
+import { useAction } from "./useAction.js";
+import { useCommand } from "./useCommand.js";
+import { useServices } from "./useServices.js";
+import { useFileCache } from "./useWorkspace.js";
+
+/**
+ * `useAction` that uploads files and then runs the command that records them.
+ * `run({ uploads, input })` takes `uploads` as `[{ uri, path, size_bytes, isCached }]`, where
+ * `isCached` keeps a copy on this phone. Files that were never recorded are removed on unmount.
+ */
+export function useFileSubmission(commandName) {
+  const dispatch = useDispatch();
+  const { mediaStore } = useServices();
+  const fileCache = useFileCache();
+  const command = useCommand(commandName);
+  const [progress, setProgress] = useState(0);
+  const [isSaved, setIsSaved] = useState(false);
+  const unrecordedPaths = useRef(new Set());
+  const isMounted = useRef(false);
+
+  function removeUnrecordedFiles() {
+    unrecordedPaths.current.forEach((path) => mediaStore.remove(path).catch(logBackgroundError));
+    unrecordedPaths.current.clear();
+  }
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+      removeUnrecordedFiles();
+    };
+    // `mediaStore` is the same for the life of the app.
+    // eslint-disable-next-line react-hooks/exhaustive-deps
+  }, []);
+
+  async function uploadFiles(uploads) {
+    const totalBytes = sumBy(uploads, (upload) => upload.size_bytes);
+    let sentBytes = 0;
+    setProgress(0);
+    for (const { uri, path, size_bytes } of uploads) {
+      await mediaStore.upload(uri, path, (fraction) =>
+        setProgress((sentBytes + fraction * size_bytes) / totalBytes),
+      );
+      unrecordedPaths.current.add(path);
+      sentBytes += size_bytes;
+    }
+  }
+
+  async function recordFiles(uploads, input) {
+    // A command without an answer may still commit, so its files stay unless it is refused.
+    uploads.forEach(({ path }) => unrecordedPaths.current.delete(path));
+    const { result, error } = await command.run(input);
+    if (!error) return result;
+    if (!isNetworkError(error)) uploads.forEach(({ path }) => unrecordedPaths.current.add(path));
+    throw error;
+  }
+
+  const action = useAction(async ({ uploads, input }) => {
+    await dispatch(runOnline(() => uploadFiles(uploads)));
+    if (!isMounted.current) return removeUnrecordedFiles();
+    const result = await recordFiles(uploads, input);
+    for (const { uri, path } of uploads.filter((upload) => upload.isCached)) {
+      await fileCache.importFile(uri, path).catch(logBackgroundError);
+    }
+    setIsSaved(true);
+    return result;
+  });
+
+  return { ...action, progress: action.isRunning ? progress : null, isSaved };
+}

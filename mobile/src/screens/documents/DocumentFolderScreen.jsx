@@ -1,0 +1,55 @@
+import { DOCUMENT_CATEGORIES, DOCUMENT_CATEGORY_LABELS, formatCount } from "@threadmark/domain";
+import { useState } from "react";
+import FloatingAction from "../../components/ui/FloatingAction.jsx";
+import ListBody from "../../components/ui/ListBody.jsx";
+import SearchField from "../../components/ui/SearchField.jsx";
+import { useDocuments } from "../../hooks/useDocuments.js";
+import { useKeptDocuments } from "../../hooks/useKeptDocuments.js";
+import AppScreen from "../shared/AppScreen.jsx";
+import { listFolderDocuments, searchDocuments } from "./documentFolders.js";
+import DocumentRow from "./DocumentRow.jsx";
+import { useUploadAction } from "./useUploadAction.js";
+
+function groupByCategory(documents) {
+  return DOCUMENT_CATEGORIES.map((category) => ({
+    title: DOCUMENT_CATEGORY_LABELS[category],
+    rows: documents.filter((document) => document.category === category),
+  }));
+}
+
+export default function DocumentFolderScreen({ route }) {
+  const { title, filter } = route.params;
+  const { documents, list } = useDocuments();
+  const { isOnPhone } = useKeptDocuments(documents);
+  const uploadAction = useUploadAction(filter);
+  const [searchText, setSearchText] = useState("");
+  const folderDocuments = listFolderDocuments(documents, filter);
+  const rows = searchDocuments(folderDocuments, searchText);
+  const empty = searchText.trim()
+    ? { icon: "magnify", title: "No documents match", message: "Try part of a title." }
+    : {
+        icon: "folder-outline",
+        title: "Nothing in this folder",
+        message: "Go back to see the other folders.",
+      };
+
+  return (
+    <AppScreen
+      title={title}
+      subtitle={formatCount(folderDocuments.length, "document")}
+      floatingAction={!filter.archived && uploadAction && <FloatingAction {...uploadAction} />}
+    >
+      <ListBody
+        list={list}
+        sections={filter.category ? [{ rows }] : groupByCategory(rows)}
+        header={
+          <SearchField label="Search this folder" value={searchText} onChangeText={setSearchText} />
+        }
+        renderRow={(document) => (
+          <DocumentRow document={document} isOnPhone={isOnPhone(document)} />
+        )}
+        empty={empty}
+      />
+    </AppScreen>
+  );
+}

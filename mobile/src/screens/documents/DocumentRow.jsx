@@ -1,0 +1,34 @@
+import { useNavigation } from "@react-navigation/native";
+import { formatByteCount } from "@threadmark/domain";
+import { StyleSheet, View } from "react-native";
+import Badge from "../../components/ui/Badge.jsx";
+import ListRow from "../../components/ui/ListRow.jsx";
+import { SPACING } from "../../styles/index.js";
+import { getFileType } from "./documentAppearance.js";
+import { DOCUMENT_ROUTES } from "./documentRoutes.js";
+import ExpiryBadge from "./ExpiryBadge.jsx";
+
+export default function DocumentRow({ document, isOnPhone }) {
+  const navigation = useNavigation();
+  const fileType = getFileType(document.file_path);
+  return (
+    <ListRow
+      icon={fileType.icon}
+      iconTone="neutral"
+      title={document.title}
+      subtitle={`${document.site_name} · ${fileType.label}, ${formatByteCount(document.size_bytes)}`}
+      onPress={() => navigation.navigate(DOCUMENT_ROUTES.Detail, { document_id: document.id })}
+    >
+      {(document.expiry_state || isOnPhone) && (
+        <View style={styles.badges}>
+          <ExpiryBadge document={document} />
+          {isOnPhone && <Badge icon="cloud-check-outline" label="On this phone" />}
+        </View>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs },
+});

@@ -1,0 +1,16 @@
+import { useNavigation } from "@react-navigation/native";
+import { formatCount } from "@threadmark/domain";
+import ListRow from "../../components/ui/ListRow.jsx";
+import { DOCUMENT_ROUTES } from "./documentRoutes.js";
+
+export default function FolderRow({ folder: { title, icon, filter, documents } }) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon={icon}
+      title={title}
+      subtitle={formatCount(documents.length, "document")}
+      onPress={() => navigation.navigate(DOCUMENT_ROUTES.Folder, { title, filter })}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+export const DOCUMENT_ROUTES = {
+  Folder: "DocumentFolder",
+  Detail: "DocumentDetail",
+  Upload: "DocumentUpload",
+};
