@@ -54,3 +54,10 @@ export function createFakeMediaStore({ files, seedStore }) {
     },
   };
 }
+
+/** `files`, able to download the fake store's URLs: they are local, and a phone downloads only HTTP. */
+export function addLocalDownloads(files) {
+  const download = (url, path, options) =>
+    url.startsWith("http") ? files.download(url, path, options) : files.importFile(url, path);
+  return { ...files, download };
+}

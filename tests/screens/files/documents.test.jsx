@@ -1,0 +1,205 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { addCalendarDays, buildFilePath, getCalendarDate } from "@threadmark/domain";
+import { randomUUID } from "node:crypto";
+import { getInstantInDays } from "../../support/documentBuilders.js";
+import { listDocuments, writeDocument } from "../../support/emulatorClient.js";
+import { createScenario, createSite } from "../../support/fixtures.js";
+import { readObject, writeObject } from "../../support/objectStoreClient.js";
+import { renderAppAs } from "../../support/renderApp.jsx";
+import { pressButton, pressText, typeInto } from "../../support/screenActions.js";
+import { waitUntil } from "../../support/waitUntil.js";
+
+const TITLE = "Hot works permit";
+
+let scenario;
+
+async function addDocument({ fileName = "1.pdf", ...overrides } = {}) {
+  const id = randomUUID();
+  const file_path = buildFilePath(scenario.company.id, "documents", id, fileName);
+  await writeObject(file_path, "first version");
+  return writeDocument("documents", {
+    id,
+    company_id: scenario.company.id,
+    site_id: scenario.site.id,
+    category: "permit",
+    title: TITLE,
+    file_path,
+    size_bytes: 13,
+    version: 1,
+    earlier_versions: [],
+    expiry_date: null,
+    uploaded_by_name: "Priya Shah",
+    uploaded_at: getInstantInDays(0),
+    archived: false,
+    ...overrides,
+  });
+}
+
+async function openLibrary(member = scenario.admin) {
+  const phone = await renderAppAs(member);
+  await pressText("Documents");
+  return phone;
+}
+
+async function openDocument(member) {
+  const phone = await openLibrary(member);
+  await pressText("Permits");
+  await pressText(TITLE);
+  return phone;
+}
+
+async function chooseMenuItem(label) {
+  await pressButton("More options");
+  await pressText(label);
+}
+
+async function readPreviewedText({ controls }) {
+  return String(controls.readUri(await waitUntil(() => controls.printedUris[0])));
+}
+
+beforeEach(async () => {
+  scenario = await createScenario();
+});
+
+describe("reading", () => {
+  test("a guest finds only current documents of the company and their sites", async () => {
+    const otherSite = await createSite(scenario.company, { name: "Depot" });
+    await addDocument({ title: "Site permit" });
+    await addDocument({ title: "Company permit", site_id: null });
+    await addDocument({ title: "Depot permit", site_id: otherSite.id });
+    await addDocument({ title: "Archived permit", archived: true });
+    await openLibrary(await scenario.addMember("guest"));
+
+    await typeInto("Search documents", "permit");
+
+    const titles = (await screen.findAllByText(/^\w+ permit$/)).map((text) => text.props.children);
+    expect(titles).toEqual(["Company permit", "Site permit"]);
+    expect(screen.queryByText("Upload document")).toBeNull();
+  });
+
+  test("a permit past its date is flagged", async () => {
+    await addDocument({ expiry_date: addCalendarDays(getCalendarDate(getInstantInDays(0)), -1) });
+
+    await openLibrary();
+
+    expect(await screen.findByText(/^Expired \d/)).toBeOnTheScreen();
+  });
+
+  test("an image opens in the app", async () => {
+    await addDocument({ fileName: "1.jpg" });
+    await openDocument();
+
+    await pressButton("Open");
+
+    expect(await screen.findByTestId("fitted-frame")).toBeOnTheScreen();
+  });
+
+  test("a shared file is named after its title", async () => {
+    await addDocument({ title: "Permit 4/27: roof" });
+    const phone = await openLibrary();
+    await pressText("Permits");
+    await pressText("Permit 4/27: roof");
+
+    await pressButton("Share");
+
+    const { uri, mimeType } = await waitUntil(() => phone.controls.sharedFiles[0]);
+    expect(decodeURI(uri)).toMatch(/\/Permit 4 27 roof\.pdf$/);
+    expect(mimeType).toBe("application/pdf");
+  });
+
+  test("a kept document opens offline", async () => {
+    await addDocument();
+    const phone = await openDocument(await scenario.addMember("operative"));
+    await pressText("Keep offline");
+    await screen.findByText("On this phone. It opens with no signal.");
+    phone.goOffline();
+
+    await pressButton("Open");
+
+    expect(await readPreviewedText(phone)).toBe("first version");
+  });
+
+  test("offline, a document that was never opened says so", async () => {
+    await addDocument();
+    const phone = await openDocument();
+    phone.goOffline();
+
+    await pressButton("Open");
+
+    expect(await screen.findByText(/This is not on your phone yet/)).toBeOnTheScreen();
+  });
+});
+
+describe("managing", () => {
+  async function startUpload(file, member) {
+    const phone = await openLibrary(member);
+    await pressButton("Upload document");
+    phone.controls.queuePickedFile(file);
+    await pressButton("Choose file");
+  }
+
+  test("an uploaded document is stored under its file's name", async () => {
+    await startUpload({ name: "Door_RAMS.docx", content: "method" });
+    await pressButton(/^Type/);
+    await pressText("RAMS");
+
+    await pressButton("Save document");
+
+    await screen.findByText("Keep offline");
+    const [document] = await listDocuments("documents", { company_id: scenario.company.id });
+    expect(document).toMatchObject({ title: "Door RAMS", category: "rams", site_id: null });
+    expect(String(await readObject(document.file_path))).toBe("method");
+  });
+
+  test("a site admin must choose a type and a site", async () => {
+    await startUpload(
+      { name: "RAMS.pdf", content: "method" },
+      await scenario.addMember("site_admin"),
+    );
+
+    await pressButton("Save document");
+
+    expect(await screen.findByText("Choose a type")).toBeOnTheScreen();
+    expect(screen.getByText("Choose a site")).toBeOnTheScreen();
+  });
+
+  test("an unsupported file gets a message", async () => {
+    await startUpload({ name: "page.html", content: "<p>" });
+
+    expect(await screen.findByText(/That kind of file cannot be added/)).toBeOnTheScreen();
+  });
+
+  test("a renamed document shows its new title", async () => {
+    await addDocument();
+    await openDocument();
+    await chooseMenuItem("Edit details");
+    await typeInto("Title", "Roof permit");
+
+    await pressButton("Save");
+
+    expect(await screen.findByText("Roof permit")).toBeOnTheScreen();
+  });
+
+  test("after a replacement the earlier version still opens", async () => {
+    await addDocument();
+    const phone = await openDocument();
+    await chooseMenuItem("Replace file");
+    phone.controls.queuePickedFile({ name: "permit.pdf", content: "second version" });
+    await pressButton("Choose file");
+    await pressButton("Save new version");
+
+    await pressText("Version 1");
+
+    expect(await readPreviewedText(phone)).toBe("first version");
+  });
+
+  test("an archived document can be restored", async () => {
+    await addDocument();
+    await openDocument();
+    await chooseMenuItem("Archive");
+
+    await pressButton("Restore");
+
+    await waitFor(() => expect(screen.queryByText("Archived.")).toBeNull());
+  });
+});
