@@ -24,7 +24,7 @@ export function canCategoryExpire(category) {
 export const documentDetailsSchema = z.object({
   title: z.string().trim().min(1, "Enter a title").max(150, "Use 150 characters or fewer"),
   category: z.enum(DOCUMENT_CATEGORIES, "Choose a type"),
-  site_id: z.union([idSchema, z.null()], "Choose a site"),
+  site_id: z.string("Choose a site").pipe(idSchema).nullable(),
   expiry_date: z.string().refine(isCalendarDate, "Choose a date").nullable(),
 });
 

@@ -200,6 +200,6 @@ describe("managing", () => {
 
     await pressButton("Restore");
 
-    await waitFor(() => expect(screen.queryByText("Archived.")).toBeNull());
+    await waitFor(() => expect(screen.queryByText("Archived.")).not.toBeOnTheScreen());
   });
 });

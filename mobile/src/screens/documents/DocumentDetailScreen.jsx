@@ -89,7 +89,7 @@ export default function DocumentDetailScreen({ navigation, route }) {
             icon="archive-outline"
             title="Archived."
             message="Only admins see it."
-            action={can_manage && { label: "Restore", onPress: () => handleArchive(false) }}
+            action={can_manage && { label: "Restore", disabled: archiving.isRunning, onPress: () => handleArchive(false) }}
           />
         )
       }
