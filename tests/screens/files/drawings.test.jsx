@@ -1,10 +1,11 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { AppError, getCurrentRevision, MAX_DRAWING_FILE_BYTES } from "@threadmark/domain";
 import { buildPdf } from "../../support/buildPdf.js";
 import { buildFloor, getInstantInDays } from "../../support/documentBuilders.js";
 import { listDocuments, readDocument, writeDocument } from "../../support/emulatorClient.js";
 import { createDrawing, createScenario } from "../../support/fixtures.js";
 import { readObject, writeObject } from "../../support/objectStoreClient.js";
+import { layOutPlan } from "../../support/planActions.js";
 import { renderAppAs } from "../../support/renderApp.jsx";
 import { pressButton, pressText, typeInto } from "../../support/screenActions.js";
 import { waitUntil } from "../../support/waitUntil.js";
@@ -152,9 +153,7 @@ describe("revisions", () => {
 
     await pressText("Revision 1");
 
-    fireEvent(await screen.findByTestId("plan"), "layout", {
-      nativeEvent: { layout: { width: 390, height: 700 } },
-    });
+    await layOutPlan();
     const [{ uri }] = [screen.getByTestId("plan-image").props.source].flat();
     expect(String(phone.controls.readUri(uri))).toBe("first plan");
     expect(screen.queryByText("Replace plan")).toBeNull();
