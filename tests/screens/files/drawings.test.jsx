@@ -38,11 +38,11 @@ async function startUpload(file, options) {
     options,
   );
   await chooseFile(phone, file);
-  const waitForDrawing = () =>
-    waitUntil(
-      async () =>
-        (await listDocuments("drawings", { floor_id: scenario.floor.id, name: "Fire plan" }))[0],
-    );
+
+  async function waitForDrawing() {
+    await screen.findByTestId("plan");
+    return (await listDocuments("drawings", { floor_id: scenario.floor.id, name: "Fire plan" }))[0];
+  }
   return { ...scenario, phone, waitForDrawing };
 }
 
