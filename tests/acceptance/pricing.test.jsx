@@ -1,0 +1,106 @@
+import { screen } from "@testing-library/react-native";
+import { readDocument } from "../support/emulatorClient.js";
+import { createScenario } from "../support/fixtures.js";
+import {
+  chooseAnswer,
+  getPinParams,
+  openHistoryForm,
+  waitForHistories,
+} from "../support/historyFormActions.js";
+import { BATT_RATE, COLLAR_RATE, createRate } from "../support/rateFixtures.js";
+import { openCompany, renderAppAs } from "../support/renderApp.jsx";
+import { pressButton, pressText, typeInto } from "../support/screenActions.js";
+
+const FIELDS = [
+  { key: "sealed", label: "Sealed", type: "check", required: true },
+  { key: "collars", label: "Collars fitted", type: "number", required: false },
+];
+const RATE_LINKS = [
+  { rate_code: BATT_RATE.code, quantity: "2", field_key: null },
+  { rate_code: COLLAR_RATE.code, quantity: null, field_key: "collars" },
+];
+
+async function openPricedForm(rate_links = []) {
+  const scenario = await createScenario({ template: { fields: FIELDS, rate_links } });
+  const [operative, pin] = await Promise.all([
+    scenario.addMember("operative"),
+    scenario.addPin(),
+    createRate(scenario.company, BATT_RATE),
+    createRate(scenario.company, COLLAR_RATE),
+  ]);
+  const phone = await renderAppAs(operative);
+  await openHistoryForm(phone, pin);
+  await screen.findByRole("button", { name: "Add rate" });
+  return { scenario, phone, pin };
+}
+
+async function addRateLine(rate, quantity) {
+  await pressButton("Add rate");
+  await pressText(rate.description);
+  await typeInto(`Quantity of ${rate.code}`, quantity);
+}
+
+async function submitPass() {
+  await chooseAnswer("Sealed", "Pass");
+  await pressButton("Submit");
+}
+
+async function readStoredPrice(pin) {
+  const [history] = await waitForHistories(pin);
+  return readDocument("historyPrices", history.id);
+}
+
+test("6. rate lines of 2 × 45.50 and 1 × 12.25 are priced at 103.25", async () => {
+  const { pin } = await openPricedForm();
+  await addRateLine(BATT_RATE, "2");
+  await addRateLine(COLLAR_RATE, "1");
+  expect(await screen.findByText("£103.25")).toBeVisible();
+  await submitPass();
+  expect((await readStoredPrice(pin)).price_total).toBe("103.25");
+});
+
+test("linked rates follow the answers, offline too", async () => {
+  const { phone, pin } = await openPricedForm(RATE_LINKS);
+  phone.goOffline();
+  await typeInto("Collars fitted", "3");
+  expect(await screen.findByText("£127.75")).toBeVisible();
+  await submitPass();
+  phone.goOnline();
+  expect((await readStoredPrice(pin)).price_total).toBe("127.75");
+});
+
+test("an adjusted quantity survives a restart", async () => {
+  const { phone, pin } = await openPricedForm(RATE_LINKS);
+  await typeInto("Collars fitted", "1");
+  await pressButton("One fewer of FS-001");
+  await pressButton("Save for later");
+  await screen.findByText("Reports and exports are in the desktop area.");
+  await phone.restart();
+  await screen.findByText("Reports and exports are in the desktop area.");
+  await openHistoryForm(phone, pin);
+  expect(await screen.findByText("£57.75")).toBeVisible();
+});
+
+test("a quantity of 0 stops Submit, with its error beside it", async () => {
+  await openPricedForm();
+  await addRateLine(BATT_RATE, "0");
+  await submitPass();
+  expect(await screen.findByText(/Enter a quantity over 0/)).toBeVisible();
+});
+
+test("a history shows its price to its author and not to a guest", async () => {
+  const { scenario, phone, pin } = await openPricedForm(RATE_LINKS);
+  await typeInto("Collars fitted", "1");
+  await submitPass();
+  const [history] = await waitForHistories(pin);
+  const params = { ...getPinParams(pin), history_id: history.id };
+  phone.navigate("HistoryDetail", params);
+  expect(await screen.findByText("£103.25")).toBeVisible();
+
+  phone.goBack();
+  await pressButton("Logout");
+  await openCompany(await scenario.addMember("guest"));
+  phone.navigate("HistoryDetail", params);
+  await screen.findByText("Collars fitted");
+  expect(screen.queryByText(/£/)).toBeNull();
+});
