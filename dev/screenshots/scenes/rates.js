@@ -46,7 +46,10 @@ export default {
   async "pricing a repair"(phone) {
     await phone.signIn("operative");
     await phone.tapEach("Sites", "Riverside Estate", "Alder House", "Floor 4");
-    await phone.tapEach("General arrangement", "FD-406", "Add history");
+    await phone.tapEach("General arrangement", "FD-406", "Door repair record");
+    await phone.scrollTo("Ease and adjust");
+    await phone.capture("price of a history");
+    await phone.tapEach("Back", "Add history");
     await phone.tap("Add rate");
     await phone.type("Search by code or description", "seal");
     await phone.capture("rate picker");

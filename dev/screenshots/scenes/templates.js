@@ -14,8 +14,7 @@ export default {
     await phone.tapEach("Done", "Seal depth");
     await phone.type("Lower limit", "50");
     await phone.capture("number field");
-    await phone.tap("Done");
-    await phone.scrollTo("Link a rate");
+    await phone.tapEach("Done", "Pricing");
     await phone.capture("rate links");
     await phone.tap("Intumescent wrap");
     await phone.capture("rate link quantity");
@@ -29,6 +28,8 @@ export default {
     await phone.capture("new template");
     await phone.tapEach("Blank template", "Publish");
     await phone.capture("editor errors");
+    await phone.tap("Fields");
+    await phone.capture("no fields");
     await phone.tap("Add field");
     await phone.capture("field types");
     await phone.tap("Yes / No");

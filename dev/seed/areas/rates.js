@@ -50,11 +50,17 @@ function buildHistoryPrice(seed, history) {
 
 function publishRateLinks(seed, templateName, rate_links) {
   const template = seed.getTemplate(templateName);
-  return seed.runCommand(seed.members.companyAdmin, "publishTemplate", {
+  const input = {
     template_family_id: template.template_family_id,
     expected_version: template.version,
     template: { ...template, rate_links },
-  });
+  };
+  return seed.runCommand(
+    seed.members.companyAdmin,
+    "publishTemplate",
+    input,
+    seed.getInstant(-1, "16:20"),
+  );
 }
 
 export default async function seedRates(seed) {

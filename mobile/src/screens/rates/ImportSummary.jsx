@@ -1,8 +1,10 @@
 import { formatCount } from "@threadmark/domain";
+import { StyleSheet } from "react-native";
 import SwitchRow from "../../components/inputs/SwitchRow.jsx";
 import AppText from "../../components/ui/AppText.jsx";
 import Card from "../../components/ui/Card.jsx";
 import FilterChips from "../../components/ui/FilterChips.jsx";
+import { SPACING } from "../../styles/index.js";
 
 // Refused rows come first, so that they are seen before the import is confirmed.
 const PREVIEW_GROUP_LABELS = {
@@ -33,7 +35,7 @@ export default function ImportSummary({
 
   return (
     <>
-      <Card>
+      <Card style={styles.card}>
         <AppText variant="title">{`${formatCount(acceptedCount, "rate")} found`}</AppText>
         <AppText tone="secondary">{details.join(", ")}</AppText>
         {refused.count > 0 && (
@@ -60,3 +62,5 @@ export default function ImportSummary({
     </>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: SPACING.xs } });

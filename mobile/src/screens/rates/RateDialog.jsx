@@ -3,12 +3,14 @@ import { RATE_FIELDS, rateSchema } from "@threadmark/domain";
 import { pick } from "es-toolkit";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
 import FormDialog from "../../components/dialogs/FormDialog.jsx";
 import ControlledTextField from "../../components/inputs/ControlledTextField.jsx";
 import Button from "../../components/ui/Button.jsx";
 import { useToast } from "../../components/ui/useToast.js";
 import { useCommand } from "../../hooks/useCommand.js";
+import { SPACING } from "../../styles/index.js";
 
 const BLANK_RATE = { code: "", description: "", unit: "each", unit_price: "" };
 
@@ -55,14 +57,23 @@ export default function RateDialog({ rate, onDismiss }) {
           autoCorrect={false}
         />
         <ControlledTextField control={control} name="description" label="Description" multiline />
-        <ControlledTextField control={control} name="unit" label="Unit" autoCapitalize="none" />
-        <ControlledTextField
-          control={control}
-          name="unit_price"
-          label="Price before VAT"
-          prefix="£"
-          keyboardType="decimal-pad"
-        />
+        <View style={styles.row}>
+          <ControlledTextField
+            control={control}
+            name="unit_price"
+            label="Price before VAT"
+            prefix="£"
+            keyboardType="decimal-pad"
+            style={styles.price}
+          />
+          <ControlledTextField
+            control={control}
+            name="unit"
+            label="Unit"
+            autoCapitalize="none"
+            style={styles.unit}
+          />
+        </View>
         {rate && (
           <Button
             variant="text"
@@ -87,3 +98,9 @@ export default function RateDialog({ rate, onDismiss }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: SPACING.md },
+  price: { flex: 3 },
+  unit: { flex: 2 },
+});

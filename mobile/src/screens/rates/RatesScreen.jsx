@@ -42,8 +42,8 @@ export default function RatesScreen({ navigation }) {
         canEdit &&
         hasRates && (
           <ActionFooter>
-            <Button variant="outline" {...uploadAction} />
-            <Button {...addAction} />
+            <Button variant="outline" label={uploadAction.label} onPress={uploadAction.onPress} />
+            <Button label={addAction.label} onPress={addAction.onPress} />
           </ActionFooter>
         )
       }

@@ -65,7 +65,7 @@ export default function RateLinksSection({ content, getMessage, onEdit }) {
   return (
     <>
       <SectionHeading title="Automatic pricing" />
-      <AppText variant="caption" tone="secondary">
+      <AppText tone="secondary">
         {rates.rows.length > 0
           ? "A linked rate is added to each history by itself. The operative can adjust it."
           : "Once you have a schedule of rates, link rates here to price each history."}

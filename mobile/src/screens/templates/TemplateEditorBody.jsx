@@ -1,97 +1,61 @@
-import { FIELD_TYPE_LABELS, TEMPLATE_LIMITS } from "@threadmark/domain";
-import { useState } from "react";
-import OptionSheet from "../../components/dialogs/OptionSheet.jsx";
-import FieldError from "../../components/inputs/FieldError.jsx";
-import Button from "../../components/ui/Button.jsx";
-import ListBody from "../../components/ui/ListBody.jsx";
-import SectionHeading from "../../components/ui/SectionHeading.jsx";
-import { useServices } from "../../hooks/useServices.js";
-import FieldRow from "./FieldRow.jsx";
+import { StyleSheet } from "react-native";
+import ScrollBody from "../../components/ui/ScrollBody.jsx";
+import SegmentedControl from "../../components/ui/SegmentedControl.jsx";
+import { SPACING } from "../../styles/index.js";
+import FieldList from "./FieldList.jsx";
 import RateLinksSection from "./RateLinksSection.jsx";
 import TemplateDetailsCard from "./TemplateDetailsCard.jsx";
-import { addField, createField, moveField } from "./templateDraft.js";
-import { FIELD_TYPE_APPEARANCE } from "./templateText.js";
 
-const FIELD_TYPE_OPTIONS = Object.entries(FIELD_TYPE_LABELS).map(([value, label]) => ({
-  value,
-  label,
-  ...FIELD_TYPE_APPEARANCE[value],
-}));
+const TAB_OPTIONS = [
+  { value: "details", label: "Details" },
+  { value: "fields", label: "Fields" },
+  { value: "rate_links", label: "Pricing" },
+];
+
+/** The tab that holds the input at `path`, a key of `parseContent`'s messages. */
+export function getTabForPath(path) {
+  return TAB_OPTIONS.find(({ value }) => path.startsWith(value))?.value ?? "details";
+}
 
 /** `showsAllErrors` adds the errors of what has only not been filled in yet. */
 export default function TemplateEditorBody({
+  tab,
   content,
   messages,
   showsAllErrors,
+  onTabChange,
   onEdit,
   onOpenField,
 }) {
-  const { fields } = content;
-  const { createId } = useServices();
-  const [isReordering, setIsReordering] = useState(false);
-  const [isTypeSheetVisible, setIsTypeSheetVisible] = useState(false);
   const getMessage = (path) => (showsAllErrors ? messages.get(path) : undefined);
-
-  function handleAddField(type) {
-    const field = createField(type, createId());
-    onEdit((current) => addField(current, field));
-    onOpenField(field.key);
-  }
-
-  function renderField(field, index) {
-    const buildMoveHandler = (toIndex) =>
-      fields[toIndex] && (() => onEdit((current) => moveField(current, field.key, toIndex)));
-    return (
-      <FieldRow
-        field={field}
-        message={messages.get(`fields.${index}`)}
-        isReordering={isReordering}
-        onPress={() => onOpenField(field.key)}
-        onMoveUp={buildMoveHandler(index - 1)}
-        onMoveDown={buildMoveHandler(index + 1)}
-      />
-    );
-  }
-
-  const reorderAction = (isReordering || fields.length > 1) && {
-    label: isReordering ? "Done" : "Reorder",
-    onPress: () => setIsReordering(!isReordering),
-  };
+  const Section = tab === "details" ? TemplateDetailsCard : RateLinksSection;
 
   return (
     <>
-      <ListBody
-        rows={fields}
-        getRowKey={(field) => field.key}
-        renderRow={renderField}
-        header={
-          <>
-            <TemplateDetailsCard content={content} getMessage={getMessage} onEdit={onEdit} />
-            <SectionHeading title="Fields" action={reorderAction} />
-            <FieldError message={getMessage("fields")} />
-          </>
-        }
-        footer={
-          <>
-            {fields.length < TEMPLATE_LIMITS.field_count && (
-              <Button
-                variant="outline"
-                icon="plus"
-                label="Add field"
-                onPress={() => setIsTypeSheetVisible(true)}
-              />
-            )}
-            <RateLinksSection content={content} getMessage={getMessage} onEdit={onEdit} />
-          </>
-        }
+      <SegmentedControl
+        label="Part of the template"
+        options={TAB_OPTIONS}
+        value={tab}
+        style={styles.tabs}
+        onChange={onTabChange}
       />
-      <OptionSheet
-        visible={isTypeSheetVisible}
-        title="Add a field"
-        options={FIELD_TYPE_OPTIONS}
-        onSelect={handleAddField}
-        onDismiss={() => setIsTypeSheetVisible(false)}
-      />
+      {tab === "fields" ? (
+        <FieldList
+          fields={content.fields}
+          messages={messages}
+          listMessage={getMessage("fields")}
+          onEdit={onEdit}
+          onOpenField={onOpenField}
+        />
+      ) : (
+        <ScrollBody key={tab}>
+          <Section content={content} getMessage={getMessage} onEdit={onEdit} />
+        </ScrollBody>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+});

@@ -11,20 +11,26 @@ import { useTemplateVersions } from "../../hooks/useTemplateVersions.js";
 import AppScreen from "../shared/AppScreen.jsx";
 import PublishDialog from "./PublishDialog.jsx";
 import { describeFirstError, parseContent } from "./templateDraft.js";
-import TemplateEditorBody from "./TemplateEditorBody.jsx";
+import TemplateEditorBody, { getTabForPath } from "./TemplateEditorBody.jsx";
 
 function TemplateEditor({ navigation, draft, onEdit, onClose }) {
   const { id: draft_id, template_family_id, content } = draft;
   const showToast = useToast();
   const canPublish = useCanManageCompany();
   const [newest] = useTemplateVersions(template_family_id).rows;
+  const [tab, setTab] = useState(template_family_id ? "fields" : "details");
   const [dialogName, setDialogName] = useState(null);
   const [showsAllErrors, setShowsAllErrors] = useState(false);
   const { template, messages } = useMemo(() => parseContent(content), [content]);
 
   function runWhenValid(action) {
-    if (template) action();
-    else setShowsAllErrors(true);
+    if (template) {
+      action();
+      return;
+    }
+    const [firstPath] = messages.keys();
+    setTab(getTabForPath(firstPath));
+    setShowsAllErrors(true);
   }
 
   function handlePublished({ version }) {
@@ -43,7 +49,7 @@ function TemplateEditor({ navigation, draft, onEdit, onClose }) {
   return (
     <AppScreen
       title={template_family_id ? "Edit template" : "New template"}
-      subtitle={draft.is_edited ? "Saved on this phone, not published" : "Not published"}
+      subtitle={draft.is_edited ? "Saved, not published" : "Not published"}
       actions={[
         draft.is_edited && {
           label: "Discard",
@@ -68,6 +74,8 @@ function TemplateEditor({ navigation, draft, onEdit, onClose }) {
       }
     >
       <TemplateEditorBody
+        tab={tab}
+        onTabChange={setTab}
         content={content}
         messages={messages}
         showsAllErrors={showsAllErrors}
@@ -110,6 +118,7 @@ export default function TemplateEditorScreen({ navigation, route }) {
 
   return (
     <TemplateEditor
+      key={draft.base_version}
       navigation={navigation}
       draft={draft}
       onEdit={(getContent) => editDraft(draft.id, getContent)}
