@@ -1,4 +1,4 @@
-import { act, cleanup, configure, render, screen } from "@testing-library/react-native";
+import { act, cleanupAsync, configure, render, screen } from "@testing-library/react-native";
 import { getApiSettings } from "@threadmark/dev/getApiSettings.js";
 import App from "@threadmark/mobile/src/App.jsx";
 import { createPhoneApi } from "@threadmark/mobile/src/services/createPhoneApi.js";
@@ -18,8 +18,7 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  await runningPhone?.terminate();
-  runningPhone?.proxy.close();
+  await runningPhone?.close();
   runningPhone = null;
 });
 
@@ -54,9 +53,15 @@ export async function renderApp({ device = createTestDevice(), getServices } = {
     },
 
     async terminate() {
-      cleanup();
+      await cleanupAsync();
       await phone.services?.api.close();
       phone.services = null;
+    },
+
+    /** Call this before rendering a second phone in one test. */
+    async close() {
+      await phone.terminate();
+      proxy.close();
     },
 
     /** Ends the app and launches it again on the same storage. */

@@ -2,6 +2,8 @@ import { AppError, getReadFilters } from "@threadmark/domain";
 import { chunk } from "es-toolkit";
 
 const MAX_IN_VALUES = 30;
+// Firestore allows 100 filters and orders in all, and repeats every filter for each `in` value.
+const MAX_EXPANDED_FILTER_COUNT = 96;
 
 const COMPARATORS = {
   "==": (left, right) => left === right,
@@ -32,14 +34,16 @@ function getFilterConditions({ query, params, membership }) {
 }
 
 /** The alternative lists of conditions that together cover one read filter. */
-function expandReadFilter(readFilter, fixedValues) {
+function expandReadFilter(readFilter, fixedValues, ownConditionCount) {
+  const conditionCount = ownConditionCount + Object.keys(readFilter).length;
+  const groupSize = Math.min(MAX_IN_VALUES, Math.floor(MAX_EXPANDED_FILTER_COUNT / conditionCount));
   let alternatives = [[]];
   for (const [field, values] of Object.entries(readFilter)) {
     if (field in fixedValues) {
       if (!values.includes(fixedValues[field])) return [];
       continue;
     }
-    const conditions = chunk(values, MAX_IN_VALUES).map((group) =>
+    const conditions = chunk(values, groupSize).map((group) =>
       group.length === 1 ? [field, "==", group[0]] : [field, "in", group],
     );
     alternatives = alternatives.flatMap((list) =>
@@ -52,13 +56,14 @@ function expandReadFilter(readFilter, fixedValues) {
 function getAccessAlternatives(request) {
   const { query, membership } = request;
   if (query.isGlobal) return [[]];
+  const ownConditions = [...getParameterConditions(request), ...getFilterConditions(request)];
   const fixedValues = Object.fromEntries(
-    [...getParameterConditions(request), ...getFilterConditions(request)]
+    ownConditions
       .filter(([, operator]) => operator === "==")
       .map(([field, , value]) => [field, value]),
   );
   const alternatives = getReadFilters(membership, query.collection).flatMap((readFilter) =>
-    expandReadFilter(readFilter, fixedValues),
+    expandReadFilter(readFilter, fixedValues, ownConditions.length),
   );
   return alternatives.some((conditions) => conditions.length === 0) ? [[]] : alternatives;
 }

@@ -9,5 +9,4 @@ export * from "./sitesQueries.js";
 export * from "./tagsQueries.js";
 export * from "./tasksQueries.js";
 export * from "./templatesQueries.js";
-export * from "./tendersQueries.js";
 export * from "./timesheetsQueries.js";

@@ -3,7 +3,6 @@ import { CREDITS_ERROR_MESSAGES } from "../credits/errorMessages.js";
 import { DOCUMENTS_ERROR_MESSAGES } from "../documents/errorMessages.js";
 import { DRAWINGS_ERROR_MESSAGES } from "../drawings/errorMessages.js";
 import { FILES_ERROR_MESSAGES } from "../files/errorMessages.js";
-import { MESSAGES_ERROR_MESSAGES } from "../messages/errorMessages.js";
 import { PEOPLE_ERROR_MESSAGES } from "../people/errorMessages.js";
 import { PRICING_ERROR_MESSAGES } from "../pricing/errorMessages.js";
 import { REPORTS_ERROR_MESSAGES } from "../reports/errorMessages.js";
@@ -21,7 +20,6 @@ const ERROR_MESSAGES = {
   ...DOCUMENTS_ERROR_MESSAGES,
   ...DRAWINGS_ERROR_MESSAGES,
   ...FILES_ERROR_MESSAGES,
-  ...MESSAGES_ERROR_MESSAGES,
   ...PEOPLE_ERROR_MESSAGES,
   ...PRICING_ERROR_MESSAGES,
   ...REPORTS_ERROR_MESSAGES,

@@ -8,6 +8,7 @@ import ResetPasswordScreen from "../screens/session/ResetPasswordScreen.jsx";
 import SignInScreen from "../screens/session/SignInScreen.jsx";
 import StartScreen from "../screens/session/StartScreen.jsx";
 import SubscriptionRequiredScreen from "../screens/session/SubscriptionRequiredScreen.jsx";
+import ReminderScheduler from "../screens/tasks/ReminderScheduler.jsx";
 import { useAppTheme } from "../styles/index.js";
 import { COMPANY_SCREENS } from "./companyScreens.js";
 import { ROUTES } from "./routeNames.js";
@@ -45,6 +46,7 @@ export default function RootNavigator() {
             />
           ))}
         </Stack.Navigator>
+        {stage === "company_open" && <ReminderScheduler />}
       </Portal.Host>
     </NavigationContainer>
   );

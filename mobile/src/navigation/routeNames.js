@@ -36,4 +36,5 @@ export const ROUTES = {
   Messages: "Messages",
   Thread: "Thread",
   Tenders: "Tenders",
+  Tender: "Tender",
 };

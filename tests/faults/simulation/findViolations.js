@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit";
+import { isEqual, pick } from "es-toolkit";
 
 /** An item may stay on the phone only if it is Failed, or waits for one that is. */
 function isVisiblyHeld(item, queuedItems) {
@@ -26,6 +26,14 @@ async function findMissingFiles(paths, hasFile, location) {
     .map((path) => `${path} is not on the ${location}`);
 }
 
+/** The update's values are there, unless a later request has replaced them. */
+function isUpdateApplied(document, data, laterRequestIds) {
+  return (
+    laterRequestIds.includes(document.request_id) ||
+    isEqual(pick(document, Object.keys(data)), data)
+  );
+}
+
 async function findItemViolations(item, context) {
   const { workspace, server } = context;
   const queuedItem = workspace.queue.getItems().find(({ id }) => id === item.id);
@@ -44,12 +52,8 @@ async function findItemViolations(item, context) {
   for (const { type, collection, id, data } of item.writes) {
     const document = await server.readDocument(collection, id);
     if (!document) violations.push(`${collection}/${id} was lost`);
-    else if (
-      type === "update" &&
-      collection === "media" &&
-      document.upload_state !== data.upload_state
-    ) {
-      violations.push(`media/${id} is ${document.upload_state}`);
+    else if (type === "update" && !isUpdateApplied(document, data, context.laterRequestIds)) {
+      violations.push(`An update of ${collection}/${id} was lost`);
     }
   }
   for (const followUp of item.follow_ups)
@@ -58,10 +62,12 @@ async function findItemViolations(item, context) {
 }
 
 /** What is wrong with the end state of one user's confirmed `items` and `draftIds`. */
-export async function findViolations({ items, draftIds, workspace, server }) {
+export async function findViolations({ items, attemptedIds, draftIds, workspace, server }) {
   const violations = [];
-  for (const item of items)
-    violations.push(...(await findItemViolations(item, { workspace, server })));
+  for (const item of items) {
+    const laterRequestIds = attemptedIds.slice(attemptedIds.indexOf(item.id) + 1);
+    violations.push(...(await findItemViolations(item, { workspace, server, laterRequestIds })));
+  }
 
   const storedDraftIds = workspace.storedDrafts.map(({ id }) => id);
   for (const id of draftIds) {

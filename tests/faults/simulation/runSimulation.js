@@ -15,13 +15,15 @@ const MAX_DRAIN_STEP_COUNT = 400;
 export async function runSimulation({ seed, scenario, members, server, device, passTime }) {
   const random = createRandom(seed);
   const conditions = { hasFaults: true, isOnline: true };
-  const records = new Map(members.map((member) => [member, { items: [], draftIds: [] }]));
+  const records = new Map(
+    members.map((member) => [member, { items: [], attemptedIds: [], draftIds: [] }]),
+  );
   const launchApp = (member) => launchSimulatedApp({ member, device, server, random, conditions });
   let member = members[0];
   let app = null;
 
   async function submitWork() {
-    const { items, draftIds } = records.get(member);
+    const { items, attemptedIds, draftIds } = records.get(member);
     const author = { id: member.user_id, name: member.display_name, now: new Date().toISOString() };
     const item = random.pickOne(WORK_BUILDERS)({
       id: randomUUID(),
@@ -31,6 +33,7 @@ export async function runSimulation({ seed, scenario, members, server, device, p
       earlierItems: items,
     });
     if (!item) return;
+    attemptedIds.push(item.id);
     for (const path of [item, ...item.follow_ups].flatMap(({ uploads }) => uploads)) {
       await device.files.writeText(getLocalFilePath(member.user_id, path), "JPEG");
     }

@@ -1,4 +1,10 @@
 import { buildHistoryItem } from "@threadmark/mobile/src/sync/items/historyItems.js";
+import { buildMessageItem } from "@threadmark/mobile/src/sync/items/messageItems.js";
+import { buildTaskItem, buildTaskUpdateItem } from "@threadmark/mobile/src/sync/items/taskItems.js";
+import {
+  buildTimesheetItem,
+  buildTimesheetUpdateItem,
+} from "@threadmark/mobile/src/sync/items/timesheetItems.js";
 import { buildPinItem } from "@threadmark/mobile/src/sync/items/pinItems.js";
 import { buildFilePath } from "@threadmark/domain";
 import { range } from "es-toolkit";
@@ -54,4 +60,71 @@ function addHistory(work) {
   return pin && buildHistoryItem({ draft, pin, author, template: scenario.template });
 }
 
-export const WORK_BUILDERS = [addPin, addHistory, addHistory];
+function addMessage(work) {
+  const { id, author, scenario, random } = work;
+  const scope = { ...scenario.drawing, pin_id: pickEarlierDocument(work, "pins")?.id };
+  const message = { body: "The closer is on order.", hasAttachment: random.isChance(30) };
+  return buildMessageItem({ id, author, scope, companyId: scenario.company.id, ...message });
+}
+
+function addTask({ id, author, scenario }) {
+  const fields = {
+    title: "Refit the closer",
+    note: "",
+    site_id: null,
+    assignee_id: author.id,
+    due_at: author.now,
+    remind_at: null,
+  };
+  return buildTaskItem({
+    id,
+    author,
+    fields,
+    companyId: scenario.company.id,
+    assigneeName: author.name,
+  });
+}
+
+function changeTask(work) {
+  const task = pickEarlierDocument(work, "tasks");
+  return (
+    task &&
+    buildTaskUpdateItem({
+      id: work.id,
+      task,
+      fields: { title: work.id },
+      assigneeName: work.author.name,
+    })
+  );
+}
+
+function clockIn({ id, author, scenario }) {
+  const fields = { site_id: scenario.drawing.site_id, start_at: author.now };
+  return buildTimesheetItem({ id, author, fields, companyId: scenario.company.id });
+}
+
+function changeTimesheet(work) {
+  const entry = pickEarlierDocument(work, "timesheets");
+  return (
+    entry &&
+    buildTimesheetUpdateItem({
+      id: work.id,
+      entry,
+      changes: { note: work.id },
+      title: "Hours changed",
+    })
+  );
+}
+
+export const WORK_BUILDERS = [
+  addPin,
+  addPin,
+  addHistory,
+  addHistory,
+  addHistory,
+  addMessage,
+  addTask,
+  changeTask,
+  clockIn,
+  changeTimesheet,
+];

@@ -2,6 +2,7 @@ import { AppError, isMembershipCurrent, isNetworkError, serializeError } from "@
 import { withTimeout } from "es-toolkit";
 import { createConnectionMonitor } from "../../sync/createConnectionMonitor.js";
 import { measureClockOffset } from "../../sync/measureClockOffset.js";
+import { clearReminders } from "../../sync/reminders/reminderSchedule.js";
 import { applyCompanies, saveSession, startWorkspace, stopWorkspace } from "./companyThunks.js";
 import { connectionChanged, serverContacted } from "./connectionSlice.js";
 import { logBackgroundError } from "./logBackgroundError.js";
@@ -58,6 +59,7 @@ export const signOut =
   (error = null) =>
   async (dispatch, _getState, { services, sessionRepository }) => {
     dispatch(stopSession());
+    clearReminders(services).catch(logBackgroundError);
     dispatch(signedOut(error));
     dispatch(workspaceClosed());
     await Promise.all([sessionRepository.remove(), services.api.signOut()]).catch(
@@ -70,7 +72,7 @@ const watchSession =
   (dispatch, getState, { services, runtime }) => {
     const { api, network, appState } = services;
     // The last offset stays in use when this fails.
-  const measureClock = () => dispatch(refreshClockOffset()).catch(() => {});
+    const measureClock = () => dispatch(refreshClockOffset()).catch(() => {});
 
     function handleConnectionChange(isOnline) {
       dispatch(connectionChanged(isOnline));

@@ -5,6 +5,7 @@ import ScrollBody from "../../components/ui/ScrollBody.jsx";
 import { useSession } from "../../hooks/useSession.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import RoundCard from "../rounds/RoundCard.jsx";
+import TagConflictDialog from "../tags/TagConflictDialog.jsx";
 import DesktopNote from "./DesktopNote.jsx";
 import HomeTiles from "./HomeTiles.jsx";
 import LeaveActions from "./LeaveActions.jsx";
@@ -33,6 +34,7 @@ export default function HomeScreen({ navigation }) {
         <DesktopNote />
         <LeaveActions />
       </ScrollBody>
+      <TagConflictDialog />
     </Screen>
   );
 }

@@ -8,14 +8,14 @@ import { SPACING } from "../../styles/index.js";
 // Two tiles a row, or one when large text would break a title.
 const MIN_TILE_WIDTH = 130;
 
-export default function HomeTile({ icon, title, caption, count = 0, countTone, onPress }) {
+export default function HomeTile({ icon, title, caption, count, countTone, onPress }) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }]}>
       <Card onPress={onPress} accessibilityLabel={`${title}, ${caption}`} style={styles.card}>
         <View style={styles.top}>
           <IconTile icon={icon} />
-          <CountBadge count={count} tone={countTone} />
+          <CountBadge count={count ?? 0} tone={countTone} />
         </View>
         <View style={styles.text}>
           <AppText variant="bodyStrong">{title}</AppText>

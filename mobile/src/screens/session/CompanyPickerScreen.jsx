@@ -1,4 +1,5 @@
 import { getErrorMessage, isSubscriptionActive, ROLE_LABELS } from "@threadmark/domain";
+import { useState } from "react";
 import ActionFooter from "../../components/ui/ActionFooter.jsx";
 import Avatar from "../../components/ui/Avatar.jsx";
 import Badge from "../../components/ui/Badge.jsx";
@@ -13,6 +14,7 @@ import { useCompanies } from "../../hooks/useCompanies.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSessionActions } from "../../hooks/useSessionActions.js";
 import { ROUTES } from "../../navigation/routeNames.js";
+import DeleteAccountDialog from "../people/profile/DeleteAccountDialog.jsx";
 import ConnectionBanners from "../shared/ConnectionBanners.jsx";
 
 export default function CompanyPickerScreen({ navigation }) {
@@ -21,6 +23,7 @@ export default function CompanyPickerScreen({ navigation }) {
   const { openCompany, refreshCompanies, signOut } = useSessionActions();
   const opening = useAction(openCompany);
   const refreshing = useAction(refreshCompanies);
+  const [isDeletingAccount, setIsDeletingAccount] = useState(false);
   const error = opening.error ?? refreshing.error ?? sessionError;
 
   const renderCompany = ({ company, membership }) => (
@@ -43,6 +46,14 @@ export default function CompanyPickerScreen({ navigation }) {
       title="Choose a company"
       subtitle={user.email}
       leading={<Logo size={40} />}
+      menuItems={[
+        {
+          label: "Delete account",
+          icon: "account-remove-outline",
+          destructive: true,
+          onPress: () => setIsDeletingAccount(true),
+        },
+      ]}
       banner={<ConnectionBanners offlineMessage="Showing the companies on this phone." />}
       footer={
         <ActionFooter>
@@ -69,6 +80,7 @@ export default function CompanyPickerScreen({ navigation }) {
           message: "Ask your company admin for an invitation code, then join with it.",
         }}
       />
+      {isDeletingAccount && <DeleteAccountDialog onDismiss={() => setIsDeletingAccount(false)} />}
     </Screen>
   );
 }

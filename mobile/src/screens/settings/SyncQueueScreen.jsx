@@ -13,6 +13,7 @@ import { useSession } from "../../hooks/useSession.js";
 import { useSyncQueue } from "../../hooks/useSyncQueue.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import AppScreen from "../shared/AppScreen.jsx";
+import TagConflictDialog from "../tags/TagConflictDialog.jsx";
 import QueueItemRow from "./QueueItemRow.jsx";
 import QueueSummaryCard from "./QueueSummaryCard.jsx";
 
@@ -97,6 +98,7 @@ export default function SyncQueueScreen({ navigation }) {
           message: "Work that you do with no signal waits here, and sends by itself.",
         }}
       />
+      <TagConflictDialog />
       <MenuSheet
         visible={menuItem !== null}
         title={menuItem?.title}

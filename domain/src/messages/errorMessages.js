@@ -1,1 +1,0 @@
-export const MESSAGES_ERROR_MESSAGES = {};

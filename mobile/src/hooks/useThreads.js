@@ -1,0 +1,64 @@
+import { recentThreadsQuery, threadQuery, threadReadsQuery } from "@threadmark/api";
+import { countMessagesFromOthers, countUnreadMessages, getThreadScope } from "@threadmark/domain";
+import { keyBy, sumBy } from "es-toolkit";
+import { useEffect } from "react";
+import { logBackgroundError } from "../context/store/logBackgroundError.js";
+import { useGetNow } from "./useClock.js";
+import { combineLists, useList } from "./useList.js";
+import { useNetworkStatus } from "./useNetworkStatus.js";
+import { useServices } from "./useServices.js";
+import { useSession } from "./useSession.js";
+
+function useThreadsWithUnreadCounts(query, params) {
+  const { user } = useSession();
+  const threads = useList(query, params);
+  const reads = useList(threadReadsQuery);
+  const readsByThread = keyBy(reads.rows, (read) => read.thread_id);
+  const rows = threads.rows.map((thread) => ({
+    ...thread,
+    unread_count: reads.isComplete
+      ? countUnreadMessages(thread, readsByThread[thread.id], user.id)
+      : 0,
+  }));
+  return { ...combineLists(threads, reads), rows };
+}
+
+/** The `limit` most recently active threads, latest first, each with its `unread_count`. */
+export function useThreads(limit = recentThreadsQuery.limit) {
+  const list = useThreadsWithUnreadCounts({ ...recentThreadsQuery, limit });
+  return {
+    ...list,
+    hasMore: list.rows.length === limit,
+    unreadCount: sumBy(list.rows, (thread) => thread.unread_count),
+  };
+}
+
+/** Marks the thread as read, now and as messages arrive, while `isShowing` and online. */
+export function useThreadReadMarker(scope, isShowing) {
+  const { api, createId } = useServices();
+  const { user } = useSession();
+  const { isOnline } = useNetworkStatus();
+  const getNow = useGetNow();
+  const [thread] = useThreadsWithUnreadCounts(threadQuery, getThreadScope(scope)).rows;
+  const readCount =
+    isShowing && isOnline && thread?.unread_count > 0
+      ? countMessagesFromOthers(thread, user.id)
+      : null;
+  const { id: threadId, company_id: companyId } = thread ?? {};
+
+  useEffect(() => {
+    if (readCount === null) return;
+    const data = {
+      company_id: companyId,
+      user_id: user.id,
+      thread_id: threadId,
+      read_count: readCount,
+      read_at: getNow(),
+      request_id: createId(),
+    };
+    const id = `${companyId}_${user.id}_${threadId}`;
+    api
+      .commitWrites([{ type: "merge", collection: "threadReads", id, data }])
+      .catch(logBackgroundError);
+  }, [api, companyId, createId, getNow, readCount, threadId, user.id]);
+}

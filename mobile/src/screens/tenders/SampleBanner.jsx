@@ -1,0 +1,13 @@
+import Banner from "../../components/ui/Banner.jsx";
+
+export default function SampleBanner() {
+  return (
+    <Banner
+      rounded
+      tone="primary"
+      icon="information-outline"
+      title="Samples."
+      message="These are examples, not real contracts."
+    />
+  );
+}
