@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { decodePrintedLabel } from "../support/decodePrintedLabel.js";
 import { readDocument } from "../support/emulatorClient.js";
 import { createDrawing, createScenario } from "../support/fixtures.js";
+import { writeObject } from "../support/objectStoreClient.js";
 import { renderAppAs } from "../support/renderApp.jsx";
 import { createTag, scanQrCode } from "../support/scanActions.js";
 import { pressButton, pressText, typeInto } from "../support/screenActions.js";
@@ -37,10 +38,11 @@ async function expectPinDetail(assetRef) {
   expect(await screen.findByRole("heading", { name: assetRef })).toBeOnTheScreen();
 }
 
-/** Opens the pin's Attach tag screen once, which leaves its drawing's pins and tags on the phone. */
-async function storeDrawing(phone, taggedPin) {
-  phone.navigate("ScanTag", getPinParams(taggedPin));
-  await screen.findByText("1 tag on this pin");
+async function downloadSite({ phone, scenario: { site, drawing } }) {
+  await writeObject(drawing.file_path, Buffer.from("plan"));
+  phone.navigate("Site", { site_id: site.id });
+  await pressButton("Download");
+  await screen.findByText("Ready to work offline");
   phone.goBack();
 }
 
@@ -170,16 +172,16 @@ describe("attaching", () => {
 
 describe("offline", () => {
   async function attachOffline(context, code) {
-    await storeDrawing(context.phone, context.taggedPin);
+    await downloadSite(context);
     context.phone.goOffline();
     context.phone.navigate("ScanTag", getPinParams(context.otherPin));
     await scanQrCode(context.phone, code);
     await screen.findByText("Tag attached to FD-402");
   }
 
-  test("a stored tag opens its pin after a restart", async () => {
-    const { phone, taggedPin } = await signInToTaggedDrawing();
-    await storeDrawing(phone, taggedPin);
+  test("a downloaded tag opens its pin after a restart", async () => {
+    const { phone, scenario } = await signInToTaggedDrawing();
+    await downloadSite({ phone, scenario });
     phone.goOffline();
     await phone.restart();
     await pressButton(/Scan tag/);
@@ -187,7 +189,7 @@ describe("offline", () => {
     await expectPinDetail("FD-401");
   });
 
-  test("a code that is not stored is not called unknown", async () => {
+  test("a code that is not downloaded is not called unknown", async () => {
     const { phone } = await openScanner();
     phone.goOffline();
     await scanQrCode(phone, "TAG-1");

@@ -7,6 +7,7 @@ import Banner from "../../../components/ui/Banner.jsx";
 import Button from "../../../components/ui/Button.jsx";
 import Card from "../../../components/ui/Card.jsx";
 import ListStateView from "../../../components/ui/ListStateView.jsx";
+import ProgressBar from "../../../components/ui/ProgressBar.jsx";
 import ScrollBody from "../../../components/ui/ScrollBody.jsx";
 import SegmentedControl from "../../../components/ui/SegmentedControl.jsx";
 import { combineLists } from "../../../hooks/useList.js";
@@ -35,7 +36,7 @@ function describeCodes({ isBlank, newCodeCount }) {
   return `${formatCount(newCodeCount, "pin")} will get a new QR tag, which needs a connection.`;
 }
 
-function JobFooter({ job: { labelCount, pageCount, output }, isReady }) {
+function JobFooter({ job: { labelCount, pageCount, progress, output }, isReady }) {
   const summary = (
     <>
       {output.error && (
@@ -48,11 +49,10 @@ function JobFooter({ job: { labelCount, pageCount, output }, isReady }) {
       )}
       {isReady && (
         <AppText variant="label" tone="secondary" aria-live="polite">
-          {output.isRunning ? "Preparing " : ""}
           {formatCount(labelCount, "label")} on {formatCount(pageCount, "sheet")}
-          {output.isRunning ? "…" : ""}
         </AppText>
       )}
+      {output.isRunning && <ProgressBar progress={progress} label="Preparing labels" />}
     </>
   );
 

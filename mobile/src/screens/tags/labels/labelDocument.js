@@ -1,5 +1,5 @@
 import { A4_SIZE_MM, placeLabelsOnPages } from "@threadmark/domain";
-import { delay, escape, round } from "es-toolkit";
+import { delay, escape, noop, round } from "es-toolkit";
 import { QR_COLORS } from "../../../styles/qrColors.js";
 import { LABEL_FONT_FAMILY, layOutLabel } from "./layOutLabel.js";
 
@@ -21,13 +21,15 @@ function buildLabelElement({ label, x, y }, sheet) {
 }
 
 /** The HTML of `labels` on A4 pages of `sheet`. It yields between pages, to keep the screen alive. */
-export async function buildLabelDocument(labels, sheet, usedCount) {
+export async function buildLabelDocument(labels, sheet, usedCount, onProgress = noop) {
+  const slotsByPage = placeLabelsOnPages(labels, sheet, usedCount);
   const pages = [];
-  for (const slots of placeLabelsOnPages(labels, sheet, usedCount)) {
+  for (const slots of slotsByPage) {
     const content = slots.map((slot) => buildLabelElement(slot, sheet)).join("");
     pages.push(
       `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${PAGE_VIEW_BOX}" fill="${QR_COLORS.module}" font-family="${LABEL_FONT_FAMILY}">${content}</svg>`,
     );
+    onProgress(pages.length / slotsByPage.length);
     await delay(0);
   }
   return `<!DOCTYPE html><html><head><meta charset="utf-8"><title>Labels</title><style>${PAGE_STYLE}</style></head><body>${pages.join("")}</body></html>`;

@@ -21,6 +21,7 @@ export function useLabelJob({ place, pinId, isBlank }) {
   const { createId, files, printer, sharing } = useServices();
   const { company } = useSession();
   const { pins, issueCodes, ...pinState } = useLabelPins(isBlank ? null : place, pinId);
+  const [progress, setProgress] = useState(0);
   const [options, setOptions] = useState({
     sheetName: "L7160",
     usedCount: 0,
@@ -42,19 +43,19 @@ export function useLabelJob({ place, pinId, isBlank }) {
     ? options.blankPageCount * labelsPerPage - usedCount
     : selectedPins.length;
 
-  const output = useAction(async (destination) => {
+  async function listLabels() {
     const subjects = isBlank
       ? range(labelCount).map(() => ({ code: createLabelCode(createId()) }))
-      : await issueCodes(selectedPins);
-    const labels = subjects.map(({ code, asset_ref }) => ({
-      code,
-      asset_ref,
-      company_name: company.name,
-    }));
-    await files.importFile(
-      await printer.createPdf(await buildLabelDocument(labels, sheet, usedCount)),
-      PDF_PATH,
+      : await issueCodes(selectedPins, (fraction) => setProgress(fraction / 2));
+    return subjects.map(({ code, asset_ref }) => ({ code, asset_ref, company_name: company.name }));
+  }
+
+  const output = useAction(async (destination) => {
+    setProgress(0);
+    const html = await buildLabelDocument(await listLabels(), sheet, usedCount, (fraction) =>
+      setProgress((1 + fraction) / 2),
     );
+    await files.importFile(await printer.createPdf(html), PDF_PATH);
     const uri = await files.getUri(PDF_PATH);
     if (destination === "print") await printer.printPdf(uri);
     else await sharing.shareFile(uri, { mimeType: CONTENT_TYPES.pdf, UTI: "com.adobe.pdf" });
@@ -70,6 +71,7 @@ export function useLabelJob({ place, pinId, isBlank }) {
     labelCount,
     pageCount: labelCount && Math.ceil((labelCount + usedCount) / labelsPerPage),
     newCodeCount: selectedPins.filter((pin) => !pin.code).length,
+    progress,
     output,
   };
 }

@@ -8,7 +8,7 @@ import { combineLists, useList } from "../../../hooks/useList.js";
 
 /**
  * The pins of `place` (or its one pin `pinId`) that can be labelled, in reference order, each with its
- * `code` or null. `issueCodes(pins)` resolves with those pins, every one with a code.
+ * `code` or null. `issueCodes(pins, onProgress)` resolves with those pins, every one with a code.
  */
 export function useLabelPins(place, pinId) {
   const pinList = useDrawingPins(place);
@@ -37,7 +37,7 @@ export function useLabelPins(place, pinId) {
     };
   }, [pinList.rows, tagList.rows, pinId, issuedCodes]);
 
-  async function issueCodes(selectedPins) {
+  async function issueCodes(selectedPins, onProgress) {
     const codes = {};
     const pinIds = selectedPins.filter((pin) => !pin.code).map((pin) => pin.id);
     for (const pin_ids of chunk(pinIds, MAX_LABEL_PINS_PER_REQUEST)) {
@@ -45,6 +45,7 @@ export function useLabelPins(place, pinId) {
       if (error) throw error;
       for (const { pin_id, code } of result) codes[pin_id] = code;
       setIssuedCodes((currentCodes) => ({ ...currentCodes, ...codes }));
+      onProgress(Object.keys(codes).length / pinIds.length);
     }
     return selectedPins.map((pin) => ({ ...pin, code: pin.code ?? codes[pin.id] }));
   }
