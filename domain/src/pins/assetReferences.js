@@ -4,7 +4,7 @@ import { pinDetailsSchema } from "./pinSchemas.js";
 const DISCIPLINE_PREFIXES = {
   passive_fire_protection: "FS",
   fire_doors: "FD",
-  fire_dampers_and_risers: "DM",
+  fire_dampers_and_risers: "DMP",
   active_fire_systems: "AF",
   asbestos: "AS",
   externals_and_raac: "EX",

@@ -23,7 +23,7 @@ export default function PlanImage({ uri, frame, liveCamera }) {
   });
 
   return (
-    <Animated.View style={[styles.sheet, { width, height }, transformStyle]}>
+    <Animated.View testID="plan-sheet" style={[styles.sheet, { width, height }, transformStyle]}>
       {uri && (
         // With "fill", expo-image decodes the whole image, whatever the size of its view.
         <Image

@@ -6,7 +6,12 @@ import { FIXED_COLORS } from "../../styles/index.js";
 import AppText from "../ui/AppText.jsx";
 import ClusterMarker from "./ClusterMarker.jsx";
 import { describeMarker } from "./markerAppearance.js";
-import { LABEL_HEIGHT, LABEL_MAX_WIDTH, LABEL_OFFSET, MARKER_TARGET_SIZE } from "./markerLayout.js";
+import {
+  LABEL_HEIGHT,
+  LABEL_MAX_WIDTH,
+  LABEL_OFFSETS,
+  MARKER_TARGET_SIZE,
+} from "./markerLayout.js";
 import PinMarker from "./PinMarker.jsx";
 import { getPoint } from "./planGeometry.js";
 
@@ -20,7 +25,7 @@ const PRESSED_SCALE = 1.25;
  * moved. The plan finds the marker under a tap; `onActivate` serves screen readers.
  */
 function PlanMarker({ marker, today, frame, liveCamera, touchPoint, onActivate }) {
-  const { x, y, pin, isActive, hasLabel } = marker;
+  const { x, y, pin, isActive, labelSide } = marker;
   const pixelRatio = PixelRatio.get();
 
   const transformStyle = useAnimatedStyle(() => {
@@ -49,10 +54,16 @@ function PlanMarker({ marker, today, frame, liveCamera, touchPoint, onActivate }
       {pin ? (
         <PinMarker pin={pin} today={today} isActive={isActive} />
       ) : (
-        <ClusterMarker {...marker} />
+        <ClusterMarker pinCount={marker.pinCount} defectCount={marker.defectCount} />
       )}
-      {hasLabel && (
-        <View style={[styles.labelRow, isActive && styles.activeLabelRow]}>
+      {labelSide && (
+        <View
+          style={[
+            styles.labelRow,
+            { top: TARGET_RADIUS + LABEL_OFFSETS[labelSide] },
+            isActive && styles.activeLabelRow,
+          ]}
+        >
           <View style={styles.label}>
             <AppText
               variant="captionStrong"
@@ -90,7 +101,6 @@ const styles = StyleSheet.create({
   active: { zIndex: 1 },
   labelRow: {
     position: "absolute",
-    top: TARGET_RADIUS + LABEL_OFFSET,
     left: TARGET_RADIUS - LABEL_MAX_WIDTH / 2,
     width: LABEL_MAX_WIDTH,
     alignItems: "center",

@@ -10,7 +10,7 @@ import {
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { createPinIndex } from "./createPinIndex.js";
-import { findMarkerAt, layOutMarkers } from "./markerLayout.js";
+import { findMarkerAt, getClusterCamera, layOutMarkers } from "./markerLayout.js";
 import {
   centerCamera,
   clampCamera,
@@ -76,6 +76,8 @@ export default function PlanSurface({
 
   useImperativeHandle(ref, () => ({
     locatePin,
+    getCenterPosition: () =>
+      getPosition(frame, settledCamera, { x: frame.width / 2, y: frame.height / 2 }),
     fitPlan: () => animateCamera(getFitCamera(frame)),
     zoomBy: (factor) =>
       animateCamera(clampCamera(frame, { ...settledCamera, scale: settledCamera.scale * factor })),
@@ -89,11 +91,8 @@ export default function PlanSurface({
 
   const handleActivate = useStableCallback((marker) => {
     if (marker.pin) return onPressPin?.(marker.pin);
-    const scale = index.getExpansionScale(marker.clusterId);
-    // A crowded viewport is clustered more coarsely than its scale, so it may need a further step.
-    const nextCamera = centerCamera(frame, marker, Math.max(scale, settledCamera.scale * 2));
-    const canSplit = scale !== null && nextCamera.scale > settledCamera.scale * 1.01;
-    if (canSplit) animateCamera(nextCamera);
+    const nextCamera = getClusterCamera(index, { frame, camera: settledCamera }, marker);
+    if (nextCamera) animateCamera(nextCamera);
     else onPressOverlap?.(index.listClusterPins(marker.clusterId));
   });
 

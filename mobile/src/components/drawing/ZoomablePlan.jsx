@@ -14,7 +14,7 @@ const NO_PINS = [];
  * - `activePin`: highlighted, and brought into view when its id changes. With `is_provisional`, it is
  *   being placed; with `is_new` too, the zoom is left alone.
  * - `onPressPin(pin)`, `onPressOverlap(pins)`, `onPressPlan(position)` (null when off the plan).
- * - `ref`: `zoomBy(factor)`, `fitPlan()` and `locatePin(pin)`.
+ * - `ref`: `zoomBy(factor)`, `fitPlan()`, `locatePin(pin)` and `getCenterPosition()`.
  */
 export default function ZoomablePlan({ plan, pins = NO_PINS, style, ...surfaceProps }) {
   const { colors } = useAppTheme();

@@ -1,12 +1,12 @@
 import { minBy, sortBy } from "es-toolkit";
-import { getPoint, getPosition } from "./planGeometry.js";
+import { centerCamera, getPoint, getPosition, isZoomedFurther } from "./planGeometry.js";
 
 export const MAX_MARKER_COUNT = 150;
 export const MARKER_TARGET_SIZE = 48;
-export const LABEL_OFFSET = 17;
 export const LABEL_HEIGHT = 20;
 export const LABEL_MAX_WIDTH = 132;
-const MARKER_RADIUS = 15;
+const MARKER_RADIUS = 14;
+const LABEL_GAP = 17;
 const LABEL_CHARACTER_WIDTH = 7.5;
 const LABEL_PADDING = 12;
 // One of MAX_MARKER_COUNT is kept for the selected or provisional pin.
@@ -57,9 +57,12 @@ function getMarkerBox({ x, y }) {
   };
 }
 
-function getLabelBox({ x, y }, text) {
+/** The distance from a marker's centre down to the top of its label, on each side. */
+export const LABEL_OFFSETS = { below: LABEL_GAP, above: -LABEL_GAP - LABEL_HEIGHT };
+
+function getLabelBox({ x, y }, text, side) {
   const width = Math.min(text.length * LABEL_CHARACTER_WIDTH + LABEL_PADDING, LABEL_MAX_WIDTH);
-  const top = y + LABEL_OFFSET;
+  const top = y + LABEL_OFFSETS[side];
   return { left: x - width / 2, right: x + width / 2, top, bottom: top + LABEL_HEIGHT };
 }
 
@@ -78,10 +81,13 @@ function addLabels(markers, { frame, camera }) {
   const occupiedBoxes = points.map(getMarkerBox);
   return markers.map((marker, markerIndex) => {
     if (!marker.pin) return marker;
-    const labelBox = getLabelBox(points[markerIndex], marker.pin.asset_ref);
-    const hasLabel = marker.isActive || !occupiedBoxes.some((box) => isOverlapping(box, labelBox));
-    if (hasLabel) occupiedBoxes.push(labelBox);
-    return { ...marker, hasLabel };
+    const getBox = (side) => getLabelBox(points[markerIndex], marker.pin.asset_ref, side);
+    const isFree = (box) => !occupiedBoxes.some((occupiedBox) => isOverlapping(occupiedBox, box));
+    const labelSide = marker.isActive
+      ? "below"
+      : ["below", "above"].find((side) => isFree(getBox(side)));
+    if (labelSide) occupiedBoxes.push(getBox(labelSide));
+    return { ...marker, labelSide };
   });
 }
 
@@ -103,8 +109,20 @@ export function findMarkerAt(markers, { frame, camera }, point) {
   const touchedMarkers = markers.filter(
     (marker) =>
       getDistance(getMarkerPoint(marker), point) <= MARKER_TARGET_SIZE / 2 ||
-      (marker.hasLabel &&
-        isOverlapping(getLabelBox(getMarkerPoint(marker), marker.pin.asset_ref), touchBox)),
+      (marker.labelSide &&
+        isOverlapping(
+          getLabelBox(getMarkerPoint(marker), marker.pin.asset_ref, marker.labelSide),
+          touchBox,
+        )),
   );
   return minBy(touchedMarkers, (marker) => getDistance(getMarkerPoint(marker), point));
+}
+
+/** The camera that opens a cluster; null when zooming cannot separate its pins any further. */
+export function getClusterCamera(index, { frame, camera }, cluster) {
+  const expansionScale = index.getExpansionScale(cluster.clusterId);
+  if (expansionScale === null) return null;
+  // A crowded viewport is clustered more coarsely than its scale, so it may be past that scale.
+  const nextCamera = centerCamera(frame, cluster, Math.max(expansionScale, camera.scale * 2));
+  return isZoomedFurther(nextCamera, camera) ? nextCamera : null;
 }

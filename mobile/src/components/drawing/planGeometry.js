@@ -94,3 +94,9 @@ export function zoomCamera(frame, camera, factor, focalPoint) {
     scale,
   });
 }
+
+/** False for a difference that is only rounding, as when both are at the scale's limit. */
+export function isZoomedFurther(camera, previousCamera) {
+  "worklet";
+  return camera.scale > previousCamera.scale * 1.01;
+}

@@ -10,7 +10,7 @@ import {
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { getFitCamera, panCamera, zoomCamera } from "./planGeometry.js";
+import { getFitCamera, isZoomedFurther, panCamera, zoomCamera } from "./planGeometry.js";
 
 const TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
 const DOUBLE_TAP_FACTOR = 2.5;
@@ -30,6 +30,7 @@ export function usePlanCamera(frame, initialCamera) {
   const inverseScale = useSharedValue(1 / initialCamera.scale);
   const touchPoint = useSharedValue(null);
   const isTouching = useSharedValue(false);
+  const hasTouchMovedCamera = useSharedValue(false);
   const decayingAxisCount = useSharedValue(0);
   const hasStoppedDecay = useSharedValue(false);
 
@@ -50,6 +51,7 @@ export function usePlanCamera(frame, initialCamera) {
 
   function setCamera(camera) {
     "worklet";
+    hasTouchMovedCamera.set(true);
     centerX.set(camera.centerX);
     centerY.set(camera.centerY);
     inverseScale.set(1 / camera.scale);
@@ -94,6 +96,7 @@ export function usePlanCamera(frame, initialCamera) {
         isTouching.set(true);
         touchPoint.set({ x, y });
         hasStoppedDecay.set(decayingAxisCount.get() > 0);
+        hasTouchMovedCamera.set(hasStoppedDecay.get());
         if (!hasStoppedDecay.get()) return;
         decayingAxisCount.set(0);
         cancelAnimation(centerX);
@@ -108,10 +111,10 @@ export function usePlanCamera(frame, initialCamera) {
         startDecay(centerX, velocityX, frame.planWidth);
         startDecay(centerY, velocityY, frame.planHeight);
       })
-      .onFinalize((_event, hasPanned) => {
+      .onFinalize(() => {
         isTouching.set(false);
         touchPoint.set(null);
-        if (hasPanned || hasStoppedDecay.get()) settleCamera();
+        if (hasTouchMovedCamera.get()) settleCamera();
       });
 
     const pinch = Gesture.Pinch()
@@ -119,7 +122,7 @@ export function usePlanCamera(frame, initialCamera) {
       .onChange(({ scaleChange, focalX, focalY }) =>
         setCamera(zoomCamera(frame, getCamera(), scaleChange, { x: focalX, y: focalY })),
       )
-      .onEnd(() => scheduleOnRN(storeCamera, getCamera()));
+      .onEnd(() => settleCamera());
 
     const doubleTap = Gesture.Tap()
       .withTestId("plan-double-tap")
@@ -129,9 +132,7 @@ export function usePlanCamera(frame, initialCamera) {
       .onStart(({ x, y }) => {
         const camera = getCamera();
         const zoomedCamera = zoomCamera(frame, camera, DOUBLE_TAP_FACTOR, { x, y });
-        animateCamera(
-          zoomedCamera.scale > camera.scale * 1.01 ? zoomedCamera : getFitCamera(frame),
-        );
+        animateCamera(isZoomedFurther(zoomedCamera, camera) ? zoomedCamera : getFitCamera(frame));
       });
 
     const tap = Gesture.Tap()

@@ -6,9 +6,9 @@ import Button from "../../components/ui/Button.jsx";
 import ButtonRow from "../../components/ui/ButtonRow.jsx";
 import Card from "../../components/ui/Card.jsx";
 import DetailItem from "../../components/ui/DetailItem.jsx";
+import IconTile from "../../components/ui/IconTile.jsx";
 import { DISCIPLINE_ICONS, SPACING } from "../../styles/index.js";
 import CardHeading from "./CardHeading.jsx";
-import IconTile from "../../components/ui/IconTile.jsx";
 
 const NO_TAG_TEXTS = {
   ready: "None",

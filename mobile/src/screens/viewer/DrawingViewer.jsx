@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { EMPTY_PIN_FILTER, filterPins, isDrawingInUse } from "@threadmark/domain";
 import { isEqual } from "es-toolkit";
-import { useMemo, useRef, useState } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Banner from "../../components/ui/Banner.jsx";
 import { useToday } from "../../hooks/useClock.js";
@@ -31,7 +31,6 @@ export default function DrawingViewer({ hierarchy, params }) {
   const viewerRound = useViewerRound(drawing);
   const pinList = useDrawingPins(scope);
   const pins = useFocusedValue(pinList.rows);
-  const planRef = useRef(null);
   const [filter, setFilter] = useState(EMPTY_PIN_FILTER);
   const [openDialog, setOpenDialog] = useState(null);
 
@@ -48,10 +47,7 @@ export default function DrawingViewer({ hierarchy, params }) {
 
   usePreventRemove(useIsFocused() && isListShown, () => showView(null));
 
-  function handleLocate(pin) {
-    navigation.setParams({ view: null, focus_pin_id: pin.id, is_moving: false });
-    planRef.current?.locatePin(pin);
-  }
+  const locatePin = (pin) => navigation.replaceParams({ ...scope, focus_pin_id: pin.id });
 
   const viewProps = {
     drawing,
@@ -102,7 +98,6 @@ export default function DrawingViewer({ hierarchy, params }) {
       <View aria-hidden={isListShown} style={styles.plan}>
         <PlanView
           {...viewProps}
-          planRef={planRef}
           floor={floor}
           params={params}
           permissions={permissions}
@@ -115,7 +110,7 @@ export default function DrawingViewer({ hierarchy, params }) {
         <PinList
           {...viewProps}
           isSearchFocused={params.view === "search"}
-          onLocatePin={handleLocate}
+          onLocatePin={locatePin}
         />
       )}
 

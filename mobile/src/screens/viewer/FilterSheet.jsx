@@ -7,6 +7,7 @@ import {
   PIN_STATUSES,
 } from "@threadmark/domain";
 import { xor } from "es-toolkit";
+import { View } from "react-native";
 import BottomSheet from "../../components/dialogs/BottomSheet.jsx";
 import CheckboxRow from "../../components/inputs/CheckboxRow.jsx";
 import Field from "../../components/inputs/Field.jsx";
@@ -15,7 +16,6 @@ import Button from "../../components/ui/Button.jsx";
 import ButtonRow from "../../components/ui/ButtonRow.jsx";
 import SegmentedControl from "../../components/ui/SegmentedControl.jsx";
 import { STATUS_APPEARANCE } from "../../styles/index.js";
-import { View } from "react-native";
 
 const DUE_OPTIONS = [
   { value: "any", label: "Any" },

@@ -12,6 +12,7 @@ export default function PlanControls({
   notice,
   panel,
   isFiltered,
+  onDropPin,
   onSearch,
   onOpenFilters,
   onSwitchFloor,
@@ -35,7 +36,7 @@ export default function PlanControls({
         )}
       </View>
       {!panel && <View style={styles.notice}>{notice}</View>}
-      <View style={[styles.zoom, !panel && { marginBottom: bottom }]}>
+      <View style={[styles.bottomRow, !panel && { marginBottom: bottom }]}>
         <RoundButton
           icon="fit-to-screen-outline"
           label="Fit plan to screen"
@@ -51,6 +52,15 @@ export default function PlanControls({
           label="Zoom in"
           onPress={() => planRef.current?.zoomBy(ZOOM_STEP)}
         />
+        {onDropPin && (
+          <RoundButton
+            selected
+            icon="map-marker-plus-outline"
+            label="Drop a pin"
+            style={styles.dropButton}
+            onPress={onDropPin}
+          />
+        )}
       </View>
       {panel}
     </View>
@@ -80,9 +90,9 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   notice: { paddingHorizontal: SPACING.md, pointerEvents: "box-none" },
-  zoom: {
+  dropButton: { marginLeft: "auto" },
+  bottomRow: {
     flexDirection: "row",
-    alignSelf: "flex-start",
     gap: SPACING.sm,
     padding: SPACING.md,
     pointerEvents: "box-none",

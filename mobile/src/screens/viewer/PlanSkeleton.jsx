@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
+import AppText from "../../components/ui/AppText.jsx";
 import Skeleton from "../../components/ui/Skeleton.jsx";
 import { RADIUS, SPACING } from "../../styles/index.js";
-import AppText from "../../components/ui/AppText.jsx";
 
 export default function PlanSkeleton() {
   return (

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { EMPTY_PIN_FILTER, isPinInRound } from "@threadmark/domain";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { StyleSheet } from "react-native";
 import ZoomablePlan from "../../components/drawing/ZoomablePlan.jsx";
 import { useFileUri } from "../../hooks/useFileUri.js";
 import { ROUTES } from "../../navigation/routeNames.js";
@@ -15,7 +16,6 @@ import SelectedPinPanel from "./SelectedPinPanel.jsx";
 import { usePlanSelection } from "./usePlanSelection.js";
 
 export default function PlanView({
-  planRef,
   drawing,
   floor,
   params,
@@ -30,10 +30,17 @@ export default function PlanView({
 }) {
   const { pins, filteredPins, today, onChangeFilter, onOpenFilters } = filterProps;
   const navigation = useNavigation();
+  const planRef = useRef(null);
   const file = useFileUri(drawing.file_path);
   const [overlappingPins, setOverlappingPins] = useState(null);
   const { mode, selectedPin, position, activePin, clearSelection, handlePressPlan } =
     usePlanSelection({ pins, params, permissions, viewerRound });
+
+  // New params may ask again for the selected pin, after the user has moved away from it.
+  const locateFocusedPin = useEffectEvent(() => {
+    if (params.focus_pin_id && selectedPin) planRef.current?.locatePin(selectedPin);
+  });
+  useEffect(() => locateFocusedPin(), [params]);
 
   if (!file.uri)
     return <PlanFileState file={file} onShowList={() => navigation.setParams({ view: "list" })} />;
@@ -96,7 +103,7 @@ export default function PlanView({
       />
       <PlanControls
         planRef={planRef}
-        chips={canFilter && <QuickFilters raised {...filterProps} style={{ maxWidth: "100%" }} />}
+        chips={canFilter && <QuickFilters raised {...filterProps} style={styles.chips} />}
         notice={
           <PlanNotice
             pinList={pinList}
@@ -108,6 +115,11 @@ export default function PlanView({
         }
         panel={mode && renderPanel()}
         isFiltered={isFiltered}
+        onDropPin={
+          permissions.canAdd &&
+          !mode &&
+          (() => handlePressPlan(planRef.current.getCenterPosition()))
+        }
         onSearch={canFilter && onSearch}
         onOpenFilters={canFilter && onOpenFilters}
         onSwitchFloor={canBrowse && onSwitchFloor}
@@ -123,3 +135,5 @@ export default function PlanView({
     </>
   );
 }
+
+const styles = StyleSheet.create({ chips: { maxWidth: "100%" } });

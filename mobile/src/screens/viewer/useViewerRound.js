@@ -8,14 +8,14 @@ import { useFocusedValue } from "./useFocusedValue.js";
 export function useViewerRound(drawing) {
   const isFocused = useIsFocused();
   const { round, counts, findNextPin } = useRound();
-  const [isNextPinHidden, setIsNextPinHidden] = useState(false);
+  const [hiddenPinId, setHiddenPinId] = useState(null);
   const isCovered = Boolean(round?.drawings.some(({ drawing_id }) => drawing_id === drawing.id));
   const nextPinId = useFocusedValue(isCovered && isFocused ? findNextPin()?.pin_id : null);
 
   return {
     round: isCovered ? round : null,
     progressText: isCovered ? formatRoundProgress(counts) : null,
-    nextPinId: isNextPinHidden ? null : nextPinId,
-    hideNextPin: () => setIsNextPinHidden(true),
+    nextPinId: nextPinId === hiddenPinId ? null : nextPinId,
+    hideNextPin: () => setHiddenPinId(nextPinId),
   };
 }
