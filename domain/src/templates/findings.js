@@ -1,6 +1,5 @@
-import Decimal from "decimal.js";
 import { formatReading, getAnswerableFields, isAnswered, normalizeAnswer } from "./answers.js";
-import { isDecimalString } from "./parseDecimalInput.js";
+import { isDecimalString, tryParseDecimalInput } from "./parseDecimalInput.js";
 
 /** "2 to 4 mm", "At least 50 °C" or "At most 8 mm"; null when `field` has no limits. */
 export function describeLimits(field) {
@@ -9,15 +8,19 @@ export function describeLimits(field) {
   return field.max ? `At most ${formatReading(field, field.max)}` : null;
 }
 
+/** The number in a stored or typed answer, or NaN. It runs for every reading on each keystroke. */
+function parseReading(field, value) {
+  if (field.type !== "number" || !isAnswered(value)) return NaN;
+  return Number(isDecimalString(value) ? value : tryParseDecimalInput(value).value);
+}
+
 /** "above the 4 mm limit" or "below the 2 mm limit"; null for any other answer. Limits are inclusive. */
 export function describeLimitBreach(field, value) {
-  if (field.type !== "number") return null;
-  const reading = normalizeAnswer(field, value);
-  if (!isDecimalString(reading)) return null;
-  if (field.min && new Decimal(reading).lt(field.min)) {
+  const reading = parseReading(field, value);
+  if (field.min && reading < Number(field.min)) {
     return `below the ${formatReading(field, field.min)} limit`;
   }
-  if (field.max && new Decimal(reading).gt(field.max)) {
+  if (field.max && reading > Number(field.max)) {
     return `above the ${formatReading(field, field.max)} limit`;
   }
   return null;
@@ -56,7 +59,7 @@ export function suggestOutcome(template, answers) {
   const hasEvidence = getAnswerableFields(template, answers).some((field) =>
     field.type === "check"
       ? answers[field.key] === "pass"
-      : describeLimits(field) && isDecimalString(normalizeAnswer(field, answers[field.key])),
+      : describeLimits(field) && !Number.isNaN(parseReading(field, answers[field.key])),
   );
   return hasEvidence ? "pass" : null;
 }

@@ -1,9 +1,12 @@
 import { getVisibleFields } from "@threadmark/domain";
-import { uniq, zipObject } from "es-toolkit";
-import { memo, useMemo } from "react";
+import { chunk, uniq, zipObject } from "es-toolkit";
+import { Fragment, memo, useMemo } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import TemplateField from "./TemplateField.jsx";
+
+// React visits every sibling of a field that changes; in groups it visits about 30, not 250.
+const FIELDS_PER_GROUP = 16;
 
 const ControlledField = memo(function ControlledField({
   control,
@@ -37,7 +40,15 @@ export default function TemplateFields({ template, control, ...fieldProps }) {
   );
   const values = useWatch({ control, name: controllingKeys.map((key) => `answers.${key}`) });
 
-  return getVisibleFields(template, zipObject(controllingKeys, values)).map((field) => (
-    <ControlledField key={field.key} control={control} field={field} {...fieldProps} />
+  const visibleFields = new Set(getVisibleFields(template, zipObject(controllingKeys, values)));
+
+  return chunk(template.fields, FIELDS_PER_GROUP).map((fields, groupIndex) => (
+    <Fragment key={groupIndex}>
+      {fields
+        .filter((field) => visibleFields.has(field))
+        .map((field) => (
+          <ControlledField key={field.key} control={control} field={field} {...fieldProps} />
+        ))}
+    </Fragment>
   ));
 }

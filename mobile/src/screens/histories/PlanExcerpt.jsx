@@ -1,27 +1,21 @@
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
+import PinMarker from "../../components/drawing/PinMarker.jsx";
 import Icon from "../../components/ui/Icon.jsx";
 import PressableArea from "../../components/ui/PressableArea.jsx";
+import { useToday } from "../../hooks/useClock.js";
 import { useFileUri } from "../../hooks/useFileUri.js";
-import {
-  FIXED_COLORS,
-  RADIUS,
-  SHADOWS,
-  SPACING,
-  STATUS_APPEARANCE,
-  useAppTheme,
-} from "../../styles/index.js";
+import { FIXED_COLORS, RADIUS, SPACING, useAppTheme } from "../../styles/index.js";
 
 const PLAN_LONG_SIDE = 640;
-const MARKER_SIZE = 28;
 
 /** The part of the plan around a pin, which is at its centre. */
 export default function PlanExcerpt({ drawing, pin, onPress }) {
-  const { colors, tones } = useAppTheme();
+  const { colors } = useAppTheme();
+  const today = useToday();
   const { uri } = useFileUri(drawing.file_path);
   const scale = PLAN_LONG_SIDE / Math.max(drawing.width_px, drawing.height_px);
   const [width, height] = [drawing.width_px * scale, drawing.height_px * scale];
-  const { icon, tone } = STATUS_APPEARANCE[pin.status];
 
   return (
     <PressableArea
@@ -29,7 +23,7 @@ export default function PlanExcerpt({ drawing, pin, onPress }) {
       onPress={onPress}
       style={[styles.frame, { borderColor: colors.border }]}
     >
-      <View>
+      <View style={styles.center}>
         {uri && (
           <Image
             source={{ uri }}
@@ -37,9 +31,7 @@ export default function PlanExcerpt({ drawing, pin, onPress }) {
           />
         )}
       </View>
-      <View style={[styles.marker, { backgroundColor: tones[tone].solid }]}>
-        <Icon name={icon} size={14} tone="onSolid" />
-      </View>
+      <PinMarker isActive pin={pin} today={today} />
       <View style={styles.expandIcon}>
         <Icon name="arrow-expand" size={16} tone="onSolid" />
       </View>
@@ -56,18 +48,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     backgroundColor: FIXED_COLORS.white,
   },
+  center: { position: "absolute", left: "50%", top: "50%" },
   plan: { position: "absolute" },
-  marker: {
-    position: "absolute",
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-    borderWidth: 2,
-    borderRadius: RADIUS.pill,
-    borderColor: FIXED_COLORS.white,
-    ...SHADOWS.control,
-  },
   expandIcon: {
     position: "absolute",
     top: SPACING.sm,
