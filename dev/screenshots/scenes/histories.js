@@ -1,0 +1,58 @@
+async function openFloor(phone, loginKey = "operative") {
+  await phone.signIn(loginKey);
+  await phone.tapEach("Sites", "Riverside Estate", "Alder House", "Floor 4");
+}
+
+async function startRound(phone) {
+  await openFloor(phone);
+  await phone.tapEach("Start a round", /^All \d+$/);
+  await phone.waitFor(/^Start with/);
+}
+
+export default {
+  async "a round"(phone) {
+    await startRound(phone);
+    await phone.capture("start a round");
+    await phone.tap(/^Start with/);
+    await phone.waitFor("Last result");
+    await phone.capture("round form");
+    await phone.tap("No access");
+    await phone.capture("no access");
+    await phone.tapEach("Close", "All checks pass", "Take photo");
+    await phone.waitFor("1 of 20");
+    await phone.scrollTo("Notes");
+    await phone.capture("ready to submit");
+    await phone.tap("Back");
+    await phone.capture("save for later");
+    await phone.tapEach("Save for later", "Back", "Back", "Back", "Back");
+    await phone.capture("carry on");
+  },
+
+  async "a full survey"(phone) {
+    await startRound(phone);
+    await phone.tapEach(/^Start with/, "More options", "Use another template");
+    await phone.capture("templates");
+    await phone.tapEach("Full door survey", "Use: Flat entrance", "Submit and next");
+    await phone.capture("errors");
+    await phone.type("Head gap", "6");
+    await phone.type("Hinge side gap", "1,234");
+    await phone.tap("Leaf is undamaged and unaltered: Fail");
+    await phone.scrollTo("Hinge side gap");
+    await phone.capture("readings");
+    await phone.tap("Sign");
+    const box = await (await phone.waitFor("Signature box")).boundingBox();
+    await phone.page.mouse.move(box.x + 30, box.y + 80);
+    await phone.page.mouse.down();
+    for (let step = 0; step < 50; step += 1) {
+      await phone.page.mouse.move(
+        box.x + 40 + step * 4 + 12 * Math.cos(step / 1.5),
+        box.y + 65 + (35 - step / 2) * Math.sin(step / 1.5),
+      );
+    }
+    await phone.page.mouse.up();
+    await phone.capture("signing");
+    await phone.tapEach("Save signature", "Outcome: Pass");
+    await phone.scrollTo("Outcome: Pass");
+    await phone.capture("outcome");
+  },
+};
