@@ -48,7 +48,7 @@ export default {
     await phone.tapEach("More options", "Drawing access");
     await phone.waitFor("No access");
     await phone.capture("access to a building");
-    await phone.tap("Megan");
+    await phone.tap("Drawings: Megan");
     await phone.waitFor("Granted by");
     await phone.capture("an operative's drawings");
     await phone.tapEach("Close", "Back", "Floor 4", "More options", "Drawing access");
@@ -64,10 +64,24 @@ export default {
     await phone.capture("extend");
   },
 
-  async "no credits"(phone) {
-    await openSetting(phone, "emptyAdmin", "Credits");
+  async "a new company's credits"(phone) {
+    await phone.signIn("emptyAdmin", "Harbourside Surveys");
+    await phone.tapEach("Settings", "Credits");
     await phone.waitFor("Company balance");
     await phone.capture("credits of a new company");
+  },
+
+  async "an expired drawing"(phone) {
+    await phone.signIn("companyAdmin");
+    await phone.tapEach(
+      "Sites",
+      "Riverside Estate",
+      "Birch Court",
+      "Floor 2",
+      "General arrangement",
+    );
+    await phone.waitFor("Drawing expired");
+    await phone.capture("expired drawing");
   },
 
   async profile(phone) {

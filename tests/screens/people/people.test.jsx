@@ -116,6 +116,14 @@ describe("joining", () => {
     expect(screen.getByText("Operative")).toBeOnTheScreen();
   });
 
+  test("a wrong code says so", async () => {
+    await renderApp();
+
+    await enterCode("0000-0000-0000");
+
+    expect(await screen.findByText(/That code is not right/)).toBeOnTheScreen();
+  });
+
   test("an existing account joins with its password", async () => {
     const { admin: user } = await createScenario({ company: { name: "Another Ltd" } });
     const { code } = await invite(user.email);
@@ -185,7 +193,8 @@ describe("drawing access and credits", () => {
     await openScreen(admin, "DrawingAccess", { site_id: site.id, floor_id: floor.id });
     await pressButton("Grant all: Sam Okafor");
 
-    await pressText("All 2 drawings");
+    await screen.findByText("All 2 drawings");
+    await pressButton("Drawings: Sam Okafor");
     await pressRole("checkbox", /Risers/);
     await pressButton("Close");
 

@@ -1,10 +1,12 @@
 import { formatDrawingExpiry, getExpiryState } from "@threadmark/domain";
+import { StyleSheet, View } from "react-native";
 import Badge from "../../components/ui/Badge.jsx";
 import Button from "../../components/ui/Button.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
 import { useNow } from "../../hooks/useClock.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSiteHierarchy } from "../../hooks/useSiteHierarchy.js";
+import { SPACING } from "../../styles/index.js";
 import { EXPIRY_APPEARANCE } from "./expiryAppearance.js";
 
 export default function ExpiringDrawingRow({ drawing, onExtend }) {
@@ -12,24 +14,32 @@ export default function ExpiringDrawingRow({ drawing, onExtend }) {
   const { building, floor } = useSiteHierarchy(drawing);
   const now = useNow();
   return (
-    <ListRow
-      overline={building && floor && `${building.name}, ${floor.name}`}
-      title={drawing.name}
-      action={
-        !isReadOnly && (
+    <ListRow overline={building && floor && `${building.name}, ${floor.name}`} title={drawing.name}>
+      <View style={styles.status}>
+        <Badge
+          {...EXPIRY_APPEARANCE[getExpiryState(drawing, now)]}
+          label={formatDrawingExpiry(drawing, now, timeZone)}
+        />
+        {!isReadOnly && (
           <Button
-            variant="text"
+            compact
+            variant="outline"
             label="Extend"
             accessibilityLabel={`Extend ${drawing.name}`}
             onPress={() => onExtend(drawing)}
           />
-        )
-      }
-    >
-      <Badge
-        {...EXPIRY_APPEARANCE[getExpiryState(drawing, now)]}
-        label={formatDrawingExpiry(drawing, now, timeZone)}
-      />
+        )}
+      </View>
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.sm,
+  },
+});

@@ -70,7 +70,7 @@ export default function PeopleScreen({ navigation }) {
         header={
           <SearchField
             label="Search people"
-            placeholder="Search by name, e-mail or role"
+            placeholder="Name, e-mail or role"
             value={searchText}
             onChangeText={setSearchText}
           />

@@ -1,10 +1,11 @@
 import { getErrorMessage } from "@threadmark/domain";
-import { pick } from "es-toolkit";
-import { ActivityIndicator, FlatList, StyleSheet } from "react-native";
+import { groupBy, pick } from "es-toolkit";
+import { ActivityIndicator, SectionList, StyleSheet } from "react-native";
 import BottomSheet from "../../../components/dialogs/BottomSheet.jsx";
 import CheckboxRow from "../../../components/inputs/CheckboxRow.jsx";
 import FieldError from "../../../components/inputs/FieldError.jsx";
 import Button from "../../../components/ui/Button.jsx";
+import SectionHeading from "../../../components/ui/SectionHeading.jsx";
 import { useAccessChange, useMemberGrants } from "../../../hooks/useDrawingAccess.js";
 import { useSession } from "../../../hooks/useSession.js";
 import { SPACING } from "../../../styles/index.js";
@@ -13,11 +14,10 @@ import { describeGrant } from "./describeGrant.js";
 function DrawingCheckbox({ member, drawing, grant }) {
   const { timeZone, isReadOnly } = useSession();
   const change = useAccessChange(member, pick(drawing, ["site_id", "drawing_id"]));
-  const location = `${drawing.building.name}, ${drawing.floor.name}`;
   return (
     <>
       <CheckboxRow
-        label={`${location} · ${drawing.name}`}
+        label={`${drawing.floor.name} · ${drawing.name}`}
         description={grant && describeGrant(grant, timeZone)}
         value={member.drawing_ids.includes(drawing.id)}
         disabled={isReadOnly || change.isRunning}
@@ -46,8 +46,14 @@ export default function MemberDrawingsSheet({ member, drawings, onRevokeAll, onD
       }
       onDismiss={onDismiss}
     >
-      <FlatList
-        data={drawings}
+      <SectionList
+        sections={Object.values(groupBy(drawings, (drawing) => drawing.building_id)).map(
+          (data) => ({ data }),
+        )}
+        stickySectionHeadersEnabled={false}
+        renderSectionHeader={({ section }) => (
+          <SectionHeading title={section.data[0].building.name} />
+        )}
         renderItem={({ item }) => (
           <DrawingCheckbox member={member} drawing={item} grant={grantsByDrawingId[item.id]} />
         )}

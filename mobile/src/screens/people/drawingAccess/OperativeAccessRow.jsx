@@ -1,15 +1,18 @@
 import { formatCount, getErrorMessage } from "@threadmark/domain";
 import { intersection } from "es-toolkit";
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import ConfirmDialog from "../../../components/dialogs/ConfirmDialog.jsx";
 import FieldError from "../../../components/inputs/FieldError.jsx";
-import AppText from "../../../components/ui/AppText.jsx";
 import Avatar from "../../../components/ui/Avatar.jsx";
 import Badge from "../../../components/ui/Badge.jsx";
 import Button from "../../../components/ui/Button.jsx";
+import ButtonRow from "../../../components/ui/ButtonRow.jsx";
+import Card from "../../../components/ui/Card.jsx";
 import ListRow from "../../../components/ui/ListRow.jsx";
 import { useAccessChange } from "../../../hooks/useDrawingAccess.js";
 import { useSession } from "../../../hooks/useSession.js";
+import { SPACING } from "../../../styles/index.js";
 import { describeGrant } from "./describeGrant.js";
 import MemberDrawingsSheet from "./MemberDrawingsSheet.jsx";
 
@@ -31,42 +34,49 @@ export default function OperativeAccessRow({ member, scope, drawings, grant }) {
   const grantedCount = intersection(drawingIds, member.drawing_ids).length;
   const hasSeveral = drawings.length > 1;
   const hasAll = grantedCount === drawings.length;
-  const grantLabel = hasSeveral ? "Grant all" : "Grant";
-  const actionLabel = hasAll ? "Revoke" : grantLabel;
 
   function handleChange(isGranted) {
     setOpenDialog(null);
     change.run(isGranted);
   }
 
+  const suffix = hasSeveral ? " all" : "";
+  const changeButton = hasAll
+    ? { label: `Revoke${suffix}`, tone: "danger", onPress: () => setOpenDialog("revoke") }
+    : { label: `Grant${suffix}`, variant: "primary", onPress: () => handleChange(true) };
+  const buttons = [
+    hasSeveral && { label: "Drawings", onPress: () => setOpenDialog("drawings") },
+    !isReadOnly && { ...changeButton, loading: change.isRunning },
+  ].filter(Boolean);
+
   return (
     <>
-      <ListRow
-        title={member.display_name}
-        leading={<Avatar name={member.display_name} />}
-        onPress={hasSeveral && (() => setOpenDialog("drawings"))}
-        action={
-          !isReadOnly && (
-            <Button
-              variant="text"
-              tone={hasAll ? "danger" : "primary"}
-              label={actionLabel}
-              accessibilityLabel={`${actionLabel}: ${member.display_name}`}
-              maxFontScale={1.3}
-              loading={change.isRunning}
-              onPress={() => (hasAll ? setOpenDialog("revoke") : handleChange(true))}
-            />
-          )
-        }
-      >
-        <Badge {...getAccessBadge(grantedCount, drawings.length)} />
-        {(hasSeveral || grant) && (
-          <AppText variant="caption" tone="secondary">
-            {hasSeveral ? "Tap for each drawing" : describeGrant(grant, timeZone)}
-          </AppText>
+      <Card padded={false}>
+        <ListRow
+          plain
+          title={member.display_name}
+          subtitle={grant ? describeGrant(grant, timeZone) : member.email}
+          leading={<Avatar name={member.display_name} />}
+        >
+          <Badge {...getAccessBadge(grantedCount, drawings.length)} />
+        </ListRow>
+        {buttons.length > 0 && (
+          <View style={styles.actions}>
+            {change.error && <FieldError message={getErrorMessage(change.error)} />}
+            <ButtonRow>
+              {buttons.map((button) => (
+                <Button
+                  key={button.label}
+                  compact
+                  variant="outline"
+                  accessibilityLabel={`${button.label}: ${member.display_name}`}
+                  {...button}
+                />
+              ))}
+            </ButtonRow>
+          </View>
         )}
-        {change.error && <FieldError message={getErrorMessage(change.error)} />}
-      </ListRow>
+      </Card>
       {openDialog === "drawings" && (
         <MemberDrawingsSheet
           member={member}
@@ -87,3 +97,7 @@ export default function OperativeAccessRow({ member, scope, drawings, grant }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+});

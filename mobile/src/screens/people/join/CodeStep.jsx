@@ -1,14 +1,14 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { invitationCodeSchema } from "@threadmark/domain";
+import { getErrorMessage, invitationCodeSchema } from "@threadmark/domain";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import ControlledTextField from "../../../components/inputs/ControlledTextField.jsx";
+import ActionFooter from "../../../components/ui/ActionFooter.jsx";
 import Button from "../../../components/ui/Button.jsx";
 import Card from "../../../components/ui/Card.jsx";
-import EmptyState from "../../../components/ui/EmptyState.jsx";
+import ListRow from "../../../components/ui/ListRow.jsx";
 import Screen from "../../../components/ui/Screen.jsx";
 import ScrollBody from "../../../components/ui/ScrollBody.jsx";
-import CommandFooter from "../CommandFooter.jsx";
 import ScanInvitationSheet from "./ScanInvitationSheet.jsx";
 
 export default function CodeStep({ preview, onCode, ...screenProps }) {
@@ -28,20 +28,24 @@ export default function CodeStep({ preview, onCode, ...screenProps }) {
   return (
     <Screen
       {...screenProps}
-      footer={<CommandFooter action={preview} label="Continue" onPress={handleContinue} />}
+      footer={
+        <ActionFooter>
+          <Button label="Continue" loading={preview.isRunning} onPress={handleContinue} />
+        </ActionFooter>
+      }
     >
       <ScrollBody>
-        <EmptyState
-          compact
+        <ListRow
           icon="email-open-outline"
           title="Enter your invitation"
-          message="Your company admin shares a code with you. Type it, paste their message or scan their screen."
+          subtitle="Type the code from your company admin, paste their message or scan their screen."
         />
         <Card>
           <ControlledTextField
             control={control}
             name="code"
             label="Invitation code"
+            error={preview.error && getErrorMessage(preview.error)}
             placeholder="XXXX-XXXX-XXXX"
             autoCapitalize="characters"
             autoComplete="off"
