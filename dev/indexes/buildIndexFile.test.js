@@ -61,6 +61,17 @@ test("no query names a field that is exempt from indexing", () => {
   expect(exemptFields.filter((field) => queriedFields.includes(field))).toEqual([]);
 });
 
+test("no query has more than Firestore's 100 filters and orders once `in` is expanded", () => {
+  const plans = QUERY_DEFINITIONS.flatMap(listClientPlans).map(({ plan }) => plan);
+
+  const oversizedPlans = plans.filter(({ conditions, order }) => {
+    const [, , inValues = [null]] = conditions.find(([, operator]) => operator === "in") ?? [];
+    return inValues.length * conditions.length + (order ? 2 : 1) > 100;
+  });
+
+  expect(oversizedPlans).toEqual([]);
+});
+
 test("SERVER_PLANS lists every server file that queries with a range or an order", () => {
   const queryingFiles = fs
     .readdirSync(FUNCTIONS_DIRECTORY, { recursive: true })

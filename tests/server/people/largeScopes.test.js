@@ -1,7 +1,7 @@
 import { siteDrawingsQuery, sitesQuery } from "@threadmark/api";
 import { range } from "es-toolkit";
 import { buildDrawing, buildSite } from "../../support/documentBuilders.js";
-import { writeDocuments } from "../../support/emulatorClient.js";
+import { readDocument, writeDocuments } from "../../support/emulatorClient.js";
 import { createScenario } from "../../support/fixtures.js";
 import { openApi } from "../../support/openApi.js";
 import { runCommandAs } from "../../support/runCommandAs.js";
@@ -32,6 +32,7 @@ test("an operative who is granted 500 drawings at once lists exactly those", asy
   const scope = { site_id: site.id, floor_id: "large-floor" };
   await runCommandAs(admin, "grantDrawingAccess", { ...scope, user_id });
 
-  const operative = await (await openApi(admin)).readDocument("memberships", id);
+  // The SDK tests `instanceof Array`, which an array from `fetch` fails inside Jest's sandbox.
+  const operative = JSON.parse(JSON.stringify(await readDocument("memberships", id)));
   expect(await listIds(operative, siteDrawingsQuery, scope)).toEqual(getIds(drawings));
 });
