@@ -21,7 +21,7 @@ export function createSyncQueue({ repository, sender, connection, getNow, events
     events.onItem(item);
   }
 
-  /** A change of state that is not stored only makes the item be sent again after a restart. */
+  /** If this is not stored, the item is only tried once more after a restart. */
   async function updateItem(id, changes) {
     if (!items.has(id)) return;
     publishItem({ ...items.get(id), ...changes });
@@ -41,6 +41,13 @@ export function createSyncQueue({ repository, sender, connection, getNow, events
     };
     await repository.save(item);
     if (!items.has(item.id)) publishItem(item);
+  }
+
+  /** Stored before later items may start: replayed after them, an update would undo theirs. */
+  async function markSent(item, sentAt) {
+    const sentItem = { ...item, state: "sent", sent_at: sentAt, error: null };
+    await repository.save(sentItem);
+    publishItem(sentItem);
   }
 
   function scheduleRetry(item) {
@@ -73,7 +80,7 @@ export function createSyncQueue({ repository, sender, connection, getNow, events
       await sender.send(item, { onProgress, isStopped: () => isStopped });
       if (isStopped) return;
       for (const followUp of item.follow_ups) await storeNewItem(followUp);
-      if (!isStopped) await updateItem(item.id, { state: "sent", sent_at: startedAt, error: null });
+      if (!isStopped) await markSent(item, startedAt);
     } catch (error) {
       if (!isStopped) await handleFailure(item, serializeError(error));
     }
