@@ -1,6 +1,11 @@
-import { drawingLatestHistoriesQuery, drawingPinsQuery, siteFloorsQuery } from "@threadmark/api";
+import {
+  drawingLatestHistoriesQuery,
+  drawingPinsQuery,
+  siteFloorsQuery,
+  sitesQuery,
+} from "@threadmark/api";
 import { range } from "es-toolkit";
-import { buildFloor } from "../support/documentBuilders.js";
+import { buildFloor, buildSite } from "../support/documentBuilders.js";
 import { writeDocuments } from "../support/emulatorClient.js";
 import { createScenario } from "../support/fixtures.js";
 import { openApi } from "../support/openApi.js";
@@ -15,11 +20,11 @@ async function createFloors(floorCount) {
 }
 
 // Floors have no trigger, so a thousand are cheap to write.
-const incrementalFloorsQuery = { ...siteFloorsQuery, isIncremental: true };
+const wholeFloorsQuery = { ...siteFloorsQuery, isIncremental: false };
 
 test.each([
-  ["a whole", siteFloorsQuery],
-  ["an incremental", incrementalFloorsQuery],
+  ["a whole", wholeFloorsQuery],
+  ["an incremental", siteFloorsQuery],
 ])("%s list is complete over several pages that share one timestamp", async (_kind, query) => {
   const { api, admin, site } = await createFloors(1100);
 
@@ -30,7 +35,7 @@ test.each([
 
 test("a read past a cursor brings only what changed", async () => {
   const { api, admin, site, floors } = await createFloors(20);
-  const request = { query: incrementalFloorsQuery, params: site, membership: admin };
+  const request = { query: siteFloorsQuery, params: site, membership: admin };
   const { cursor } = await api.readList(request);
   await writeDocuments("floors", [{ id: floors[0].id, name: "Roof" }]);
 
@@ -55,4 +60,21 @@ test("a filtered incremental list drops a row that stops matching", async () => 
   close();
 
   expect(rows).toMatchObject([{ id }]);
+});
+
+test("a member with more sites than one query holds has a cursor for each part", async () => {
+  const scenario = await createScenario();
+  const sites = range(70).map(() => buildSite(scenario.company));
+  await writeDocuments("sites", sites);
+  const guest = await scenario.addMember("guest", {
+    permissions: { site_ids: sites.map(({ id }) => id) },
+  });
+  const api = await openApi(guest);
+  const request = { query: sitesQuery, params: {}, membership: guest };
+  const { cursor } = await api.readList(request);
+  await writeDocuments("sites", [sites[0], sites[69]]);
+
+  const { rows } = await api.readList(request, cursor);
+
+  expect(rows.map(({ id }) => id)).toEqual([sites[0].id, sites[69].id]);
 });

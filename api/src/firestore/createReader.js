@@ -1,8 +1,8 @@
 import { decodeSnapshot } from "@threadmark/domain";
 import * as sdk from "firebase/firestore/lite";
 import { runRequest } from "../runRequest.js";
-import { buildQuery, getCursor } from "./buildQuery.js";
-import { mergePlanResults } from "./mergePlanResults.js";
+import { buildListResult } from "./buildListResult.js";
+import { buildQuery } from "./buildQuery.js";
 import { planQueries } from "./queryPlans.js";
 
 const PAGE_SIZE = 500;
@@ -14,8 +14,8 @@ export function createReader(database) {
     return (await runRequest(() => sdk.getDocs(query), PAGE_TIMEOUT_MS)).docs;
   }
 
-  async function readPlan(plan, cursor) {
-    const query = buildQuery(sdk, database, plan, cursor);
+  async function readPlan(plan, position) {
+    const query = buildQuery(sdk, database, plan, position);
     if (plan.limit) return readSnapshots(query);
     const snapshots = [];
     let page;
@@ -37,13 +37,10 @@ export function createReader(database) {
     /** `{ rows, cursor }`. Given an incremental query's `cursor`, only the rows changed since. */
     async readList(request, cursor = null) {
       const plans = planQueries(request, { isDelta: cursor !== null });
-      const snapshotLists = await Promise.all(plans.map((plan) => readPlan(plan, cursor)));
-      const lastSnapshot = request.query.isIncremental && snapshotLists[0]?.at(-1);
-      const rowLists = snapshotLists.map((snapshots) => snapshots.map(decodeSnapshot));
-      return {
-        rows: mergePlanResults(request.query, rowLists),
-        cursor: lastSnapshot ? getCursor(lastSnapshot) : cursor,
-      };
+      const snapshotLists = await Promise.all(
+        plans.map((plan, planIndex) => readPlan(plan, cursor?.[planIndex])),
+      );
+      return buildListResult(request.query, snapshotLists, cursor);
     },
 
     async readMemberships(userId) {

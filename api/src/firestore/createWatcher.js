@@ -1,8 +1,8 @@
 import { decodeSnapshot } from "@threadmark/domain";
 import * as sdk from "firebase/firestore";
 import { toAppError } from "../runRequest.js";
-import { buildQuery, getCursor } from "./buildQuery.js";
-import { mergePlanResults } from "./mergePlanResults.js";
+import { buildListResult } from "./buildListResult.js";
+import { buildQuery } from "./buildQuery.js";
 import { planQueries } from "./queryPlans.js";
 
 /** Live reads. Each returns a function that stops it. */
@@ -31,22 +31,18 @@ export function createWatcher(database) {
     /** Calls `onResult` with what `readList` would return, at first and after each change. */
     watchList(request, cursor, onResult, onError) {
       const plans = planQueries(request, { isDelta: cursor !== null });
-      const rowLists = plans.map(() => null);
+      const snapshotLists = plans.map(() => null);
       if (plans.length === 0) onResult({ rows: [], cursor });
 
       function handleSnapshot(planIndex, { docs }) {
-        rowLists[planIndex] = docs.map(decodeSnapshot);
-        if (rowLists.includes(null)) return;
-        const lastSnapshot = request.query.isIncremental && docs.at(-1);
-        onResult({
-          rows: mergePlanResults(request.query, rowLists),
-          cursor: lastSnapshot ? getCursor(lastSnapshot) : cursor,
-        });
+        snapshotLists[planIndex] = docs;
+        if (!snapshotLists.includes(null))
+          onResult(buildListResult(request.query, snapshotLists, cursor));
       }
 
       const stopFunctions = plans.map((plan, planIndex) =>
         listenToServer(
-          buildQuery(sdk, database, plan, cursor),
+          buildQuery(sdk, database, plan, cursor?.[planIndex]),
           (snapshot) => handleSnapshot(planIndex, snapshot),
           onError,
         ),

@@ -1,4 +1,4 @@
-import { AppError, getReadFilters } from "@threadmark/domain";
+import { getReadFilters } from "@threadmark/domain";
 import { chunk } from "es-toolkit";
 
 const MAX_IN_VALUES = 30;
@@ -75,14 +75,7 @@ function getAccessAlternatives(request) {
  */
 export function planQueries(request, { isDelta = false } = {}) {
   const { query } = request;
-  const alternatives = getAccessAlternatives(request);
-  if (query.isIncremental && alternatives.length > 1) {
-    throw new AppError(
-      "invalid_input",
-      `Incremental query "${query.name}" has one cursor, so its parameters must fix the member's scope`,
-    );
-  }
-  return alternatives.map((accessConditions) => ({
+  return getAccessAlternatives(request).map((accessConditions) => ({
     collection: query.collection,
     conditions: [
       ...getParameterConditions(request),

@@ -1,20 +1,23 @@
-export const sitesQuery = { name: "sites", collection: "sites" };
+export const sitesQuery = { name: "sites", collection: "sites", isIncremental: true };
 
 export const siteBuildingsQuery = {
   name: "siteBuildings",
   collection: "buildings",
+  isIncremental: true,
   parameters: ["site_id"],
 };
 
 export const siteFloorsQuery = {
   name: "siteFloors",
   collection: "floors",
+  isIncremental: true,
   parameters: ["site_id"],
 };
 
 export const siteDrawingsQuery = {
   name: "siteDrawings",
   collection: "drawings",
+  isIncremental: true,
   parameters: ["site_id"],
 };
 
@@ -22,6 +25,7 @@ export const siteDrawingsQuery = {
 export const companySummariesQuery = {
   name: "companySummaries",
   collection: "pinSummaries",
+  isIncremental: true,
   getFilters: (membership) => [
     ["level", "==", membership.role === "operative" ? "drawing" : "site"],
   ],
@@ -30,6 +34,7 @@ export const companySummariesQuery = {
 export const siteSummariesQuery = {
   name: "siteSummaries",
   collection: "pinSummaries",
+  isIncremental: true,
   parameters: ["site_id"],
   getFilters: () => [["level", "==", "drawing"]],
 };

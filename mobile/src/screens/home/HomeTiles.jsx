@@ -1,9 +1,8 @@
-import { sitesQuery } from "@threadmark/api";
 import { canViewDocuments, formatCount } from "@threadmark/domain";
 import { StyleSheet, View } from "react-native";
-import { useList } from "../../hooks/useList.js";
 import { useOverdueCount } from "../../hooks/useOverdueCount.js";
 import { useSession } from "../../hooks/useSession.js";
+import { useSiteCount } from "../../hooks/useSiteCount.js";
 import { useThreads } from "../../hooks/useThreads.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import { SPACING } from "../../styles/index.js";
@@ -17,10 +16,9 @@ function describeCount(count, adjective, unknownCaption) {
 
 export default function HomeTiles({ onOpen }) {
   const { membership } = useSession();
-  const sites = useList(sitesQuery);
   const threads = useThreads();
   const overdueCount = useOverdueCount();
-  const siteCount = sites.rows.filter((site) => !site.archived).length;
+  const siteCount = useSiteCount();
   const unreadCount = threads.status === "ready" ? threads.unreadCount : null;
 
   const tiles = [
@@ -28,7 +26,7 @@ export default function HomeTiles({ onOpen }) {
       route: ROUTES.Sites,
       icon: "office-building-outline",
       title: "Sites",
-      caption: sites.status === "ready" ? formatCount(siteCount, "site") : "Plans and pins",
+      caption: siteCount === null ? "Plans and pins" : formatCount(siteCount, "site"),
     },
     { route: ROUTES.ScanTag, icon: "qrcode-scan", title: "Scan tag", caption: "QR, NFC or code" },
     {
