@@ -1,23 +1,27 @@
 import { Column } from "primereact/column";
 import { DataTable } from "primereact/datatable";
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { parseSort, sortRows } from "../data/sortRows.js";
 
 const PAGE_SIZE = 50;
 
 /**
  * A sortable table that renders one page of `rows`, however many there are. `columns` are the props
- * of PrimeReact's Column; one with a `field` sorts by it. The caller may hold `sort` itself.
+ * of PrimeReact's Column; one with a `field` sorts by it. A caller that gives `onSort` sorts
+ * `rows` itself.
  */
 export default function ReportTable({ label, rows, columns, sort, onSort, ...tableProps }) {
   const [ownSort, setOwnSort] = useState(null);
   const activeSort = onSort ? sort : ownSort;
-  const sortedRows = useMemo(() => sortRows(rows, activeSort), [rows, activeSort]);
+  const sortedRows = useMemo(() => sortRows(rows, ownSort), [rows, ownSort]);
   const [page, setPage] = useState({ first: 0 });
   // Another sort or another number of rows starts again from the first page.
   const listKey = `${activeSort}:${rows.length}`;
   const first = page.listKey === listKey ? page.first : 0;
   const { field, direction } = parseSort(activeSort);
+
+  const tableRef = useRef(null);
+  useEffect(() => tableRef.current.resetScroll(), [first, listKey]);
 
   function handleSort({ sortField, sortOrder }) {
     (onSort ?? setOwnSort)(sortOrder ? `${sortOrder < 0 ? "-" : ""}${sortField}` : null);
@@ -25,6 +29,7 @@ export default function ReportTable({ label, rows, columns, sort, onSort, ...tab
 
   return (
     <DataTable
+      ref={tableRef}
       className="report-table"
       pt={{ table: { "aria-label": label } }}
       lazy

@@ -17,7 +17,7 @@ export default function SummaryCards({ summary, filters }) {
       tone: "success",
     },
     defect: {
-      caption: `${summary.remedial_done.toLocaleString("en-GB")} more with remedial done`,
+      caption: `Remedial done on ${formatCount(summary.remedial_done, "pin")}`,
       tone: summary.defect > 0 && "danger",
     },
   };

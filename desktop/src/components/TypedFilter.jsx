@@ -1,33 +1,58 @@
+import { identity } from "es-toolkit";
 import { InputText } from "primereact/inputtext";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useId, useState } from "react";
 
 const TYPING_DELAY_MS = 300;
 
-/** A labelled input that reports its text once typing pauses, if `isValid`; null when empty. */
-export default function TypedFilter({ label, value, isValid, onChange, ...inputProps }) {
-  const [draft, setDraft] = useState({ text: value ?? "", baseValue: value });
-  if (draft.baseValue !== value) setDraft({ text: value ?? "", baseValue: value });
-  const { text } = draft;
-  const isAccepted = text === "" || (isValid?.(text) ?? true);
+/**
+ * A labelled input that reports its value once typing pauses; null when it is empty. `parseText`
+ * returns null for text that is not a value, and `hint` then says what is. `children` sit inside it.
+ */
+export default function TypedFilter({
+  label,
+  value,
+  parseText = identity,
+  formatValue = identity,
+  hint,
+  onChange,
+  children,
+  ...inputProps
+}) {
+  const inputId = useId();
+  const [draft, setDraft] = useState(null);
+  if (draft && draft.baseValue !== value) setDraft(null);
+  const savedText = value ? formatValue(value) : "";
+  const text = draft?.text ?? savedText;
+  const typedValue = text === "" ? null : parseText(text);
+  const isInvalid = text !== "" && typedValue === null;
 
   const commitText = useEffectEvent(() => {
-    if (isAccepted && text !== (value ?? "")) onChange(text || null);
+    if (!isInvalid && typedValue !== value) onChange(typedValue);
   });
   useEffect(() => {
+    if (!draft) return undefined;
     const timeoutId = setTimeout(() => commitText(), TYPING_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [text]);
+  }, [draft]);
 
   return (
-    <label className="field">
-      {label}
+    <div className="field">
+      <label htmlFor={inputId}>{label}</label>
       <InputText
+        id={inputId}
         value={text}
-        aria-invalid={!isAccepted}
+        autoComplete="off"
+        aria-invalid={isInvalid}
+        aria-describedby={isInvalid ? `${inputId}-hint` : undefined}
         onChange={(event) => setDraft({ text: event.target.value, baseValue: value })}
-        onBlur={() => isAccepted || setDraft({ text: value ?? "", baseValue: value })}
         {...inputProps}
       />
-    </label>
+      {children}
+      {isInvalid && (
+        <span id={`${inputId}-hint`} className="field-hint">
+          {hint}
+        </span>
+      )}
+    </div>
   );
 }

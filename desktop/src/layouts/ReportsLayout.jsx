@@ -1,6 +1,7 @@
 import { isAdmin, isSubscriptionActive } from "@threadmark/domain";
 import { Navigate, Route, Routes } from "react-router-dom";
 import Notice from "../components/Notice.jsx";
+import PageErrorBoundary from "../components/PageErrorBoundary.jsx";
 import { useSession } from "../hooks/useSession.js";
 import { PAGES } from "../pages/pages.js";
 import SideNavigation from "./SideNavigation.jsx";
@@ -19,7 +20,15 @@ export default function ReportsLayout() {
         )}
         <Routes>
           {pages.map(({ path, Page }) => (
-            <Route key={path} path={path} element={<Page />} />
+            <Route
+              key={path}
+              path={path}
+              element={
+                <PageErrorBoundary key={path}>
+                  <Page />
+                </PageErrorBoundary>
+              }
+            />
           ))}
           <Route path="*" element={<Navigate to="/" replace />} />
         </Routes>

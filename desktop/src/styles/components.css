@@ -61,7 +61,7 @@
 }
 .metric-cards {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(150px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(124px, 1fr));
   gap: 16px;
 }
 .metric-card {

@@ -4,6 +4,7 @@
   font-family: inherit;
 }
 .p-button {
+  justify-content: center;
   min-height: 44px;
   padding: 0 18px;
   border: 1px solid var(--primary);
@@ -13,6 +14,7 @@
   font-size: 1.07rem;
 }
 .p-button-label {
+  flex: none;
   font-weight: 600;
   white-space: nowrap;
 }
@@ -46,6 +48,7 @@
   font-size: 1rem;
 }
 .field {
+  position: relative;
   display: flex;
   flex-direction: column;
   gap: 4px;
@@ -128,4 +131,36 @@ input[type="checkbox"] {
 .wide-dialog {
   width: auto;
   max-width: 92vw;
+}
+.field-button {
+  position: absolute;
+  right: 2px;
+  bottom: 2px;
+  width: 36px;
+  height: 36px;
+  border: 0;
+  border-radius: 6px;
+  background: none;
+  color: var(--text);
+}
+.field-button:hover {
+  background: var(--primary-tint);
+}
+.field-hint {
+  position: absolute;
+  z-index: 2;
+  top: calc(100% + 4px);
+  padding: 4px 8px;
+  border-radius: 6px;
+  background: var(--danger-tint);
+  color: var(--danger-text);
+}
+.calendar-panel .p-overlaypanel-content {
+  padding: 0;
+}
+.calendar-panel .p-datepicker {
+  border: 0;
+}
+.calendar-panel td {
+  padding: 2px;
 }

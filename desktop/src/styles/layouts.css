@@ -25,6 +25,9 @@
     linear-gradient(90deg, var(--navy-raised) 1px, transparent 1px) 0 0 / 96px 96px,
     var(--navy);
 }
+.entry-brand p {
+  text-wrap: balance;
+}
 .entry-headline {
   max-width: 12em;
   margin-bottom: 16px;

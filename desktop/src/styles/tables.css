@@ -32,8 +32,10 @@
   padding: 4px 6px 4px 14px;
   border-color: var(--border);
   color: var(--text);
-  font-variant-numeric: tabular-nums;
   overflow-wrap: break-word;
+}
+.report-table td[style*="right"] {
+  font-variant-numeric: tabular-nums;
 }
 .report-table :is(th, td):last-child {
   padding-right: 16px;
@@ -114,7 +116,7 @@ a.asset-link:hover,
   width: 56px;
 }
 .changes-column {
-  width: 38%;
+  width: 32%;
 }
 .findings {
   max-width: 32em;

@@ -1,3 +1,4 @@
+import { addCalendarDays } from "@threadmark/domain";
 import { kebabCase } from "es-toolkit";
 import path from "node:path";
 import * as actions from "../../desktop/desktopActions.js";
@@ -30,6 +31,7 @@ async function captureComplianceStates({ page, capture, outputDirectory }) {
   await chooseOption(page, "Building", "Alder House");
   await chooseOption(page, "Floor", "Floor 4");
   await page.getByRole("cell", { name: "FD-402" }).click();
+  await page.getByRole("heading", { name: "FD-402" }).waitFor();
   await capture("compliance filtered");
   await page
     .getByRole("button", { name: /Captured/ })
@@ -48,9 +50,14 @@ async function captureComplianceStates({ page, capture, outputDirectory }) {
   const download = await startDownload(page, "Download PDF");
   await download.saveAs(path.join(outputDirectory, "compliance-report.pdf"));
   await clickButton(page, "More filters");
-  await page.getByLabel("As at").fill(`${new Date().getFullYear() - 1}-12-01`);
+  await page
+    .getByRole("textbox", { name: "As at" })
+    .fill(addCalendarDays(new Date().toJSON(), -40));
   await page.getByText("This is the position").waitFor();
   await capture("compliance as at");
+  await clickButton(page, "Calendar for Inspected from");
+  await capture("compliance calendar");
+  await page.keyboard.press("Escape");
 
   await page.route(QUERY_URL_PATTERN, () => {});
   await clickButton(page, "XLSX");

@@ -1,6 +1,8 @@
 import { isEqual, isPlainObject, lowerCase, upperFirst } from "es-toolkit";
 import { isCalendarDate } from "../calendar/calendarDates.js";
 import { formatDate, formatDateTime } from "../calendar/dateFormatting.js";
+import { DOCUMENT_CATEGORY_LABELS } from "../documents/documentSchemas.js";
+import { TAG_KIND_LABELS } from "../tags/tagCodes.js";
 import { formatCount } from "../vocabulary/formatting.js";
 import {
   DISCIPLINE_LABELS,
@@ -15,17 +17,23 @@ const FIELD_LABELS = {
   y: "Down the plan",
   site_ids: "Sites",
   drawing_ids: "Drawings",
+  break_min: "Break in minutes",
+  overtime_min: "Overtime in minutes",
+  travel_min: "Travel in minutes",
+  effective_at: "Inspected",
   can_view_docs: "Can view documents",
   can_edit_pins: "Can edit pins",
 };
 const VALUE_LABELS = {
   status: PIN_STATUS_LABELS,
   outcome: OUTCOME_LABELS,
+  kind: TAG_KIND_LABELS,
+  category: DOCUMENT_CATEGORY_LABELS,
   role: ROLE_LABELS,
   discipline: DISCIPLINE_LABELS,
 };
-const ENUM_FIELDS = ["state", "kind", "category", "subscription_status"];
-const TECHNICAL_FIELD_PATTERN = /(_id|_hash|_path|_by|_px|_bytes|^last_history_at)$/;
+const ENUM_FIELDS = ["state", "subscription_status"];
+const TECHNICAL_FIELD_PATTERN = /(_id|_names|_hash|_path|_by|_px|_bytes|^last_history_at)$/;
 
 const humanizeName = (name) => upperFirst(lowerCase(name));
 
@@ -62,6 +70,7 @@ export function listAuditChanges(event, context) {
   return Object.keys({ ...after, ...before })
     .filter((field) => !TECHNICAL_FIELD_PATTERN.test(field))
     .filter((field) => !isEqual(before[field] ?? null, after[field] ?? null))
+    .filter((field) => field in before || after[field])
     .sort()
     .map((field) => {
       const values = [before, after].filter((fields) => field in fields);

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { addCalendarDays, isCalendarDate } from "../calendar/calendarDates.js";
+import { addCalendarDays } from "../calendar/calendarDates.js";
 import { formatDate } from "../calendar/dateFormatting.js";
 import { idSchema } from "../errors/parseInput.js";
 import { DUE_SOON_DAYS, isPinOverdue } from "../pins/pinState.js";
@@ -10,15 +10,13 @@ import {
   PIN_STATUS_LABELS,
   PIN_STATUSES,
 } from "../vocabulary/labels.js";
-import { getDayEnd, getDayStart } from "./reportPeriods.js";
+import { getDayEnd, getDayStart, isReportDate } from "./reportPeriods.js";
 
 export const DUE_FILTER_LABELS = {
   overdue: "Overdue",
   due_soon: `Due in ${DUE_SOON_DAYS} days`,
   in_date: "In date",
 };
-
-export const REPORT_DATE_RANGE = { min: "1990-01-01", max: "2099-12-31" };
 
 const PIN_FIELD_FILTERS = [
   "site_id",
@@ -28,10 +26,6 @@ const PIN_FIELD_FILTERS = [
   "template_family_id",
   "status",
 ];
-
-export function isReportDate(date) {
-  return isCalendarDate(date) && date >= REPORT_DATE_RANGE.min && date <= REPORT_DATE_RANGE.max;
-}
 
 const makeOptional = (schema) => schema.nullable().catch(null);
 const optionalIdSchema = makeOptional(idSchema);

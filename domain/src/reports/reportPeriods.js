@@ -1,5 +1,29 @@
-import { addCalendarDays, getInstant } from "../calendar/calendarDates.js";
+import { range } from "es-toolkit";
+import { addCalendarDays, getInstant, isCalendarDate } from "../calendar/calendarDates.js";
 import { formatDate } from "../calendar/dateFormatting.js";
+
+export const REPORT_DATE_RANGE = { min: "1990-01-01", max: "2099-12-31" };
+
+const TYPED_DATE_PATTERN = /^(\d\d?)[ ./-]+(\d\d?|[a-z]{3})[a-z]*[ ./-]+(\d{4})$/;
+
+export function isReportDate(date) {
+  return isCalendarDate(date) && date >= REPORT_DATE_RANGE.min && date <= REPORT_DATE_RANGE.max;
+}
+
+/** The calendar date for "8/1/2027", "8 Jan 2027" or "2027-01-08"; null for any other text. */
+export function parseTypedDate(typedText) {
+  const text = typedText.trim().toLowerCase();
+  if (isReportDate(text)) return text;
+  const [, day, month, year] = TYPED_DATE_PATTERN.exec(text) ?? [];
+  if (!day) return null;
+  const buildDate = (monthNumber) =>
+    `${year}-${String(monthNumber).padStart(2, "0")}-${day.padStart(2, "0")}`;
+  const namedDate = range(1, 13)
+    .map(buildDate)
+    .find((date) => formatDate(date).toLowerCase().includes(` ${month} `));
+  const date = namedDate ?? buildDate(month);
+  return isReportDate(date) ? date : null;
+}
 
 export function getDayStart(date, timeZone) {
   return getInstant(date, "00:00", timeZone);

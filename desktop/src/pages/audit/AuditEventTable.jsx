@@ -22,7 +22,7 @@ export default function AuditEventTable({ events, catalog, onVerify }) {
       header: "Record",
       field: "entity_label",
       body: (event) => (
-        <TwoLineCell caption={event.site_name}>
+        <TwoLineCell caption={event.location_name}>
           <strong>{event.entity_label}</strong>
         </TwoLineCell>
       ),

@@ -2,6 +2,7 @@ import { periodEventsQuery } from "@threadmark/api";
 import {
   formatAuditAction,
   getPeriodBounds,
+  getScopeName,
   listAuditChanges,
   matchesSearch,
 } from "@threadmark/domain";
@@ -15,7 +16,8 @@ export async function readAuditEvents(readList, { timeZone, ...period }) {
   ]);
   const namedEvents = events.map((event) => ({
     ...event,
-    site_name: catalog.byId.sites[event.site_id]?.name ?? null,
+    location_name:
+      event.site_id && getScopeName(catalog, catalog.byId.drawings[event.drawing_id] ?? event),
   }));
   return { catalog, events: namedEvents };
 }
@@ -36,7 +38,7 @@ export function buildAuditTable(events, context) {
     ["Who", "text", (event) => event.actor_name],
     ["Action", "text", (event) => formatAuditAction(event.action)],
     ["Record", "text", (event) => event.entity_label],
-    ["Site", "text", (event) => event.site_name],
+    ["Location", "text", (event) => event.location_name],
     ["Changes", "text", (event) => listAuditChanges(event, context).join("; ")],
     ["Chain entry", "number", (event) => event.sequence],
     ["Hash", "text", (event) => event.hash],

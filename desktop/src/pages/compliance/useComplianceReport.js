@@ -2,6 +2,7 @@ import { filterPinRows, hasHistoryFilter, summarizePinRows } from "@threadmark/d
 import { omit, pick } from "es-toolkit";
 import { useMemo } from "react";
 import { readPinRows } from "../../data/readPinRows.js";
+import { sortRows } from "../../data/sortRows.js";
 import { useReportQuery } from "../../hooks/useReportQuery.js";
 import { useSession } from "../../hooks/useSession.js";
 
@@ -18,15 +19,16 @@ export function useComplianceReport(filters) {
   const query = usePinRows(filters, { withHistories: hasHistoryFilter(filters) });
   const { data } = query;
   // Opening a pin changes the URL, and must not filter and sort 50,000 rows again.
-  const filtersJson = JSON.stringify(omit(filters, ["pin_id", "sort"]));
+  const filtersJson = JSON.stringify(omit(filters, ["pin_id"]));
   const report = useMemo(() => {
     if (!data) return undefined;
-    const rows = filterPinRows(data.rows, JSON.parse(filtersJson), {
+    const rowFilters = JSON.parse(filtersJson);
+    const rows = filterPinRows(data.rows, rowFilters, {
       ...data,
       reportDate,
       timeZone,
     });
-    return { rows, summary: summarizePinRows(rows, reportDate) };
+    return { rows: sortRows(rows, rowFilters.sort), summary: summarizePinRows(rows, reportDate) };
   }, [data, filtersJson, reportDate, timeZone]);
   return { query, report, reportDate };
 }

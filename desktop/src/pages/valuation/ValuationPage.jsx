@@ -1,4 +1,5 @@
 import {
+  addCalendarDays,
   formatCount,
   formatMoney,
   formatMoneyDifference,
@@ -23,6 +24,11 @@ import SiteValuation from "./SiteValuation.jsx";
 import { buildValuationTables } from "./valuationTables.js";
 
 const MAX_NAMED_ASSET_COUNT = 10;
+
+function getPreviousMonthStart(date) {
+  const getMonthStart = (dateInMonth) => `${dateInMonth.slice(0, 7)}-01`;
+  return getMonthStart(addCalendarDays(getMonthStart(date), -1));
+}
 
 function RejectedWorkNotice({ items }) {
   const references = uniq(items.map((item) => item.pin.asset_ref));
@@ -79,7 +85,7 @@ function Valuation({ sites, items, total, subtotal, rounding_difference: differe
 export default function ValuationPage() {
   const { timeZone, today } = useSession();
   const { filters, setFilters } = useFilters();
-  const period = resolvePeriod(filters, { from: `${today.slice(0, 7)}-01`, to: today });
+  const period = resolvePeriod(filters, { from: getPreviousMonthStart(today), to: today });
   const query = useReportQuery("valuation", readValuation, { ...period, site_id: filters.site_id });
   const rejectedItems = query.data?.rejected_items ?? [];
   return (

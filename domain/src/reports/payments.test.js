@@ -1,0 +1,102 @@
+import fc from "fast-check";
+import { calculatePriceTotal, sumMoney } from "../pricing/index.js";
+import { buildPayroll } from "./payroll.js";
+import { buildValuation } from "./valuation.js";
+
+/** Each of `works` is `{ lines, site_id }` and any fields of its history. */
+function valueWork(works) {
+  const items = works.map((work, index) => ({ id: `history-${index}`, site_id: "site", ...work }));
+  return buildValuation({
+    histories: items,
+    pinRows: items.map(({ id, site_id }) => ({ id, site_id, site_name: site_id })),
+    prices: items.map(({ id, site_id, lines }) => ({
+      id,
+      site_id,
+      pin_id: id,
+      priced_lines: lines,
+      price_total: calculatePriceTotal(lines),
+    })),
+  });
+}
+
+const buildLine = (quantity, unit_price, code = "A") => ({ code, unit: "m", quantity, unit_price });
+
+describe("valuation", () => {
+  test("rate amounts and rounding differences add up to the histories' prices", () => {
+    const decimalArbitrary = fc
+      .integer({ min: 1, max: 99_999 })
+      .map((pence) => (pence / 100).toFixed(2));
+    const lineArbitrary = fc
+      .tuple(decimalArbitrary, decimalArbitrary, fc.constantFrom("A", "B"))
+      .map((values) => buildLine(...values));
+    const workArbitrary = fc.record({
+      site_id: fc.constantFrom("north", "south"),
+      lines: fc.array(lineArbitrary, { minLength: 1 }),
+    });
+    fc.assert(
+      fc.property(fc.array(workArbitrary), (works) => {
+        const { sites, total } = valueWork(works);
+        const amounts = sites.flatMap((site) => [
+          ...site.rates.map((rate) => rate.amount),
+          site.rounding_difference,
+        ]);
+        const expectedTotal = sumMoney(works.map((work) => calculatePriceTotal(work.lines)));
+        expect([sumMoney(amounts), total]).toEqual([expectedTotal, expectedTotal]);
+      }),
+      { seed: 8 },
+    );
+  });
+
+  test("a correction replaces its original's price", () => {
+    const valuation = valueWork([
+      { lines: [buildLine("9", "10")] },
+      { lines: [buildLine("1", "10")], supersedes_id: "history-0" },
+    ]);
+    expect(valuation).toMatchObject({ total: "10.00", rejected_items: [] });
+  });
+
+  test("a history that the server rejected is listed and not valued", () => {
+    const valuation = valueWork([
+      { lines: [buildLine("1", "10")], validation_error: { code: "missing_answers" } },
+    ]);
+    expect(valuation).toMatchObject({ total: "0.00", rejected_items: [{ id: "history-0" }] });
+  });
+
+  test("a code whose price changed has a row for each price", () => {
+    const { sites } = valueWork([
+      { lines: [buildLine("1", "10")] },
+      { lines: [buildLine("1", "12")] },
+    ]);
+    expect(sites[0].rates.map((rate) => rate.amount)).toEqual(["10.00", "12.00"]);
+  });
+});
+
+describe("payroll", () => {
+  const SUNDAY_NIGHT_SHIFT = {
+    user_id: "sam",
+    site_id: "site",
+    start_at: "2027-01-10T22:00:00.000Z",
+    end_at: "2027-01-11T06:00:00.000Z",
+    break_min: 0,
+    overtime_min: 0,
+    travel_min: 0,
+  };
+  const buildJanuaryPayroll = (entry, to = "2027-01-31") =>
+    buildPayroll([entry], { from: "2027-01-01", to }, "Europe/London");
+
+  test("a shift across two weeks counts in each", () => {
+    expect(buildJanuaryPayroll(SUNDAY_NIGHT_SHIFT).rows).toMatchObject([
+      { week_start_on: "2027-01-11", worked_min: 360 },
+      { week_start_on: "2027-01-04", worked_min: 120 },
+    ]);
+  });
+
+  test("hours after the end of the period are left for the next", () => {
+    expect(buildJanuaryPayroll(SUNDAY_NIGHT_SHIFT, "2027-01-10").totals.worked_min).toBe(120);
+  });
+
+  test("a shift with no clock-out is listed and adds no hours", () => {
+    const entry = { ...SUNDAY_NIGHT_SHIFT, end_at: null };
+    expect(buildJanuaryPayroll(entry)).toMatchObject({ rows: [], uncounted_entries: [entry] });
+  });
+});

@@ -1,0 +1,217 @@
+import { chooseOption, clickButton, signIn } from "@threadmark/dev/desktop/desktopActions.js";
+import { getEmulatorEnvironment, getTestPorts } from "@threadmark/dev/runner/backendSettings.js";
+import { addCalendarDays, getCalendarDate, getInstant, getWeekStart } from "@threadmark/domain";
+import { getDatabase } from "@threadmark/functions/src/platform/firebaseAdmin.js";
+import { randomUUID } from "node:crypto";
+import readExcelFile from "read-excel-file/node";
+import {
+  buildMembership,
+  buildOwnerFields,
+  getInstantInDays,
+} from "../support/documentBuilders.js";
+import { readDocument, TEST_PASSWORD, writeDocument } from "../support/emulatorClient.js";
+import { createCompany, createMember } from "../support/fixtures.js";
+import { waitUntil } from "../support/waitUntil.js";
+import { createReportScenario } from "./support/createReportScenario.js";
+import {
+  downloadBytes,
+  downloadCsvRows,
+  openDesktop,
+  openPage,
+  readTable,
+} from "./support/openDesktop.js";
+
+const FAILED_FIELDS = { outcome: "fail", answers: { closes: "fail" } };
+const lastMonday = addCalendarDays(getWeekStart(getCalendarDate(getInstantInDays(0))), -7);
+
+let scenario;
+let defectPin;
+
+function writeOwnDocument(collection, fields) {
+  const { company, site, author } = scenario;
+  return writeDocument(collection, {
+    id: randomUUID(),
+    company_id: company.id,
+    site_id: site.id,
+    ...buildOwnerFields(author),
+    ...fields,
+  });
+}
+
+async function verifyRecord(pin) {
+  const page = await openDesktop(scenario.admin, "Audit trail");
+  await page
+    .getByRole("button", { name: `Verify record of ${pin.asset_ref}` })
+    .first()
+    .click();
+  const dialog = page.getByRole("dialog");
+  await dialog.getByText("Chain hash", { exact: false }).first().waitFor();
+  return dialog;
+}
+
+beforeAll(async () => {
+  Object.assign(process.env, getEmulatorEnvironment(getTestPorts()));
+  scenario = await createReportScenario({ company: { extended_timesheets: true } });
+  const { addPin, addHistory, author } = scenario;
+  defectPin = await addPin({ asset_ref: "FD-1" });
+  await addHistory(defectPin, { ageDays: 12, ...FAILED_FIELDS, quantity: "0.5" });
+  const original = await addHistory(defectPin, { ageDays: 2, ...FAILED_FIELDS, quantity: "9" });
+  await addHistory(defectPin, {
+    ...FAILED_FIELDS,
+    quantity: "0.5",
+    supersedes_id: original.id,
+    correction_reason: "Wrong length",
+  });
+  await addHistory(await addPin({ asset_ref: "FD-2" }), {
+    outcome: "no_access",
+    outcome_reason: "Resident away",
+    answers: {},
+  });
+  await writeOwnDocument("tasks", {
+    drawing_id: defectPin.drawing_id,
+    pin_id: defectPin.id,
+    title: "Refit the closer",
+    note: "",
+    assignee_id: author.user_id,
+    due_at: getInstantInDays(5),
+    remind_at: null,
+    state: "open",
+    completed_at: null,
+  });
+  const shift = await writeOwnDocument("timesheets", {
+    user_id: author.user_id,
+    start_at: getInstant(lastMonday, "08:00"),
+    end_at: getInstant(lastMonday, "16:30"),
+    break_min: 30,
+    break_started_at: null,
+    overtime_min: 60,
+    travel_min: 0,
+    note: "",
+    archived: false,
+  });
+  await waitUntil(async () => (await readDocument("timesheets", shift.id)).created_by_name);
+}, 120_000);
+
+afterAll(() => getDatabase().terminate());
+
+describe("sign-in", () => {
+  test("a wrong password is refused in the spec's words", async () => {
+    const page = await openPage();
+    await signIn(page, scenario.admin.email, "not-the-password");
+    expect(await page.getByRole("alert").innerText()).toBe("Wrong e-mail or password");
+  });
+
+  test("changing company shows none of the previous company's pins", async () => {
+    const { user_id, email } = await scenario.addMember("site_admin");
+    const otherCompany = await createCompany({ name: "Harbourside Homes" });
+    await writeDocument(
+      "memberships",
+      buildMembership(otherCompany, { user_id, role: "company_admin" }),
+    );
+    const page = await openPage();
+    await signIn(page, email, TEST_PASSWORD);
+    await page.getByRole("button", { name: scenario.company.name }).click();
+    await page.getByText("Alder House").waitFor();
+    await clickButton(page, "Change company");
+    await page.getByRole("button", { name: "Harbourside Homes" }).click();
+    await page.getByText("No pins yet").waitFor();
+    expect(await page.getByText("Alder House").count()).toBe(0);
+  });
+
+  test("a lapsed company's reports stay readable", async () => {
+    const company = await createCompany({ subscription_status: "lapsed" });
+    const page = await openDesktop(await createMember(company, { role: "company_admin" }));
+    expect(await page.getByRole("main").innerText()).toMatch(/has lapsed.*No pins yet/s);
+  });
+});
+
+describe("defects", () => {
+  test("a defect shows its failed check, its age from the first fail and its task", async () => {
+    const page = await openDesktop(scenario.admin, "Defects");
+    const [row] = await readTable(page, "Open defects");
+    expect(row.join(" ")).toMatch(/FD-1.*Closes fully: failed.*12 days.*Refit the closer/);
+  });
+
+  test("a guest can export the no-access attempts", async () => {
+    const page = await openDesktop(await scenario.addMember("guest"), "Defects");
+    await clickButton(page, "No access");
+    expect(await downloadCsvRows(page)).toMatchObject([
+      { Asset: "FD-2", Reason: "Resident away", "Inspected since": "No" },
+    ]);
+  });
+});
+
+describe("valuation", () => {
+  test("a corrected history counts once, and the rounding difference is shown", async () => {
+    const page = await openDesktop(await scenario.addMember("site_admin"), "Valuation");
+    const text = await page.getByRole("region", { name: "Riverside Estate" }).innerText();
+    expect(text.replace(/\s+/g, " ")).toContain(
+      "1 m £45.55 Sum of rates £45.55 Rounding difference +£0.01 Site total £45.56",
+    );
+  });
+
+  test("the CSV's amounts add up to the histories' total", async () => {
+    const rows = await downloadCsvRows(await openDesktop(scenario.admin, "Valuation"));
+    expect(rows.map((row) => [row.Rate, row.Amount])).toEqual([
+      ["Replace smoke seal", "45.55"],
+      ["Rounding difference", "0.01"],
+    ]);
+  });
+
+  test("a guest who opens its address is sent to the overview", async () => {
+    const page = await openDesktop(await scenario.addMember("guest"), "Defects");
+    await page.goto(page.url().replace("defects", "valuation"));
+    await page.getByRole("heading", { name: "Overview" }).waitFor();
+    expect(await page.locator("body").innerText()).not.toContain("£");
+  });
+});
+
+test("approved hours reach the payroll workbook", async () => {
+  const page = await openDesktop(scenario.admin, "Timesheets");
+  await clickButton(page, "Approve all");
+  await clickButton(page, "Approve");
+  await page.getByRole("dialog").waitFor({ state: "detached" });
+  const [payroll] = await readExcelFile(await downloadBytes(page, "Export XLSX"));
+  expect(payroll.data).toEqual([
+    [
+      "Person",
+      "Week starting",
+      "Site",
+      "Standard hours",
+      "Overtime hours",
+      "Travel hours",
+      "Total hours",
+      "Approved hours",
+      "Total minutes",
+    ],
+    ["Zoë Łukasiewicz", new Date(lastMonday), "Riverside Estate", 7, 1, 0, 8, 8, 480],
+  ]);
+});
+
+describe("audit trail", () => {
+  test("an operative filters and exports their pins' events", async () => {
+    const page = await openDesktop(scenario.author, "Audit trail");
+    await chooseOption(page, "Action", "History corrected");
+    expect(await downloadCsvRows(page)).toMatchObject([
+      { Who: "Zoë Łukasiewicz", Record: "FD-1", "Chain entry": "4" },
+    ]);
+  });
+
+  test("Verify record confirms an intact record against an issued hash", async () => {
+    const dialog = await verifyRecord(defectPin);
+    await dialog
+      .getByRole("textbox")
+      .fill((await readDocument("auditEvents", `${defectPin.id}_3`)).hash);
+    expect(await dialog.innerText()).toMatch(/The record of FD-1 is intact.*It matches entry 3/s);
+  });
+
+  test("Verify record names a history that was altered with the Admin SDK", async () => {
+    const pin = await scenario.addPin({ asset_ref: "FD-3" });
+    const history = await scenario.addHistory(pin, { answers: { closes: "pass", gap: "4" } });
+    await getDatabase().doc(`histories/${history.id}`).update({ "answers.gap": "3" });
+    const dialog = await verifyRecord(pin);
+    expect(await dialog.getByRole("alert").innerText()).toMatch(
+      /The history by Zoë Łukasiewicz of .* \(entry 2\) has been altered/,
+    );
+  });
+});
