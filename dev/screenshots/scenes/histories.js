@@ -1,5 +1,5 @@
-async function openFloor(phone, loginKey = "operative") {
-  await phone.signIn(loginKey);
+async function openFloor(phone) {
+  await phone.signIn("siteAdmin");
   await phone.tapEach("Sites", "Riverside Estate", "Alder House", "Floor 4");
 }
 
@@ -10,17 +10,39 @@ async function startRound(phone) {
 }
 
 export default {
+  async "a failed history and its correction"(phone) {
+    await openFloor(phone);
+    await phone.tapEach(
+      "General arrangement",
+      "Show list",
+      "Open FD-402",
+      /Routine door check.*Fail/,
+    );
+    await phone.waitFor("Recorded by");
+    await phone.capture("history");
+    await phone.scrollTo("Notes");
+    await phone.capture("history answers");
+    await phone.tap("Correct");
+    await phone.waitFor("Reason for the correction");
+    await phone.capture("correction");
+    await phone.tapEach("Back", "Discard", "Back", "Add history");
+    await phone.waitFor("Last result");
+    await phone.goOffline();
+    await phone.tap("Closes fully: Fail");
+    await phone.capture("defect offline");
+  },
+
   async "a round"(phone) {
     await startRound(phone);
     await phone.capture("start a round");
     await phone.tap(/^Start with/);
     await phone.waitFor("Last result");
+    await phone.page.getByTestId("media-thumbnail").waitFor();
     await phone.capture("round form");
     await phone.tap("No access");
     await phone.capture("no access");
     await phone.tapEach("Close", "All checks pass", "Take photo");
     await phone.waitFor("1 of 20");
-    await phone.scrollTo("Notes");
     await phone.capture("ready to submit");
     await phone.tap("Back");
     await phone.capture("save for later");

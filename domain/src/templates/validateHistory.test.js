@@ -2,8 +2,10 @@ import { omit } from "es-toolkit";
 import fc from "fast-check";
 import { OUTCOMES } from "../vocabulary/labels.js";
 import { formatAnswer, getAnswerableFields, normalizeAnswers } from "./answers.js";
+import { buildDraft } from "./drafts.js";
 import { listFieldChoices } from "./fieldTypes.js";
 import { listFindings } from "./findings.js";
+import { buildSubmission, listDraftErrors } from "./historyForm.js";
 import {
   buildCheck,
   buildCondition,
@@ -108,6 +110,31 @@ describe("answers to any starter template", () => {
       for (const { key } of requiredFields) {
         const error = validateHistory(template, buildHistory({ answers: omit(answers, [key]) }));
         expect(error).toEqual({ code: "missing_answers", field_keys: [key] });
+      }
+    });
+  });
+
+  test("the form and the server accept the same drafts", () => {
+    const buildPartialArbitrary = (field) =>
+      field.type === "photo"
+        ? fc.constant(undefined)
+        : fc.option(buildTypedValueArbitrary(field), { freq: 30 });
+    assertForAnswers(buildPartialArbitrary, (template, answers) => {
+      const media = template.fields
+        .filter((field) => field.type === "photo")
+        .map(({ key }) => ({ id: key, field_key: key }));
+      for (const outcome of [null, ...OUTCOMES]) {
+        const draft = {
+          ...buildDraft({ id: "draft", pin: {}, template }),
+          answers,
+          media,
+          outcome,
+        };
+        const submission = buildSubmission(template, draft);
+        const media_ids = submission.media.map(({ id }) => id);
+        const isAccepted =
+          Boolean(submission.outcome) && !validateHistory(template, { ...submission, media_ids });
+        expect(listDraftErrors(template, draft).length === 0).toBe(isAccepted);
       }
     });
   });

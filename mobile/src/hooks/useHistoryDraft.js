@@ -33,7 +33,8 @@ export function useHistoryDraft(initialDraft, template) {
   });
   const { getValues, subscribe } = form;
   const [isStored, setIsStored] = useState(() => hasDraftContent(initialDraft));
-  const [isEdited, setIsEdited] = useState(false);
+  // A correction is stored before its form opens, so leaving it untouched also asks.
+  const [isEdited, setIsEdited] = useState(Boolean(initialDraft.supersedes_id));
   const [saveError, setSaveError] = useState(null);
   const isDiscarded = useRef(false);
 

@@ -1,9 +1,7 @@
 import {
-  DISCIPLINE_LABELS,
   formatDate,
   getCalendarDate,
   getCountedHistories,
-  listFindings,
   OUTCOME_LABELS,
 } from "@threadmark/domain";
 import { StyleSheet } from "react-native";
@@ -15,12 +13,12 @@ import StatusBadge from "../../components/ui/StatusBadge.jsx";
 import { useSession } from "../../hooks/useSession.js";
 import { DISCIPLINE_ICONS, OUTCOME_APPEARANCE, RADIUS, SIZES } from "../../styles/index.js";
 import MediaThumbnail from "../capture/MediaThumbnail.jsx";
+import { summarizeHistory } from "../pins/summarizeHistory.js";
 import PlanExcerpt from "./PlanExcerpt.jsx";
 
 function LastResult({ history, templates }) {
   const { timeZone } = useSession();
-  const template = templates.find(({ id }) => id === history.template_id);
-  const findings = template ? listFindings(template, history.answers) : [];
+  const summary = summarizeHistory(history, templates);
   const date = formatDate(getCalendarDate(history.effective_at, timeZone));
   const photo = history.media.find((media) => media.kind === "photo");
   const { icon, tone } = OUTCOME_APPEARANCE[history.outcome];
@@ -30,14 +28,17 @@ function LastResult({ history, templates }) {
       plain
       overline="Last result"
       title={`${OUTCOME_LABELS[history.outcome]}, ${date}`}
-      subtitle={history.outcome_reason}
       icon={icon}
       iconTone={tone}
       leading={photo && <MediaThumbnail media={photo} style={styles.thumbnail} />}
     >
-      {findings.length > 0 && (
-        <AppText variant="caption" tone="danger" numberOfLines={3}>
-          {findings.join(". ")}
+      {Boolean(summary) && (
+        <AppText
+          variant="caption"
+          tone={history.outcome === "fail" ? "danger" : "secondary"}
+          numberOfLines={3}
+        >
+          {summary}
         </AppText>
       )}
     </ListRow>
@@ -57,7 +58,7 @@ export default function AssetCard({ context, onOpenPlan }) {
       <ListRow
         plain
         icon={DISCIPLINE_ICONS[pin.discipline]}
-        title={pin.description || DISCIPLINE_LABELS[pin.discipline]}
+        title={[pin.asset_ref, pin.description].filter(Boolean).join(" · ")}
         subtitle={locationText}
         trailing={<StatusBadge status={pin.status} />}
       />

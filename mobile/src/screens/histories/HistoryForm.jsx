@@ -16,6 +16,7 @@ import DraftPrice from "./DraftPrice.jsx";
 import FormBanners from "./FormBanners.jsx";
 import LeaveDialogs from "./LeaveDialogs.jsx";
 import OutcomeCard from "./OutcomeCard.jsx";
+import OutcomeSummary from "./OutcomeSummary.jsx";
 import QuickActions from "./QuickActions.jsx";
 import TemplateSheet from "./TemplateSheet.jsx";
 import { useFieldScroller } from "./useFieldScroller.js";
@@ -71,7 +72,7 @@ export default function HistoryForm({ context, template, initialDraft, params, o
         />
       }
       footer={
-        <ActionFooter>
+        <ActionFooter summary={<OutcomeSummary control={form.control} template={template} />}>
           <Button variant="outline" label="Save for later" onPress={() => exit.saveAndLeave()} />
           {!restrictionCode && (
             <Button

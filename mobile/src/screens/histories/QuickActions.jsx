@@ -72,7 +72,6 @@ export default function QuickActions({
         <Button
           variant="outline"
           tone="neutral"
-          icon="lock-outline"
           label="No access"
           onPress={() => setIsSheetVisible(true)}
         />

@@ -1,0 +1,44 @@
+import { formatCount, getDraftOutcome, listMissingFields } from "@threadmark/domain";
+import { useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import AppText from "../../components/ui/AppText.jsx";
+import OutcomeBadge from "../../components/ui/OutcomeBadge.jsx";
+import { SPACING } from "../../styles/index.js";
+
+function summarizeDraft(template, draft) {
+  const outcome = getDraftOutcome(template, draft);
+  const missingCount = outcome === "no_access" ? 0 : listMissingFields(template, draft).length;
+  const texts = [
+    missingCount > 0 && `${formatCount(missingCount, "required answer")} left`,
+    draft.media.length > 0 && `${draft.media.length} attached`,
+  ];
+  return { outcome, text: texts.filter(Boolean).join(" · ") };
+}
+
+function SummaryLine({ control, template }) {
+  const { outcome, text } = useWatch({
+    control,
+    compute: (draft) => summarizeDraft(template, draft),
+  });
+  if (!outcome) return null;
+  return (
+    <View style={styles.row}>
+      <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.text}>
+        {text || "Outcome"}
+      </AppText>
+      <OutcomeBadge outcome={outcome} />
+    </View>
+  );
+}
+
+/** What Submit will record, since the outcome is often off screen. It gives way to the keyboard. */
+export default function OutcomeSummary(props) {
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  return isKeyboardVisible ? null : <SummaryLine {...props} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  text: { flex: 1 },
+});
