@@ -49,7 +49,7 @@ export default {
 
   async "copying pins"(phone) {
     await openDrawingMenuItem(phone, "Floor 4", "Copy pins to other floors");
-    await phone.tap(/^Floor 1/);
+    await phone.tap("Every floor of Alder House");
     await phone.capture("copy pins");
   },
 

@@ -9,9 +9,9 @@ export const MAX_DOCUMENT_VERSIONS = 100;
 
 export const DOCUMENT_CATEGORY_LABELS = {
   rams: "RAMS",
-  permit: "Permits",
-  certificate: "Certificates",
-  data_sheet: "Data sheets",
+  permit: "Permit",
+  certificate: "Certificate",
+  data_sheet: "Data sheet",
   guidance: "Guidance",
 };
 

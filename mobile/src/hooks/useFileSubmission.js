@@ -9,6 +9,13 @@ import { useCommand } from "./useCommand.js";
 import { useServices } from "./useServices.js";
 import { useFileCache } from "./useWorkspace.js";
 
+function removeUnrecordedFiles(mediaStore, { uploadedPaths, recordedPaths }) {
+  for (const path of uploadedPaths) {
+    if (!recordedPaths.has(path)) mediaStore.remove(path).catch(logBackgroundError);
+  }
+  uploadedPaths.clear();
+}
+
 /**
  * `useAction` that uploads files and then runs the command that records them.
  * `run({ uploads, input })` takes `uploads` as `[{ uri, path, size_bytes, isCached }]`, where
@@ -21,23 +28,16 @@ export function useFileSubmission(commandName) {
   const command = useCommand(commandName);
   const [progress, setProgress] = useState(0);
   const [isSaved, setIsSaved] = useState(false);
-  const unrecordedPaths = useRef(new Set());
+  const [pathSets] = useState(() => ({ uploadedPaths: new Set(), recordedPaths: new Set() }));
   const isMounted = useRef(false);
-
-  function removeUnrecordedFiles() {
-    unrecordedPaths.current.forEach((path) => mediaStore.remove(path).catch(logBackgroundError));
-    unrecordedPaths.current.clear();
-  }
 
   useEffect(() => {
     isMounted.current = true;
     return () => {
       isMounted.current = false;
-      removeUnrecordedFiles();
+      removeUnrecordedFiles(mediaStore, pathSets);
     };
-    // `mediaStore` is the same for the life of the app.
-    // eslint-disable-next-line react-hooks/exhaustive-deps
-  }, []);
+  }, [mediaStore, pathSets]);
 
   async function uploadFiles(uploads) {
     const totalBytes = sumBy(uploads, (upload) => upload.size_bytes);
@@ -47,23 +47,26 @@ export function useFileSubmission(commandName) {
       await mediaStore.upload(uri, path, (fraction) =>
         setProgress((sentBytes + fraction * size_bytes) / totalBytes),
       );
-      unrecordedPaths.current.add(path);
+      pathSets.uploadedPaths.add(path);
       sentBytes += size_bytes;
     }
   }
 
   async function recordFiles(uploads, input) {
-    // A command without an answer may still commit, so its files stay unless it is refused.
-    uploads.forEach(({ path }) => unrecordedPaths.current.delete(path));
+    // A command without an answer may still commit, so its files count as recorded until a refusal.
+    const newPaths = uploads
+      .map(({ path }) => path)
+      .filter((path) => !pathSets.recordedPaths.has(path));
+    newPaths.forEach((path) => pathSets.recordedPaths.add(path));
     const { result, error } = await command.run(input);
     if (!error) return result;
-    if (!isNetworkError(error)) uploads.forEach(({ path }) => unrecordedPaths.current.add(path));
+    if (!isNetworkError(error)) newPaths.forEach((path) => pathSets.recordedPaths.delete(path));
     throw error;
   }
 
   const action = useAction(async ({ uploads, input }) => {
     await dispatch(runOnline(() => uploadFiles(uploads)));
-    if (!isMounted.current) return removeUnrecordedFiles();
+    if (!isMounted.current) return removeUnrecordedFiles(mediaStore, pathSets);
     const result = await recordFiles(uploads, input);
     for (const { uri, path } of uploads.filter((upload) => upload.isCached)) {
       await fileCache.importFile(uri, path).catch(logBackgroundError);

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { AppError, getCurrentRevision, MAX_DRAWING_FILE_BYTES } from "@threadmark/domain";
 import { buildPdf } from "../../support/buildPdf.js";
 import { buildFloor, getInstantInDays } from "../../support/documentBuilders.js";
@@ -90,6 +90,29 @@ describe("uploading a drawing", () => {
     await pressButton("Save drawing");
 
     expect(await readObject((await waitForDrawing()).file_path)).not.toBeNull();
+  });
+
+  test("discarding after a lost response leaves the saved drawing its files", async () => {
+    const getServices = ({ api, mediaStore }) => ({
+      mediaStore: { ...mediaStore, remove: jest.fn() },
+      api: {
+        ...api,
+        async runCommand(name, ...commandArguments) {
+          const result = await api.runCommand(name, ...commandArguments);
+          if (name === "createDrawing") throw new AppError("timeout", "The response was lost");
+          return result;
+        },
+      },
+    });
+    const { phone } = await startUpload(PLAN_FILE, { getServices });
+    await pressButton("Save drawing");
+    await screen.findByText(/taking too long/);
+
+    phone.goBack();
+    await pressButton("Discard");
+
+    await waitFor(() => expect(screen.queryByText("Save drawing")).not.toBeOnTheScreen());
+    expect(phone.services.mediaStore.remove).not.toHaveBeenCalled();
   });
 
   test("discarding a refused upload removes its files from the store", async () => {

@@ -4,7 +4,6 @@ import SwitchRow from "../../components/inputs/SwitchRow.jsx";
 import ActionFooter from "../../components/ui/ActionFooter.jsx";
 import Banner from "../../components/ui/Banner.jsx";
 import Button from "../../components/ui/Button.jsx";
-import Card from "../../components/ui/Card.jsx";
 import ListBody from "../../components/ui/ListBody.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
 import { useToast } from "../../components/ui/useToast.js";
@@ -14,6 +13,7 @@ import { useDocuments } from "../../hooks/useDocuments.js";
 import { useKeptDocuments } from "../../hooks/useKeptDocuments.js";
 import { useSession } from "../../hooks/useSession.js";
 import AppScreen from "../shared/AppScreen.jsx";
+import ChoiceCard from "../shared/ChoiceCard.jsx";
 import TransferStatus from "../shared/TransferStatus.jsx";
 import DocumentImageViewer from "./DocumentImageViewer.jsx";
 import { DOCUMENT_ROUTES } from "./documentRoutes.js";
@@ -89,7 +89,13 @@ export default function DocumentDetailScreen({ navigation, route }) {
             icon="archive-outline"
             title="Archived."
             message="Only admins see it."
-            action={can_manage && { label: "Restore", disabled: archiving.isRunning, onPress: () => handleArchive(false) }}
+            action={
+              can_manage && {
+                label: "Restore",
+                disabled: archiving.isRunning,
+                onPress: () => handleArchive(false),
+              }
+            }
           />
         )
       }
@@ -120,7 +126,7 @@ export default function DocumentDetailScreen({ navigation, route }) {
         header={
           <>
             <DocumentSummaryCard document={document} timeZone={timeZone} />
-            <Card padded={false}>
+            <ChoiceCard>
               <SwitchRow
                 label="Keep offline"
                 description={
@@ -132,7 +138,7 @@ export default function DocumentDetailScreen({ navigation, route }) {
                 disabled={file.isRunning}
                 onChange={handleKeep}
               />
-            </Card>
+            </ChoiceCard>
           </>
         }
         sections={[{ title: "Earlier versions", rows: [...document.earlier_versions].reverse() }]}

@@ -5,7 +5,8 @@ import {
   DOCUMENT_CATEGORY_LABELS,
   isCompanyAdmin,
 } from "@threadmark/domain";
-import { Controller, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
+import ControlledField from "../../components/inputs/ControlledField.jsx";
 import ControlledTextField from "../../components/inputs/ControlledTextField.jsx";
 import DateTimeField from "../../components/inputs/DateTimeField.jsx";
 import SelectField from "../../components/inputs/SelectField.jsx";
@@ -30,23 +31,6 @@ function listSiteOptions(membership, sites, selectedSiteId) {
     description: "Everyone with access to documents",
   };
   return isCompanyAdmin(membership) ? [companyOption, ...siteOptions] : siteOptions;
-}
-
-function ControlledField({ as: Field, control, name, ...fieldProps }) {
-  return (
-    <Controller
-      control={control}
-      name={name}
-      render={({ field, fieldState }) => (
-        <Field
-          value={field.value}
-          error={fieldState.error?.message}
-          onChange={field.onChange}
-          {...fieldProps}
-        />
-      )}
-    />
-  );
 }
 
 /** The fields of `documentDetailsSchema`. A new version, `isReplacing`, changes only the expiry. */

@@ -1,4 +1,4 @@
-import { DOCUMENT_CATEGORIES, DOCUMENT_CATEGORY_LABELS, formatCount } from "@threadmark/domain";
+import { DOCUMENT_CATEGORIES, formatCount } from "@threadmark/domain";
 import { useState } from "react";
 import FloatingAction from "../../components/ui/FloatingAction.jsx";
 import ListBody from "../../components/ui/ListBody.jsx";
@@ -6,13 +6,14 @@ import SearchField from "../../components/ui/SearchField.jsx";
 import { useDocuments } from "../../hooks/useDocuments.js";
 import { useKeptDocuments } from "../../hooks/useKeptDocuments.js";
 import AppScreen from "../shared/AppScreen.jsx";
+import { CATEGORY_FOLDER_TITLES } from "./documentAppearance.js";
 import { listFolderDocuments, searchDocuments } from "./documentFolders.js";
 import DocumentRow from "./DocumentRow.jsx";
 import { useUploadAction } from "./useUploadAction.js";
 
 function groupByCategory(documents) {
   return DOCUMENT_CATEGORIES.map((category) => ({
-    title: DOCUMENT_CATEGORY_LABELS[category],
+    title: CATEGORY_FOLDER_TITLES[category],
     rows: documents.filter((document) => document.category === category),
   }));
 }

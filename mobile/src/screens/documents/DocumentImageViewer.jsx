@@ -1,4 +1,3 @@
-import { noop } from "es-toolkit";
 import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
@@ -16,7 +15,7 @@ export default function DocumentImageViewer({ uri, title, onClose }) {
   return (
     <FullScreenOverlay label={title}>
       <OverlayHeader title={title} onClose={onClose} />
-      <ZoomableFrame aspectRatio={aspectRatio} onSwipe={noop}>
+      <ZoomableFrame aspectRatio={aspectRatio}>
         <Image
           accessibilityLabel={title}
           source={{ uri }}

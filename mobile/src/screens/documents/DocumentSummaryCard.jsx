@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
   heading: { flexDirection: "row", gap: SPACING.md },
   titles: { flex: 1, alignItems: "flex-start", gap: SPACING.xs },
   details: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
-  detail: { flexGrow: 1, flexBasis: 140 },
+  detail: { minWidth: "45%", flexShrink: 1 },
 });

@@ -66,6 +66,7 @@ export default function DocumentUploadScreen({ navigation, route }) {
       }
     >
       <ScrollBody>
+        <TransferStatus error={picking.error} />
         <FileSourceCard
           file={file}
           icon="file-upload-outline"
@@ -74,7 +75,7 @@ export default function DocumentUploadScreen({ navigation, route }) {
           disabled={submission.isRunning}
           onChoose={handleChoose}
         />
-        <TransferStatus error={picking.error} />
+
         {file && (
           <DocumentFields control={control} sites={sites} isReplacing={Boolean(document_id)} />
         )}

@@ -1,5 +1,13 @@
 import { getFileExtension } from "@threadmark/domain";
 
+export const CATEGORY_FOLDER_TITLES = {
+  rams: "RAMS",
+  permit: "Permits",
+  certificate: "Certificates",
+  data_sheet: "Data sheets",
+  guidance: "Guidance",
+};
+
 export const CATEGORY_ICONS = {
   rams: "shield-alert-outline",
   permit: "clipboard-check-outline",

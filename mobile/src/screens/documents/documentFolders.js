@@ -1,11 +1,6 @@
-import {
-  compareText,
-  DOCUMENT_CATEGORIES,
-  DOCUMENT_CATEGORY_LABELS,
-  matchesSearch,
-} from "@threadmark/domain";
+import { compareText, DOCUMENT_CATEGORIES, matchesSearch } from "@threadmark/domain";
 import { WHOLE_COMPANY_LABEL } from "../../hooks/useDocuments.js";
-import { CATEGORY_ICONS } from "./documentAppearance.js";
+import { CATEGORY_FOLDER_TITLES, CATEGORY_ICONS } from "./documentAppearance.js";
 
 // A folder is `{ id, title, icon, filter }`. Its `filter` holds the field values of its documents.
 
@@ -19,7 +14,7 @@ export function listFolderDocuments(documents, filter) {
 export function searchDocuments(documents, searchText) {
   return documents
     .filter(({ title, site_name, category }) =>
-      matchesSearch(searchText, title, site_name, DOCUMENT_CATEGORY_LABELS[category]),
+      matchesSearch(searchText, title, site_name, CATEGORY_FOLDER_TITLES[category]),
     )
     .sort((left, right) => compareText(left.title, right.title));
 }
@@ -32,7 +27,7 @@ export function buildFolderSections(documents, sites) {
       .filter((folder) => folder.documents.length > 0);
   const categoryFolders = DOCUMENT_CATEGORIES.map((category) => ({
     id: category,
-    title: DOCUMENT_CATEGORY_LABELS[category],
+    title: CATEGORY_FOLDER_TITLES[category],
     icon: CATEGORY_ICONS[category],
     filter: { category },
   }));

@@ -5,8 +5,8 @@ import ListBody from "../../components/ui/ListBody.jsx";
 import { useStorageUse } from "../../hooks/useStorageUse.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import AppScreen from "../shared/AppScreen.jsx";
-import DownloadCard from "./DownloadCard.jsx";
 import StorageCard from "./StorageCard.jsx";
+import StoredDownloadCard from "./StoredDownloadCard.jsx";
 
 export default function DownloadsScreen({ navigation }) {
   const { downloads, totals, error, clearing } = useStorageUse();
@@ -24,9 +24,7 @@ export default function DownloadsScreen({ navigation }) {
           <StorageCard totals={totals} error={error} onClear={() => setIsConfirmingClear(true)} />
         }
         sections={[{ title: "Downloaded for offline work", rows }]}
-        renderRow={({ site_id, building_id }) => (
-          <DownloadCard isManaged site_id={site_id} building_id={building_id} />
-        )}
+        renderRow={(download) => <StoredDownloadCard download={download} />}
         empty={{
           compact: true,
           icon: "cloud-download-outline",

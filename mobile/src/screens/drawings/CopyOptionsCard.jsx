@@ -2,7 +2,7 @@ import { DISCIPLINE_LABELS, formatCount, renumberAssetReference } from "@threadm
 import { countBy, xor } from "es-toolkit";
 import CheckboxRow from "../../components/inputs/CheckboxRow.jsx";
 import SwitchRow from "../../components/inputs/SwitchRow.jsx";
-import Card from "../../components/ui/Card.jsx";
+import ChoiceCard from "../shared/ChoiceCard.jsx";
 
 function describeRenumbering(pins, level) {
   const example = pins
@@ -16,7 +16,7 @@ export default function CopyOptionsCard({ pins, level, options, disabled, onChan
   const renumberingExample = describeRenumbering(pins, level);
   return (
     <>
-      <Card padded={false}>
+      <ChoiceCard>
         {Object.entries(countBy(pins, (pin) => pin.discipline)).map(([discipline, pinCount]) => (
           <CheckboxRow
             key={discipline}
@@ -27,8 +27,8 @@ export default function CopyOptionsCard({ pins, level, options, disabled, onChan
             onChange={() => onChange({ disciplines: xor(options.disciplines, [discipline]) })}
           />
         ))}
-      </Card>
-      <Card padded={false}>
+      </ChoiceCard>
+      <ChoiceCard>
         {renumberingExample && (
           <SwitchRow
             label="Renumber for each floor"
@@ -45,7 +45,7 @@ export default function CopyOptionsCard({ pins, level, options, disabled, onChan
           disabled={disabled}
           onChange={(copies_descriptions) => onChange({ copies_descriptions })}
         />
-      </Card>
+      </ChoiceCard>
     </>
   );
 }

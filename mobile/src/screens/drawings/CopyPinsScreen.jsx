@@ -1,19 +1,19 @@
 import { drawingPinsQuery } from "@threadmark/api";
 import { DISCIPLINES, formatCount, listCopyablePins } from "@threadmark/domain";
-import { without, xor } from "es-toolkit";
+import { difference, union, without, xor } from "es-toolkit";
 import { useState } from "react";
 import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
 import CheckboxRow from "../../components/inputs/CheckboxRow.jsx";
 import ActionFooter from "../../components/ui/ActionFooter.jsx";
 import AppText from "../../components/ui/AppText.jsx";
 import Button from "../../components/ui/Button.jsx";
-import Card from "../../components/ui/Card.jsx";
 import ListBody from "../../components/ui/ListBody.jsx";
 import { useNow } from "../../hooks/useClock.js";
 import { combineLists, useList } from "../../hooks/useList.js";
 import { usePinCopying } from "../../hooks/usePinCopying.js";
 import { useSiteHierarchy } from "../../hooks/useSiteHierarchy.js";
 import AppScreen from "../shared/AppScreen.jsx";
+import ChoiceCard from "../shared/ChoiceCard.jsx";
 import TransferStatus from "../shared/TransferStatus.jsx";
 import CopyOptionsCard from "./CopyOptionsCard.jsx";
 import { listCopyTargets } from "./listCopyTargets.js";
@@ -58,13 +58,18 @@ export default function CopyPinsScreen({ route }) {
   const hasTargets = sections.some((section) => section.rows.length > 0);
   const summary = `${formatCount(pinCount, "pin")} to ${formatCount(targetIds.length, "drawing")}`;
 
+  const buildingTargetIds = (sections[0]?.rows ?? [])
+    .filter((target) => !target.is_expired)
+    .map((target) => target.id);
+  const isBuildingChosen = buildingTargetIds.every((id) => targetIds.includes(id));
+
   function handleCopy() {
     setIsConfirming(false);
     copying.run(targetIds, options);
   }
 
   const renderTarget = (target) => (
-    <Card padded={false} tone={copying.copiedCounts[target.id] > 0 ? "success" : "neutral"}>
+    <ChoiceCard tone={copying.copiedCounts[target.id] > 0 ? "success" : "neutral"}>
       <CheckboxRow
         label={target.label}
         description={describeTarget(target, copying.copiedCounts[target.id])}
@@ -72,7 +77,7 @@ export default function CopyPinsScreen({ route }) {
         disabled={target.is_expired || copying.isRunning}
         onChange={() => setTargetIds(xor(targetIds, [target.id]))}
       />
-    </Card>
+    </ChoiceCard>
   );
 
   return (
@@ -107,6 +112,18 @@ export default function CopyPinsScreen({ route }) {
                 disabled={copying.isRunning}
                 onChange={(changes) => setOptions({ ...options, ...changes })}
               />
+              {buildingTargetIds.length > 1 && (
+                <ChoiceCard>
+                  <CheckboxRow
+                    label={`Every floor of ${sections[0].title}`}
+                    value={isBuildingChosen}
+                    disabled={copying.isRunning}
+                    onChange={(isChosen) =>
+                      setTargetIds((isChosen ? union : difference)(targetIds, buildingTargetIds))
+                    }
+                  />
+                </ChoiceCard>
+              )}
             </>
           )
         }

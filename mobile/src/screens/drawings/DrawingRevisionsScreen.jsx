@@ -58,7 +58,7 @@ export default function DrawingRevisionsScreen({ navigation, route }) {
         }
       >
         {Boolean(revision.revision_note) && (
-          <AppText variant="label">{revision.revision_note}</AppText>
+          <AppText variant="caption">{revision.revision_note}</AppText>
         )}
         {isCurrent && <Badge tone="primary" icon="check" label="Current plan" />}
       </ListRow>

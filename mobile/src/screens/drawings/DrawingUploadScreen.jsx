@@ -106,6 +106,7 @@ export default function DrawingUploadScreen({ navigation, route }) {
           list={combineLists(list, pinList)}
           isEmpty={!floor || Boolean(drawing_id && !drawing)}
         >
+          <TransferStatus error={rendering.error} />
           {(preview || rendering.progress === null) && (
             <FileSourceCard
               {...mode.source}
@@ -115,7 +116,7 @@ export default function DrawingUploadScreen({ navigation, route }) {
               onChoose={rendering.chooseFile}
             />
           )}
-          <TransferStatus error={rendering.error} />
+
           {rendering.progress !== null && (
             <RenderProgressCard progress={rendering.progress} onCancel={rendering.cancel} />
           )}

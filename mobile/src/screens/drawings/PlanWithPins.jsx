@@ -5,8 +5,8 @@ import Svg, { G, Path } from "react-native-svg";
 import { FIXED_COLORS, LIGHT_TONES, STATUS_APPEARANCE } from "../../styles/index.js";
 
 // Fractions of the plan's longer side.
-const DOT_DIAMETER = 0.022;
-const OUTLINE_DIAMETER = 0.03;
+const DOT_DIAMETER = 0.034;
+const OUTLINE_DIAMETER = 0.046;
 
 /** Fills its parent with a plan and a dot for each pin. One path draws all the dots of a status. */
 export default function PlanWithPins({ uri, plan, pins = [] }) {

@@ -4,6 +4,7 @@ import AppText from "../../components/ui/AppText.jsx";
 import Button from "../../components/ui/Button.jsx";
 import ButtonRow from "../../components/ui/ButtonRow.jsx";
 import Card from "../../components/ui/Card.jsx";
+import IconButton from "../../components/ui/IconButton.jsx";
 import IconTile from "../../components/ui/IconTile.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
 import { SPACING } from "../../styles/index.js";
@@ -17,10 +18,10 @@ export default function FileSourceCard({ file, icon, title, message, disabled, o
         title={file.name}
         subtitle={formatByteCount(file.size_bytes)}
         action={
-          <Button
-            variant="text"
-            label="Change"
-            accessibilityLabel="Change file"
+          <IconButton
+            icon="swap-horizontal"
+            tone="primary"
+            label="Choose another file"
             disabled={disabled}
             onPress={() => onChoose("files")}
           />
