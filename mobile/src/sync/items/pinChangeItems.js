@@ -1,3 +1,4 @@
+import { getScope } from "@threadmark/domain";
 import { createQueueItem } from "../queue/createQueueItem.js";
 
 /**
@@ -11,6 +12,6 @@ export function buildPinChangeItem({ id, pin, commandName, title, changes }) {
     kind: "pin",
     title,
     command: { name: commandName, input: { pin_id: pin.id, ...changes } },
-    previews: [{ collection: "pins", id: pin.id, data: changes }],
+    previews: [{ collection: "pins", id: pin.id, data: changes, scope: getScope(pin) }],
   });
 }
