@@ -26,10 +26,14 @@ export default {
     await phone.tap("Take photo");
     await phone.waitFor("Retake");
     await phone.capture("retake or keep");
-    await phone.tapEach("Keep and add another", "Video", "Start recording");
-    await phone.waitFor("0:58 left");
+    await phone.tap("Keep and add another");
+    await phone.waitFor("Take photo");
+    await phone.tapEach("Video", "Start recording");
+    await phone.waitFor(/0:5\d left/);
     await phone.capture("recording");
-    await phone.tapEach("Stop recording", "Keep");
+    await phone.tap("Stop recording");
+    await phone.waitFor("Retake");
+    await phone.tap("Keep");
     await phone.waitFor("Video 2");
     await phone.tapEach("Photo 1", "Mark up");
     await drawOnPhoto(phone, [0.9, 0.35], [0.72, 0.5]);
@@ -39,6 +43,7 @@ export default {
     await drawOnPhoto(phone, [0.28, 0.9], [0.4, 0.87], [0.5, 0.9], [0.6, 0.87], [0.72, 0.9]);
     await phone.capture("markup");
     await phone.tap("Save markup");
+    await phone.waitFor("Photo 1 of 2");
     await phone.capture("draft photo");
     await phone.tap("Close");
     await phone.scrollTo("Video 2");
@@ -47,6 +52,7 @@ export default {
 
   async "a saved photo"(phone) {
     await openDoor(phone);
+    await phone.page.getByTestId("media-thumbnail").first().click();
     await phone.tap("Photo 1");
     await phone.capture("viewer");
     await phone.page.getByTestId("fitted-frame").dblclick();

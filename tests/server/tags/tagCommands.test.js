@@ -1,8 +1,9 @@
-import { getTagId } from "@threadmark/domain";
-import { sortBy } from "es-toolkit";
+import { getTagId, MAX_LABEL_PINS_PER_REQUEST } from "@threadmark/domain";
+import { range, sortBy } from "es-toolkit";
 import { listDocuments, readDocument, writeDocument } from "../../support/emulatorClient.js";
 import { createDrawing, createScenario } from "../../support/fixtures.js";
 import { runCommandAs } from "../../support/runCommandAs.js";
+import { waitUntil } from "../../support/waitUntil.js";
 
 let scenario;
 let operative;
@@ -114,6 +115,17 @@ describe("issuePinLabels", () => {
   test("reprints the code that a pin already has", async () => {
     const { code, pin } = await createTaggedPin();
     expect(await issueLabels([pin])).toEqual([{ pin_id: pin.id, code }]);
+  });
+
+  test("gives each pin of a full request its own code", async () => {
+    const pins = await Promise.all(range(MAX_LABEL_PINS_PER_REQUEST).map(() => scenario.addPin()));
+    await waitUntil(async () =>
+      (await listDocuments("pins", { drawing_id: scenario.drawing.id })).every(
+        (pin) => pin.chain_length,
+      ),
+    );
+    const labels = await issueLabels(pins);
+    expect(new Set(labels.map(({ code }) => code)).size).toBe(pins.length);
   });
 
   test("attaches a new QR code to a pin that has only an NFC tag", async () => {

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
-import { BackHandler, StyleSheet, View } from "react-native";
+import { BackHandler, Platform, StyleSheet, View } from "react-native";
 import { SPACING } from "../../styles/index.js";
 import AppText from "../ui/AppText.jsx";
 import IconButton from "../ui/IconButton.jsx";
@@ -17,6 +17,7 @@ export default function OverlayHeader({
   const handleBackPress = useEffectEvent(onClose);
 
   useEffect(() => {
+    if (Platform.OS !== "android") return undefined;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       handleBackPress();
       return true;

@@ -37,7 +37,8 @@ function AddTile({ label, isBusy, onPress }) {
 /**
  * The items of a draft's whole `media` list that belong to the photo field `fieldKey`, or with null
  * its general photos and video. `onAdd`, `onChange` and `onRemove` take one item and may return a
- * promise. `ref.openCamera({ isQuick })` opens the camera from code.
+ * promise. `ref.openCamera({ isQuick })` opens the camera from code, and
+ * `ref.waitForImport()` resolves once no gallery import is running.
  */
 export default function MediaCaptureGrid({
   ref,
@@ -61,8 +62,10 @@ export default function MediaCaptureGrid({
     latest.current = { onAdd, remainingCount };
   });
 
+  const lastImport = useRef(null);
   useImperativeHandle(ref, () => ({
     openCamera: (options = {}) => remainingCount > 0 && setCameraOptions(options),
+    waitForImport: async () => void (await lastImport.current),
   }));
 
   async function addCapture(capture) {
@@ -84,7 +87,8 @@ export default function MediaCaptureGrid({
   });
 
   async function handleOpenGallery() {
-    if ((await galleryImport.run()).error) setCameraOptions(null);
+    lastImport.current = galleryImport.run();
+    if ((await lastImport.current).error) setCameraOptions(null);
   }
 
   async function handleRemove(item) {

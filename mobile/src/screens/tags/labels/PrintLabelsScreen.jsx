@@ -60,7 +60,7 @@ function JobFooter({ job: { labelCount, pageCount, progress, output }, isReady }
     <ActionFooter summary={summary}>
       <Button
         label="Share PDF"
-        icon="share-variant-outline"
+
         variant="outline"
         disabled={!isReady || output.isRunning}
         onPress={() => output.run("share")}

@@ -46,10 +46,14 @@ test("a part-used sheet is filled from its first free label", () => {
   ]);
 });
 
-test("a long reference wraps in full", () => {
-  const asset_ref = "RIV-ALDER-L04-CORRIDOR-FD-0401";
+test("a long reference wraps at its hyphens", () => {
+  const asset_ref = "RIV-ALDER-L04-CORRIDOR-FD-486";
   const { lines } = layOutLabel(buildLabel({ asset_ref }), LABEL_SHEETS.L7160);
-  expect(lines.map(({ text }) => text).join("")).toContain(asset_ref);
+  expect(lines.slice(0, 3).map(({ text }) => text)).toEqual([
+    "RIV-ALDER-L04-",
+    "CORRIDOR-FD-",
+    "486",
+  ]);
 });
 
 test("a company's name stays text", async () => {

@@ -12,18 +12,21 @@ const BASE_FONT_SHARE = 0.087;
 const CHARACTER_WIDTHS = { bold: 0.72, normal: 0.58 };
 const LINE_HEIGHT = 1.25;
 
-function wrapText(text, maxLength, maxLineCount) {
+/** Breaks after a space or a hyphen where it can, so that a reference's number stays whole. */
+function breakLines(text, maxLength) {
   const words = text
-    .trim()
-    .split(/\s+/)
+    .match(/[^\s-]*[\s-]|[^\s-]+/g)
     .flatMap((word) => chunk([...word], maxLength).map((part) => part.join("")));
-  const lines = [];
+  const lines = [""];
   for (const word of words) {
-    const extendedLine = `${lines.at(-1)} ${word}`;
-    if (lines.length > 0 && extendedLine.length <= maxLength)
-      lines[lines.length - 1] = extendedLine;
-    else lines.push(word);
+    if ((lines.at(-1) + word).trimEnd().length > maxLength) lines.push(word);
+    else lines[lines.length - 1] += word;
   }
+  return lines.map((line) => line.trim()).filter(Boolean);
+}
+
+function wrapText(text, maxLength, maxLineCount) {
+  const lines = breakLines(text, maxLength);
   if (lines.length <= maxLineCount) return lines;
   const lastLine = [...lines[maxLineCount - 1]].slice(0, maxLength - 1).join("");
   return [...lines.slice(0, maxLineCount - 1), `${lastLine}…`];
@@ -41,7 +44,7 @@ function listTextLines(label, textWidth, baseSize) {
   const fitReference = () =>
     createReferenceLines(1.7, 2).length === 1
       ? createReferenceLines(1.7, 1)
-      : createReferenceLines(1, 4);
+      : createReferenceLines(1, 5);
 
   return [
     label.asset_ref ? fitReference() : [],
