@@ -13,9 +13,9 @@ export const VARIANTS = {
 
 /** Runs in the page. A browser has no system text size, so each text is scaled by its own style. */
 function scaleText(textScale) {
-  const texts = [...document.querySelectorAll("[dir=auto], [dir=ltr], input, textarea")]
-    .filter((element) => element.matches("input, textarea") || /[a-z\d]/i.test(element.textContent))
-    .filter((element) => element.matches("input, textarea") || !element.querySelector("div"))
+  // Icons are characters of the Private Use Area, and keep their size.
+  const texts = [...document.querySelectorAll("[dir=auto], [dir=auto] span, input, textarea")]
+    .filter((element) => !/^\p{Private_Use}+$/u.test(element.textContent))
     .map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       return { element, fontSize, lineHeight };

@@ -1,4 +1,5 @@
 import { documentReader } from "@threadmark/functions/src/platform/documentStore.js";
+import { getDatabase } from "@threadmark/functions/src/platform/firebaseAdmin.js";
 import path from "node:path";
 import { getObjectStoreEnvironment } from "../objectStore/objectStoreSettings.js";
 import { getDefaultObjectDirectory } from "../objectStore/openObjectDirectory.js";
@@ -26,12 +27,13 @@ async function requestEmulator(method, port, resourcePath) {
   if (!response.ok) throw new Error(`${method} ${url} gave ${response.status}`);
 }
 
-function clearBackend(ports) {
-  const projectPath = `emulator/v1/projects/${PROJECT_ID}`;
-  return Promise.all([
-    requestEmulator("DELETE", ports.firestore, `${projectPath}/databases/(default)/documents`),
-    requestEmulator("DELETE", ports.auth, `${projectPath}/accounts`),
-  ]);
+// The Firestore emulator's own endpoint for this fails once a listener's connection has been cut.
+async function clearBackend(ports) {
+  const database = getDatabase();
+  for (const collection of await database.listCollections()) {
+    await database.recursiveDelete(collection);
+  }
+  await requestEmulator("DELETE", ports.auth, `emulator/v1/projects/${PROJECT_ID}/accounts`);
 }
 
 async function seedArea(seed, areaName) {

@@ -11,6 +11,7 @@ export default {
     await phone.waitFor("FD-402");
     await phone.capture("task");
     await phone.tapEach("Back", "Done");
+    await phone.waitFor("Recently done");
     await phone.goOffline();
     await phone.tapEach("Mine", /^Mark done: Reseal/);
     await phone.tap("Done");

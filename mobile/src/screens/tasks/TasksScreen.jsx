@@ -1,6 +1,7 @@
 import { openTasksQuery, recentlyDoneTasksQuery } from "@threadmark/api";
 import { hasFutureReminder, isAdmin, isStaff, matchesSearch } from "@threadmark/domain";
 import { useState } from "react";
+import Banner from "../../components/ui/Banner.jsx";
 import FilterChips from "../../components/ui/FilterChips.jsx";
 import FloatingAction from "../../components/ui/FloatingAction.jsx";
 import ListBody from "../../components/ui/ListBody.jsx";
@@ -54,6 +55,7 @@ export default function TasksScreen({ navigation }) {
     view === "mine" ? null : {},
   );
 
+  const taskList = view === "mine" ? ownTasks : otherTasks;
   const viewTasks =
     view === "mine"
       ? ownTasks.rows
@@ -96,6 +98,13 @@ export default function TasksScreen({ navigation }) {
       <FilterChips options={viewOptions} value={view} onChange={setView} />
       {(viewTasks.length >= MIN_SEARCHABLE_TASK_COUNT || searchText !== "") && (
         <SearchField label="Search tasks" value={searchText} onChangeText={setSearchText} />
+      )}
+      {taskList.status === "ready" && !taskList.isComplete && (
+        <Banner
+          rounded
+          icon="cloud-off-outline"
+          message="Only changes made on this phone are shown until it connects."
+        />
       )}
       {view === "mine" && ownTasks.rows.some((task) => hasFutureReminder(task, now)) && (
         <PermissionBanner />

@@ -65,10 +65,9 @@ export default function ClockFooter({ clock, now, onAddEntry, onEditEntry }) {
   function listButtons() {
     if (!openEntry) {
       return [
-        { label: "Add hours", icon: "plus", variant: "outline", onPress: onAddEntry },
+        { label: "Add hours", variant: "outline", onPress: onAddEntry },
         {
           label: "Clock in",
-          icon: "play",
           disabled: !isClockKnown,
           onPress: () => setIsChoosingSite(true),
         },
@@ -78,7 +77,6 @@ export default function ClockFooter({ clock, now, onAddEntry, onEditEntry }) {
       return [
         {
           label: "Enter finish time",
-          icon: "clock-edit-outline",
           onPress: () => onEditEntry(openEntry),
         },
       ];
@@ -87,11 +85,10 @@ export default function ClockFooter({ clock, now, onAddEntry, onEditEntry }) {
     return [
       {
         label: breakLabel,
-        icon: "coffee-outline",
         variant: "outline",
         onPress: () => clockAction.run(toggleBreak),
       },
-      { label: "Clock out", icon: "stop", onPress: handleClockOutPress },
+      { label: "Clock out", onPress: handleClockOutPress },
     ];
   }
 
