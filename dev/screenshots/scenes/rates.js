@@ -46,7 +46,13 @@ export default {
   async "pricing a repair"(phone) {
     await phone.signIn("operative");
     await phone.tapEach("Sites", "Riverside Estate", "Alder House", "Floor 4");
-    await phone.tapEach("General arrangement", "FD-406", "Door repair record");
+    await phone.tapEach(
+      "General arrangement",
+      "Show list",
+      "Locate FD-406",
+      "Open",
+      "Door repair record",
+    );
     await phone.scrollTo("Ease and adjust");
     await phone.capture("price of a history");
     await phone.tapEach("Back", "Add history");

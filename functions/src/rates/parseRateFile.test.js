@@ -240,6 +240,7 @@ describe("refused files", () => {
   test.each([
     ["an empty file", "rate_file_empty", () => Buffer.alloc(0)],
     ["a PDF", "rate_file_unsupported", () => Buffer.from("%PDF-1.7\n")],
+    ["a row wider than a spreadsheet", "rate_file_unsupported", () => Buffer.alloc(20_000, ",")],
     ["a file over 10 MB", "rate_file_too_large", () => Buffer.alloc(10 * 1024 * 1024 + 1, "a")],
     ["20,001 rates", "rate_count_exceeded", () => buildCsv([HEADER, ...buildLongRows(20_001)])],
     [

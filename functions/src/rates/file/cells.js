@@ -2,6 +2,9 @@
 // are left out. A cell is `{ text }`, with `decimal` when the file stores a number and `isDate` when
 // it stores a date.
 
+/** The most that Excel can hold, so a larger table did not come from a spreadsheet. */
+export const SPREADSHEET_LIMITS = { rowCount: 1_048_576, columnCount: 16_384 };
+
 export const BLANK_CELL = { text: "" };
 
 /** A cell without line breaks, repeated spaces or invisible characters. */

@@ -3,7 +3,7 @@ import { maxBy } from "es-toolkit";
 import iconv from "iconv-lite";
 import { isUtf8 } from "node:buffer";
 import Papa from "papaparse";
-import { createTextCell, isBlankCell } from "./cells.js";
+import { BLANK_CELL, createTextCell, isBlankCell, SPREADSHEET_LIMITS } from "./cells.js";
 
 // The rarer in ordinary text, the earlier: the first wins a tie.
 const DELIMITERS = ["\t", ";", "|", ","];
@@ -30,7 +30,7 @@ function chooseDelimiter(text) {
 
 /** `="001"` is how exports stop Excel from dropping leading zeros. */
 function createCell(value) {
-  return createTextCell(value.replace(/^="(.*)"$/, "$1"));
+  return value === "" ? BLANK_CELL : createTextCell(value.replace(/^="(.*)"$/, "$1"));
 }
 
 export function readDelimitedSheet(bytes) {
@@ -48,6 +48,9 @@ export function readDelimitedSheet(bytes) {
         throw new AppError("rate_file_quote_unmatched", `Row ${rowNumber}: ${errors[0].message}`, {
           row_number: rowNumber,
         });
+      }
+      if (rowNumber > SPREADSHEET_LIMITS.rowCount || data.length > SPREADSHEET_LIMITS.columnCount) {
+        throw new AppError("rate_file_unsupported", `Row ${rowNumber} does not fit a spreadsheet`);
       }
       const cells = data.map(createCell);
       if (!cells.every(isBlankCell)) rows.push({ number: rowNumber, cells });

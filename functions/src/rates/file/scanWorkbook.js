@@ -1,8 +1,8 @@
 import { AppError } from "@threadmark/domain";
 import { posix } from "node:path";
 import { Parser } from "saxen";
+import { SPREADSHEET_LIMITS } from "./cells.js";
 
-const MAX_ROW_NUMBER = 1_048_576;
 // read-excel-file allocates every cell of the rectangle that holds a sheet's values.
 const MAX_CELL_COUNT = 4_000_000;
 // ECMA-376 part 1, 18.8.30: these ids are implied, and absent from styles.xml.
@@ -104,7 +104,7 @@ export function scanWorkbook(parts) {
   return readSheetEntries(parts).map(({ path, isHidden }) => {
     const sheet = scanSheet(parts[path], formatsByStyleIndex);
     cellCount += Math.max(sheet.cellCount, sheet.lastRowNumber);
-    if (cellCount > MAX_CELL_COUNT || sheet.lastRowNumber > MAX_ROW_NUMBER) {
+    if (cellCount > MAX_CELL_COUNT || sheet.lastRowNumber > SPREADSHEET_LIMITS.rowCount) {
       throw new AppError(
         "rate_workbook_too_large",
         `The workbook spans ${cellCount} cells or more`,
