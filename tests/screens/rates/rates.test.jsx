@@ -31,7 +31,7 @@ test("an added rate shows in the schedule", async () => {
   await pressButton("Add rate");
   await typeInto("Code", "FD-300");
   await typeInto("Description", "Replace doorset");
-  await typeInto("Price before VAT", "1245,5");
+  await typeInto("Price", "1245,5");
   await pressButton("Save");
   expect(await screen.findByText("£1,245.50")).toBeVisible();
 });
@@ -39,7 +39,7 @@ test("an added rate shows in the schedule", async () => {
 test("a changed rate shows its new price", async () => {
   await openRates();
   await pressText(BATT_RATE.description);
-  await typeInto("Price before VAT", "48");
+  await typeInto("Price", "48");
   await pressButton("Save");
   expect(await screen.findByText("£48.00")).toBeVisible();
   expect(screen.queryByText("£45.50")).toBeNull();

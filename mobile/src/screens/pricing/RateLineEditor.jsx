@@ -6,18 +6,20 @@ import {
   parseQuantityInput,
   stepQuantityInput,
 } from "@threadmark/domain";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import FieldError from "../../components/inputs/FieldError.jsx";
 import InputBox from "../../components/inputs/InputBox.jsx";
 import AppText from "../../components/ui/AppText.jsx";
 import IconButton from "../../components/ui/IconButton.jsx";
-import { SPACING, useAppTheme } from "../../styles/index.js";
+import { SIZES, SPACING, useAppTheme } from "../../styles/index.js";
 
+const QUANTITY_WIDTH = 80;
 // Each of these is on the way to a quantity such as 0.5, so it is not yet a mistake.
 const UNFINISHED_QUANTITY_PATTERN = /^0?[.,]?$/;
 
 export default function RateLineEditor({ line, showsErrors, onQuantityChange, onRemove }) {
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const { quantity, message } = parseQuantityInput(line.quantity);
   const error = showsErrors || !UNFINISHED_QUANTITY_PATTERN.test(line.quantity) ? message : null;
   const details = [line.code, formatUnitPrice(line), line.state === "linked" && "Automatic"];
@@ -53,7 +55,7 @@ export default function RateLineEditor({ line, showsErrors, onQuantityChange, on
         />
       </View>
       <View style={styles.amounts}>
-        <View style={styles.stepper}>
+        <View style={[styles.stepper, { width: 2 * SIZES.target + QUANTITY_WIDTH * fontScale }]}>
           <InputBox
             aria-label={`Quantity of ${line.code}`}
             placeholder="Qty"
@@ -91,6 +93,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: SPACING.sm,
   },
-  stepper: { width: 176 },
+  stepper: { maxWidth: "100%" },
   quantity: { paddingHorizontal: 0, textAlign: "center" },
 });

@@ -61,8 +61,9 @@ export default function RateDialog({ rate, onDismiss }) {
           <ControlledTextField
             control={control}
             name="unit_price"
-            label="Price before VAT"
+            label="Price"
             prefix="£"
+            help="Before VAT"
             keyboardType="decimal-pad"
             style={styles.price}
           />
@@ -100,7 +101,7 @@ export default function RateDialog({ rate, onDismiss }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: SPACING.md },
-  price: { flex: 3 },
-  unit: { flex: 2 },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
+  price: { flexGrow: 3, flexBasis: 140 },
+  unit: { flexGrow: 2, flexBasis: 96 },
 });

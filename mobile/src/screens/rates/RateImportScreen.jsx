@@ -42,7 +42,12 @@ export default function RateImportScreen({ navigation }) {
     <AppScreen
       title="Upload rates"
       actions={[
-        file && { label: "Change file", disabled: rateImport.isBusy, onPress: () => picking.run() },
+        file && {
+          icon: "file-replace-outline",
+          label: "Change file",
+          disabled: rateImport.isBusy,
+          onPress: () => picking.run(),
+        },
       ]}
       banner={picking.error && <Banner tone="danger" message={getErrorMessage(picking.error)} />}
       footer={

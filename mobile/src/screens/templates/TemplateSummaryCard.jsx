@@ -28,16 +28,8 @@ export default function TemplateSummaryCard({ template, versions, onVersionChang
         />
       )}
       <View style={styles.details}>
-        <DetailItem
-          label="Discipline"
-          value={DISCIPLINE_LABELS[template.discipline]}
-          style={styles.detail}
-        />
-        <DetailItem
-          label="Frequency"
-          value={formatFrequency(template.frequency_days)}
-          style={styles.detail}
-        />
+        <DetailItem label="Discipline" value={DISCIPLINE_LABELS[template.discipline]} />
+        <DetailItem label="Frequency" value={formatFrequency(template.frequency_days)} />
       </View>
       <DetailItem label="Published by" value={describePublication(template)} />
       {template.rate_links.length > 0 && (
@@ -60,6 +52,5 @@ export default function TemplateSummaryCard({ template, versions, onVersionChang
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  details: { flexDirection: "row", gap: SPACING.md },
-  detail: { flex: 1 },
+  details: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.md, columnGap: SPACING.xxl },
 });

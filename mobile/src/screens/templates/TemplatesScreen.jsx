@@ -41,6 +41,7 @@ function TemplateRow({ template, onPress }) {
         formatFieldCount(template),
         formatFrequency(template.frequency_days),
       ].join(" · ")}
+      showChevron
       trailing={template.rate_links.length > 0 && <Badge tone="success" label="Priced" />}
       onPress={onPress}
     />
