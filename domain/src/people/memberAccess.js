@@ -2,8 +2,8 @@ import { uniq } from "es-toolkit";
 import { isAdmin, isCompanyAdmin, isStaff } from "../access/accessPolicy.js";
 import { addCalendarDays, getCalendarDate, getInstant } from "../calendar/calendarDates.js";
 
-// The list is one field of a membership, which every request's security rule reads.
-export const MAX_DRAWINGS_PER_MEMBER = 5000;
+// A list of an operative's drawings takes one query for every 30 of them.
+export const MAX_DRAWINGS_PER_MEMBER = 2000;
 
 /** The last calendar date on which a membership or invitation gives access, or null. */
 export function getLastAccessDate({ access_ends_at }, timeZone) {
