@@ -16,7 +16,9 @@ function buildUploadItem(media, pin) {
     uploads: [getThumbnailPath({ ...media, company_id: pin.company_id }), media.storage_path],
     size_bytes: media.size_bytes,
     writes: [buildStateWrite("uploaded")],
-    previews: [{ collection: "media", id: media.id, data: { ...getScope(pin), pin_id: pin.id } }],
+    previews: [
+      { collection: "media", id: media.id, data: {}, scope: { ...getScope(pin), pin_id: pin.id } },
+    ],
     failure_writes: [buildStateWrite("failed")],
   });
 }

@@ -1,9 +1,10 @@
 /** The documents that a queue item writes or previews, each with the item's state. */
 export function listPendingChanges(item) {
-  return [...item.writes, ...item.previews].map(({ collection, id, data }) => ({
+  return [...item.writes, ...item.previews].map(({ collection, id, data, scope = data }) => ({
     collection,
     id,
     data,
+    scope,
     state: item.state,
     sent_at: item.sent_at,
   }));

@@ -8,7 +8,8 @@
  * - `uploads`: storage paths of files on this phone, sent first. `size_bytes` is their total.
  * - `writes`: `[{ type, collection, id, data }]`, one batch. The first is read back after a refusal.
  * - `command`: `{ name, input }`, in place of `writes`.
- * - `previews`: `[{ collection, id, data }]`, fields to show until the server has written them.
+ * - `previews`: `[{ collection, id, data }]`, fields to show until the server has written them. When
+ *   `data` lacks the document's parent ids, `scope` gives them, so that its lists get refreshed.
  * - `failure_writes`: tried once when the item fails, to tell colleagues.
  * - `follow_ups`: items that join the queue when this one is sent. They are stored inside it, so a
  *   record and its files are queued in one write.

@@ -14,9 +14,9 @@ function isListAffected(request, changes) {
     const isRelated =
       change.collection === collection ||
       (change.collection === "histories" && collection === "pins");
-    // An update names only the fields that it changes, so it may be in any list of its collection.
-    const isPartial = !("company_id" in change.data);
-    return isRelated && (isPartial ? !request.query.isIncremental : isInScope(change.data));
+    // An update with no scope may be in any list of its collection that is read whole.
+    const isPartial = !("company_id" in change.scope);
+    return isRelated && (isPartial ? !request.query.isIncremental : isInScope(change.scope));
   });
 }
 

@@ -1,0 +1,62 @@
+import { drawingPinsQuery } from "@threadmark/api";
+import { getScope } from "@threadmark/domain";
+import { createQueueItem } from "@threadmark/mobile/src/sync/queue/createQueueItem.js";
+import * as builders from "../support/documentBuilders.js";
+import { openTestWorkspace } from "../support/openTestWorkspace.js";
+
+const company = builders.buildCompany();
+const drawing = builders.buildDrawing(
+  builders.buildFloor(builders.buildBuilding(builders.buildSite(company))),
+);
+const member = builders.buildMembership(company, { role: "company_admin" });
+const pin = builders.buildPin({
+  drawing,
+  template: builders.buildTemplate(company),
+  author: member,
+});
+
+/** A workspace that has sent a change to `pin` while the drawing's list was stored but not open. */
+async function sendPinChange() {
+  const server = { pin, isReachable: true };
+  const api = {
+    runCommand: async () => (server.pin = { ...pin, asset_ref: "FD-999" }),
+    readList: async () =>
+      server.isReachable
+        ? { rows: [server.pin], cursor: null }
+        : Promise.reject({ code: "timeout" }),
+  };
+  const workspace = await openTestWorkspace({ member, api, onError: () => {} });
+  await workspace.lists.refresh(drawingPinsQuery, drawing);
+  const preview = {
+    collection: "pins",
+    id: pin.id,
+    data: { asset_ref: "FD-999" },
+    scope: getScope(pin),
+  };
+  await workspace.submitItem(createQueueItem({ id: "edit", command: {}, previews: [preview] }));
+  await jest.advanceTimersByTimeAsync(45_000);
+  return { server, workspace };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test("a sent item is forgotten once the stored list holds its change", async () => {
+  const { workspace } = await sendPinChange();
+
+  await workspace.resumeSync();
+
+  expect(workspace.queue.getItems()).toEqual([]);
+  expect(await workspace.lists.read(drawingPinsQuery, drawing)).toMatchObject([
+    { asset_ref: "FD-999" },
+  ]);
+});
+
+test("a sent item is kept when the signal drops before that refresh", async () => {
+  const { server, workspace } = await sendPinChange();
+  server.isReachable = false;
+
+  await workspace.resumeSync();
+
+  expect(workspace.queue.getItems()).toMatchObject([{ id: "edit", state: "sent" }]);
+});
