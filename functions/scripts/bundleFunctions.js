@@ -2,7 +2,8 @@
 // dependencies are installed there from a generated package.json.
 import { mapValues, omit } from "es-toolkit";
 import { build } from "esbuild";
-import { readFile, rm, writeFile } from "node:fs/promises";
+import { existsSync } from "node:fs";
+import { copyFile, readFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 const NODE_VERSION = "22";
@@ -54,3 +55,7 @@ await writeFile(
   path.join(outputDirectory, "package.json"),
   JSON.stringify(deployManifest, null, 2),
 );
+
+// The Firebase CLI reads the functions' settings from the directory that it deploys.
+const settingsPath = path.join(functionsDirectory, ".env");
+if (existsSync(settingsPath)) await copyFile(settingsPath, path.join(outputDirectory, ".env"));
