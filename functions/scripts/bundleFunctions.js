@@ -2,8 +2,7 @@
 // dependencies are installed there from a generated package.json.
 import { mapValues, omit } from "es-toolkit";
 import { build } from "esbuild";
-import { existsSync } from "node:fs";
-import { copyFile, readFile, rm, writeFile } from "node:fs/promises";
+import { copyFile, readdir, readFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 const NODE_VERSION = "22";
@@ -56,6 +55,8 @@ await writeFile(
   JSON.stringify(deployManifest, null, 2),
 );
 
-// The Firebase CLI reads the functions' settings from the directory that it deploys.
-const settingsPath = path.join(functionsDirectory, ".env");
-if (existsSync(settingsPath)) await copyFile(settingsPath, path.join(outputDirectory, ".env"));
+// The Firebase CLI reads a project's settings, `.env.<project id>`, from the directory that it deploys.
+for (const name of await readdir(functionsDirectory)) {
+  if (name.startsWith(".env."))
+    await copyFile(path.join(functionsDirectory, name), path.join(outputDirectory, name));
+}
