@@ -26,7 +26,7 @@ import { usePlanCamera } from "./usePlanCamera.js";
 
 const LOCATE_ZOOM = 3;
 // A panel may cover the plan below this share of its height.
-const UNCOVERED_HEIGHT_SHARE = 0.42;
+const UNCOVERED_HEIGHT_SHARE = 0.38;
 
 /** A function that keeps its identity and calls the latest `callback`. */
 function useStableCallback(callback) {

@@ -31,5 +31,5 @@ export default function CardHeading({
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   body: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.xs },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 2 },
+  titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

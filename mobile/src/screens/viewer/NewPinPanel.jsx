@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { usePreventRemove } from "@react-navigation/native";
 import { templatesQuery } from "@threadmark/api";
 import {
   compareText,
@@ -13,12 +13,10 @@ import FieldError from "../../components/inputs/FieldError.jsx";
 import SelectField from "../../components/inputs/SelectField.jsx";
 import AppText from "../../components/ui/AppText.jsx";
 import Button from "../../components/ui/Button.jsx";
-import { useToast } from "../../components/ui/useToast.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useList } from "../../hooks/useList.js";
 import { usePinActions } from "../../hooks/usePinActions.js";
 import { useStoredValue } from "../../hooks/useStoredValue.js";
-import { ROUTES } from "../../navigation/routeNames.js";
 import { DISCIPLINE_ICONS, SPACING } from "../../styles/index.js";
 import PinDetailsDialog from "../pins/PinDetailsDialog.jsx";
 import PlanPanel from "./PlanPanel.jsx";
@@ -45,8 +43,6 @@ function listTemplateOptions(templates) {
 
 /** Turns the provisional marker at `position` into a pin. Nothing is saved before Add pin. */
 export default function NewPinPanel({ drawing, floor, pins, position, onCreated, onClose }) {
-  const navigation = useNavigation();
-  const showToast = useToast();
   const { createPin } = usePinActions();
   const templateList = useList(templatesQuery);
   const [lastFamilyId, setLastFamilyId] = useStoredValue("last_pin_template_family_id");
@@ -57,18 +53,14 @@ export default function NewPinPanel({ drawing, floor, pins, position, onCreated,
   const templates = templateList.rows.filter((row) => row.is_current && !row.archived);
   const template = templates.find((row) => row.template_family_id === familyId);
   const suggestedReference =
-    template && suggestAssetReference({ pins, discipline: template.discipline, level: floor.level });
+    template &&
+    suggestAssetReference({ pins, discipline: template.discipline, level: floor.level });
   const details = typedDetails ?? { asset_ref: suggestedReference, description: "" };
 
   const creation = useAction(async () => {
     await setLastFamilyId(familyId);
     const { id } = await createPin(drawing, template, { ...position, ...details });
-    const params = { site_id: drawing.site_id, drawing_id: drawing.id, pin_id: id };
-    onCreated();
-    showToast(`${details.asset_ref} added`, {
-      label: "Add history",
-      onPress: () => navigation.navigate(ROUTES.HistoryForm, params),
-    });
+    onCreated(id);
   });
 
   const handleCancel = () => (typedDetails ? setOpenDialog("discard") : onClose());
@@ -76,16 +68,15 @@ export default function NewPinPanel({ drawing, floor, pins, position, onCreated,
 
   return (
     <PlanPanel
-      buttons={[
-        <Button key="cancel" variant="outline" label="Cancel" onPress={handleCancel} />,
-        <Button
-          key="add"
-          icon="map-marker-plus-outline"
-          label="Add pin"
-          disabled={!template}
-          loading={creation.isRunning}
-          onPress={() => creation.run()}
-        />,
+      actions={[
+        { variant: "outline", label: "Cancel", onPress: handleCancel },
+        {
+          icon: "map-marker-plus-outline",
+          label: "Add pin",
+          disabled: !template,
+          loading: creation.isRunning,
+          onPress: () => creation.run(),
+        },
       ]}
     >
       <View style={styles.heading}>

@@ -12,12 +12,29 @@ export default function PlanControls({
   notice,
   panel,
   isFiltered,
+  isPlacingPin,
   onDropPin,
   onSearch,
   onOpenFilters,
   onSwitchFloor,
 }) {
   const { bottom } = useSafeAreaInsets();
+  const zoomButtons = (
+    <>
+      <RoundButton
+        icon="fit-to-screen-outline"
+        label="Fit plan to screen"
+        onPress={() => planRef.current?.fitPlan()}
+      />
+      <RoundButton
+        icon="minus"
+        label="Zoom out"
+        onPress={() => planRef.current?.zoomBy(1 / ZOOM_STEP)}
+      />
+      <RoundButton icon="plus" label="Zoom in" onPress={() => planRef.current?.zoomBy(ZOOM_STEP)} />
+    </>
+  );
+
   return (
     <View style={styles.overlay}>
       <View style={styles.chips}>{chips}</View>
@@ -34,35 +51,25 @@ export default function PlanControls({
         {onSwitchFloor && (
           <RoundButton icon="layers-outline" label="Switch floor" onPress={onSwitchFloor} />
         )}
+        {isPlacingPin && zoomButtons}
       </View>
-      {!panel && <View style={styles.notice}>{notice}</View>}
-      <View style={[styles.bottomRow, !panel && { marginBottom: bottom }]}>
-        <RoundButton
-          icon="fit-to-screen-outline"
-          label="Fit plan to screen"
-          onPress={() => planRef.current?.fitPlan()}
-        />
-        <RoundButton
-          icon="minus"
-          label="Zoom out"
-          onPress={() => planRef.current?.zoomBy(1 / ZOOM_STEP)}
-        />
-        <RoundButton
-          icon="plus"
-          label="Zoom in"
-          onPress={() => planRef.current?.zoomBy(ZOOM_STEP)}
-        />
-        {onDropPin && (
-          <RoundButton
-            selected
-            icon="map-marker-plus-outline"
-            label="Drop a pin"
-            style={styles.dropButton}
-            onPress={onDropPin}
-          />
-        )}
-      </View>
-      {panel}
+      {panel || (
+        <>
+          <View style={styles.notice}>{notice}</View>
+          <View style={[styles.bottomRow, { marginBottom: bottom }]}>
+            {zoomButtons}
+            {onDropPin && (
+              <RoundButton
+                selected
+                icon="map-marker-plus-outline"
+                label="Drop a pin"
+                style={styles.dropButton}
+                onPress={onDropPin}
+              />
+            )}
+          </View>
+        </>
+      )}
     </View>
   );
 }

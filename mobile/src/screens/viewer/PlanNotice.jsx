@@ -2,7 +2,19 @@ import { EMPTY_PIN_FILTER, getErrorMessage } from "@threadmark/domain";
 import Banner from "../../components/ui/Banner.jsx";
 import { SHADOWS } from "../../styles/index.js";
 
-function getNotice({ pinList, matchCount, isFiltered, canAdd, onChangeFilter }) {
+function getNotice({
+  pinList,
+  addedPin,
+  matchCount,
+  isFiltered,
+  canAdd,
+  onAddHistory,
+  onChangeFilter,
+}) {
+  if (addedPin) {
+    const action = { label: "Add history", onPress: () => onAddHistory(addedPin) };
+    return { icon: "check", title: `${addedPin.asset_ref} added`, action };
+  }
   const retryAction = { label: "Retry", onPress: () => pinList.refresh() };
   if (pinList.status === "loading") return { icon: "map-marker-outline", message: "Loading pins" };
   if (pinList.status === "error") {
@@ -33,7 +45,7 @@ function getNotice({ pinList, matchCount, isFiltered, canAdd, onChangeFilter }) 
   };
 }
 
-/** Says why the plan shows no pins, or not all of them. */
+/** Confirms a new pin, or says why the plan shows no pins or not all of them. */
 export default function PlanNotice(props) {
   const notice = getNotice(props);
   return notice && <Banner rounded tone="primary" style={SHADOWS.control} {...notice} />;

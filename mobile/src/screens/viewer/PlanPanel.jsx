@@ -1,10 +1,10 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import ButtonRow from "../../components/ui/ButtonRow.jsx";
+import Button from "../../components/ui/Button.jsx";
 import { RADIUS, SHADOWS, SPACING, useAppTheme } from "../../styles/index.js";
 
 /** A sheet at the foot of the plan. It has no backdrop, so the plan above it stays in use. */
-export default function PlanPanel({ buttons, children }) {
+export default function PlanPanel({ actions, children }) {
   const { colors } = useAppTheme();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -16,7 +16,11 @@ export default function PlanPanel({ buttons, children }) {
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
-      <ButtonRow style={styles.buttons}>{buttons}</ButtonRow>
+      <View style={styles.buttons}>
+        {actions.filter(Boolean).map((action) => (
+          <Button key={action.label} style={styles.button} {...action} />
+        ))}
+      </View>
     </View>
   );
 }
@@ -29,5 +33,11 @@ const styles = StyleSheet.create({
     ...SHADOWS.floating,
   },
   content: { gap: SPACING.sm, padding: SPACING.gutter, paddingBottom: SPACING.md },
-  buttons: { paddingHorizontal: SPACING.gutter },
+  buttons: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.gutter,
+  },
+  button: { flexGrow: 1, maxWidth: "100%" },
 });

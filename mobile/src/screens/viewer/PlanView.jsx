@@ -32,9 +32,12 @@ export default function PlanView({
   const navigation = useNavigation();
   const planRef = useRef(null);
   const file = useFileUri(drawing.file_path);
+  const [addedPinId, setAddedPinId] = useState(null);
   const [overlappingPins, setOverlappingPins] = useState(null);
   const { mode, selectedPin, position, activePin, clearSelection, handlePressPlan } =
     usePlanSelection({ pins, params, permissions, viewerRound });
+
+  useEffect(() => navigation.addListener("blur", () => setAddedPinId(null)), [navigation]);
 
   // New params may ask again for the selected pin, after the user has moved away from it.
   const locateFocusedPin = useEffectEvent(() => {
@@ -45,15 +48,16 @@ export default function PlanView({
   if (!file.uri)
     return <PlanFileState file={file} onShowList={() => navigation.setParams({ view: "list" })} />;
 
-  function handleAddHistory() {
-    const is_round = Boolean(viewerRound.round) && isPinInRound(viewerRound.round, selectedPin.id);
-    const { site_id, drawing_id, id: pin_id } = selectedPin;
+  function handleAddHistory(pin) {
+    const is_round = Boolean(viewerRound.round) && isPinInRound(viewerRound.round, pin.id);
+    const { site_id, drawing_id, id: pin_id } = pin;
     navigation.navigate(ROUTES.HistoryForm, { site_id, drawing_id, pin_id, is_round });
     // The round's next pin takes over when the user returns.
     if (is_round) navigation.setParams({ focus_pin_id: null });
   }
 
-  function handleCreated() {
+  function handleCreated(pinId) {
+    setAddedPinId(pinId);
     clearSelection();
     // A filter could hide the new pin.
     onChangeFilter(EMPTY_PIN_FILTER);
@@ -80,7 +84,9 @@ export default function PlanView({
         today={today}
         overline={selectedPin.id === viewerRound.nextPinId && "Next in your round"}
         onOpen={() => onOpenPin(selectedPin)}
-        onAddHistory={permissions.canAdd && !selectedPin.archived ? handleAddHistory : null}
+        onAddHistory={
+          permissions.canAdd && !selectedPin.archived ? () => handleAddHistory(selectedPin) : null
+        }
         onClose={clearSelection}
       />
     );
@@ -107,12 +113,15 @@ export default function PlanView({
         notice={
           <PlanNotice
             pinList={pinList}
+            addedPin={filteredPins.find((pin) => pin.id === addedPinId)}
+            onAddHistory={handleAddHistory}
             matchCount={filteredPins.length}
             isFiltered={isFiltered}
             canAdd={permissions.canAdd}
             onChangeFilter={onChangeFilter}
           />
         }
+        isPlacingPin={!canBrowse}
         panel={mode && renderPanel()}
         isFiltered={isFiltered}
         onDropPin={

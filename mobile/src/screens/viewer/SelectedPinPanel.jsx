@@ -2,7 +2,6 @@ import { templatesQuery } from "@threadmark/api";
 import { DISCIPLINE_LABELS } from "@threadmark/domain";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../components/ui/AppText.jsx";
-import Button from "../../components/ui/Button.jsx";
 import IconButton from "../../components/ui/IconButton.jsx";
 import IconTile from "../../components/ui/IconTile.jsx";
 import { useList } from "../../hooks/useList.js";
@@ -25,14 +24,9 @@ export default function SelectedPinPanel({ pin, today, overline, onOpen, onAddHi
 
   return (
     <PlanPanel
-      buttons={[
-        <Button
-          key="open"
-          variant={onAddHistory ? "outline" : "primary"}
-          label="Open"
-          onPress={onOpen}
-        />,
-        onAddHistory && <Button key="add" icon="plus" label="Add history" onPress={onAddHistory} />,
+      actions={[
+        { variant: onAddHistory ? "outline" : "primary", label: "Open", onPress: onOpen },
+        onAddHistory && { icon: "plus", label: "Add history", onPress: onAddHistory },
       ]}
     >
       <View style={styles.summary}>
