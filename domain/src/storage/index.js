@@ -1,1 +1,2 @@
+export * from "./formatVersion.js";
 export * from "./timestampFields.js";
