@@ -55,5 +55,7 @@ export async function resizeImage(uri, { maxSide, quality }) {
 
 export async function createPoster(uri) {
   const video = await loadVideo(uri);
+  // Chromium draws black until the video has been played or sought.
+  await new Promise((resolve) => Object.assign(video, { onseeked: resolve, currentTime: 0.1 }));
   return saveCanvas(drawOnCanvas(video, video.videoWidth, video.videoHeight));
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AppError } from "@threadmark/domain";
 import { range } from "es-toolkit";
 import { createPhotoBytes } from "../../support/device/createTestMedia.js";
 import { buildMedia } from "../../support/documentBuilders.js";
@@ -11,10 +12,10 @@ import { waitUntil } from "../../support/waitUntil.js";
 const ADD_BUTTON = "Add to Photos and video";
 const TEMPLATE = { fields: [{ key: "notes", label: "Notes", type: "text", required: false }] };
 
-async function openHistoryForm(options) {
+async function openHistoryForm() {
   const scenario = await createScenario({ template: TEMPLATE });
   const pin = await scenario.addPin();
-  const phone = await renderAppAs(scenario.admin, options);
+  const phone = await renderAppAs(scenario.admin);
   const params = { site_id: pin.site_id, drawing_id: pin.drawing_id, pin_id: pin.id };
   phone.navigate("HistoryForm", params);
   await screen.findByRole("button", { name: ADD_BUTTON });
@@ -240,6 +241,24 @@ describe("the viewer", () => {
     expect(await waitUntil(async () => (await phone.device.files.listFiles("")).length === 0)).toBe(
       true,
     );
+  });
+
+  test("retries a failed upload from its history", async () => {
+    const { pin, phone, params } = await openHistoryForm();
+    const listMedia = (upload_state) => listDocuments("media", { pin_id: pin.id, upload_state });
+    jest
+      .spyOn(phone.services.mediaStore, "upload")
+      .mockRejectedValueOnce(new AppError("file_missing", "Injected failure"));
+    await takePhoto();
+    await chooseOption("Pass");
+    await pressButton("Submit");
+    const { history_id } = await waitUntil(async () => (await listMedia("failed"))[0]);
+    phone.navigate("HistoryDetail", { ...params, history_id });
+    await screen.findByText("1 upload failed.");
+
+    await pressButton("Retry");
+
+    expect(await waitUntil(async () => (await listMedia("uploaded")).length)).toBe(1);
   });
 
   test("tells a colleague that a photo has not been uploaded yet", async () => {
