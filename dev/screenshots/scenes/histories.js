@@ -22,7 +22,7 @@ export default {
     await phone.capture("history");
     await phone.scrollTo("Notes");
     await phone.capture("history answers");
-    await phone.tap("Correct");
+    await phone.tap("Correct history");
     await phone.waitFor("Reason for the correction");
     await phone.capture("correction");
     await phone.tapEach("Back", "Discard", "Back", "Add history");

@@ -23,6 +23,13 @@ const CLOSES = { key: "closes", label: "Closes fully", type: "check", required: 
 const GAP = { key: "gap", label: "Head gap", type: "number", unit: "mm", min: "2", max: "4" };
 const NOTES = { key: "notes", label: "Notes", type: "text" };
 const PHOTO = { key: "door_photo", label: "Door photo", type: "photo", required: true };
+const VIDEO_FILE = {
+  name: "door.mp4",
+  content: "video",
+  kind: "video",
+  content_type: "video/mp4",
+  duration_s: 12,
+};
 const WHEN_FAILED = { field_key: "closes", values: ["fail"] };
 
 async function openForm(fields = [CLOSES, GAP, NOTES], options = {}) {
@@ -137,6 +144,26 @@ describe("answers", () => {
     expect(await waitForHistories(pin)).toHaveLength(1);
   });
 
+  test("Submit waits for files that are still being added from the gallery", async () => {
+    const { phone, pin } = await openForm();
+    await chooseAnswer("Closes fully", "Pass");
+    phone.controls.queuePickedMedia([VIDEO_FILE]);
+    let finishImport;
+    const { createPoster } = phone.device.videoProcessor;
+    jest.spyOn(phone.device.videoProcessor, "createPoster").mockImplementation(async (uri) => {
+      await new Promise((resolve) => (finishImport = resolve));
+      return createPoster(uri);
+    });
+    await pressButton("Add to Photos and video");
+    await pressButton("Choose from gallery");
+    await waitUntil(() => finishImport);
+    await pressButton("Submit");
+    finishImport();
+
+    const [history] = await waitForHistories(pin);
+    expect(history.media_ids).toHaveLength(1);
+  });
+
   test("another template can be used for one history", async () => {
     const { company, pin } = await openForm();
     const repair = await writeDocument(
@@ -177,14 +204,7 @@ describe("drafts", () => {
     await chooseAnswer("Closes fully", "Pass");
     await takePhoto("Door photo");
     await takePhoto();
-    const video = {
-      name: "door.mp4",
-      content: "video",
-      kind: "video",
-      content_type: "video/mp4",
-      duration_s: 12,
-    };
-    phone.controls.queuePickedMedia([video]);
+    phone.controls.queuePickedMedia([VIDEO_FILE]);
     await pressButton("Add to Photos and video");
     await pressButton("Choose from gallery");
     await screen.findByText("3 of 20");
@@ -273,7 +293,7 @@ describe("corrections", () => {
     const original = await submitAndRead(pin);
     phone.navigate("HistoryDetail", { ...getPinParams(pin), history_id: original.id });
     await screen.findByRole("button", { name: "Photo 1" });
-    await pressButton("Correct");
+    await pressButton("Correct history");
     await typeInto("Reason for the correction", "Pressed Fail by mistake");
     await chooseAnswer("Closes fully", "Pass");
     const correction = await submitAndRead(pin, 2);
@@ -287,7 +307,7 @@ describe("corrections", () => {
     expect(copy.captured_at).toBe(photo.captured_at);
     expect(await readDocument("pins", pin.id)).toMatchObject({ status: "compliant" });
     expect(await screen.findByRole("button", { name: "View correction" })).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: "Correct" })).toBeNull();
+    expect(screen.queryByRole("button", { name: "Correct history" })).toBeNull();
   });
 
   test.each(["operative", "guest"])(
@@ -301,7 +321,7 @@ describe("corrections", () => {
 
       expect(await screen.findByText("3 mm")).toBeOnTheScreen();
       expect(await screen.findByText("Priya Shah")).toBeOnTheScreen();
-      expect(screen.queryByRole("button", { name: "Correct" })).toBeNull();
+      expect(screen.queryByRole("button", { name: "Correct history" })).toBeNull();
     },
   );
 });

@@ -60,7 +60,7 @@ export default function AssetCard({ context, onOpenPlan }) {
         icon={DISCIPLINE_ICONS[pin.discipline]}
         title={[pin.asset_ref, pin.description].filter(Boolean).join(" · ")}
         subtitle={locationText}
-        trailing={<StatusBadge status={pin.status} />}
+        trailing={!lastHistory && <StatusBadge status={pin.status} />}
       />
       {lastHistory && (
         <>

@@ -6,7 +6,7 @@ import MediaCaptureGrid from "../capture/MediaCaptureGrid.jsx";
 const GENERAL_FIELD = { key: null, label: "Photos and video" };
 
 /** The part of the draft's `media` that belongs to `field`. */
-export default function DraftMediaGrid({ form, field, gridRef }) {
+export default function DraftMediaGrid({ form, field, mediaGrids }) {
   const media = useWatch({ control: form.control, name: "media" });
   // The gallery adds several items before the next render, so each change reads the latest list.
   const updateMedia = (update) => form.setValue("media", update(form.getValues("media")));
@@ -18,7 +18,7 @@ export default function DraftMediaGrid({ form, field, gridRef }) {
 
   return (
     <MediaCaptureGrid
-      ref={gridRef}
+      ref={(grid) => mediaGrids.registerGrid(field.key, grid)}
       media={media}
       fieldKey={field.key}
       label={field.label}
@@ -34,11 +34,11 @@ export default function DraftMediaGrid({ form, field, gridRef }) {
 }
 
 /** Media that answers no field. Its count is of all the draft's media, which share one limit. */
-export function GeneralMediaCard({ form }) {
+export function GeneralMediaCard({ form, mediaGrids }) {
   const media = useWatch({ control: form.control, name: "media" });
   return (
     <FieldCard field={GENERAL_FIELD} caption={`${media.length} of ${MAX_MEDIA_PER_HISTORY}`}>
-      <DraftMediaGrid form={form} field={GENERAL_FIELD} />
+      <DraftMediaGrid form={form} field={GENERAL_FIELD} mediaGrids={mediaGrids} />
     </FieldCard>
   );
 }

@@ -47,7 +47,7 @@ export default function HistoryDetailScreen({ navigation, route: { params } }) {
         <Button
           variant="outline"
           icon="pencil-outline"
-          label="Correct"
+          label="Correct history"
           loading={correction.isRunning}
           disabled={correction.isLoading}
           onPress={handleCorrect}

@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import TemplateFields from "../../components/form/TemplateFields.jsx";
 import ActionFooter from "../../components/ui/ActionFooter.jsx";
-import Button from "../../components/ui/Button.jsx";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
 import { useHistoryDraft } from "../../hooks/useHistoryDraft.js";
 import { SPACING } from "../../styles/index.js";
@@ -14,6 +13,7 @@ import CorrectionCard from "./CorrectionCard.jsx";
 import DraftMediaGrid, { GeneralMediaCard } from "./DraftMediaGrid.jsx";
 import DraftPrice from "./DraftPrice.jsx";
 import FormBanners from "./FormBanners.jsx";
+import FormButtons from "./FormButtons.jsx";
 import LeaveDialogs from "./LeaveDialogs.jsx";
 import OutcomeCard from "./OutcomeCard.jsx";
 import OutcomeSummary from "./OutcomeSummary.jsx";
@@ -22,6 +22,7 @@ import TemplateSheet from "./TemplateSheet.jsx";
 import { useFieldScroller } from "./useFieldScroller.js";
 import { useFormExit } from "./useFormExit.js";
 import { useFormSubmit } from "./useFormSubmit.js";
+import { useMediaGrids } from "./useMediaGrids.js";
 
 export default function HistoryForm({ context, template, initialDraft, params, onRoundFinish }) {
   const navigation = useNavigation();
@@ -29,22 +30,24 @@ export default function HistoryForm({ context, template, initialDraft, params, o
   const isCorrection = Boolean(initialDraft.supersedes_id);
   const draft = useHistoryDraft(initialDraft, template);
   const { form } = draft;
-  const exit = useFormExit(draft);
+  const mediaGrids = useMediaGrids();
+  const exit = useFormExit(draft, mediaGrids);
   const round = useRoundNavigation(params, onRoundFinish);
   const { scrollViewRef, contentRef, registerView, scrollToField } = useFieldScroller();
-  const submission = useFormSubmit({ context, template, form, exit, round, scrollToField });
+  const submission = useFormSubmit({
+    context,
+    template,
+    form,
+    exit,
+    round,
+    mediaGrids,
+    scrollToField,
+  });
   const [isTemplateSheetVisible, setIsTemplateSheetVisible] = useState(false);
-  const mediaGrids = useRef(new Map());
 
   const renderPhotos = useCallback(
-    (field) => (
-      <DraftMediaGrid
-        form={form}
-        field={field}
-        gridRef={(grid) => void mediaGrids.current.set(field.key, grid)}
-      />
-    ),
-    [form],
+    (field) => <DraftMediaGrid form={form} field={field} mediaGrids={mediaGrids} />,
+    [form, mediaGrids],
   );
 
   const statusText = round.progressText ?? (draft.isStored && !draft.saveError && "Draft saved");
@@ -73,14 +76,16 @@ export default function HistoryForm({ context, template, initialDraft, params, o
       }
       footer={
         <ActionFooter summary={<OutcomeSummary control={form.control} template={template} />}>
-          <Button variant="outline" label="Save for later" onPress={() => exit.saveAndLeave()} />
-          {!restrictionCode && (
-            <Button
-              label={round.submitLabel}
-              loading={submission.isRunning}
-              onPress={submission.submitForm}
-            />
-          )}
+          <FormButtons
+            buttons={[
+              { label: "Save for later", variant: "outline", onPress: () => exit.saveAndLeave() },
+              !restrictionCode && {
+                label: round.submitLabel,
+                loading: submission.isRunning,
+                onPress: () => submission.submitForm(),
+              },
+            ]}
+          />
         </ActionFooter>
       }
     >
@@ -103,9 +108,7 @@ export default function HistoryForm({ context, template, initialDraft, params, o
               form={form}
               template={template}
               pin={pin}
-              onPhotoRequired={(field) =>
-                mediaGrids.current.get(field.key)?.openCamera({ isQuick: true })
-              }
+              onPhotoRequired={mediaGrids.openQuickCamera}
               onNoAccess={submission.submitNoAccess}
               onOtherReason={() => scrollToField("outcome")}
             />
@@ -116,7 +119,7 @@ export default function HistoryForm({ context, template, initialDraft, params, o
             renderPhotos={renderPhotos}
             registerView={registerView}
           />
-          <GeneralMediaCard form={form} />
+          <GeneralMediaCard form={form} mediaGrids={mediaGrids} />
           <OutcomeCard
             control={form.control}
             template={template}

@@ -8,9 +8,8 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import MenuSheet from "../../components/dialogs/MenuSheet.jsx";
 import AppText from "../../components/ui/AppText.jsx";
-import Button from "../../components/ui/Button.jsx";
-import ButtonRow from "../../components/ui/ButtonRow.jsx";
 import { useServices } from "../../hooks/useServices.js";
+import FormButtons from "./FormButtons.jsx";
 
 const NO_ACCESS_REASONS = [
   { label: "No answer", icon: "bell-off-outline" },
@@ -58,24 +57,24 @@ export default function QuickActions({
 
   return (
     <>
-      <ButtonRow>
-        {canPassAll && (
-          <Button
-            variant="outline"
-            tone="success"
-            icon="check-all"
-            label="All checks pass"
-            disabled={!hasOpenChecks}
-            onPress={handlePassAll}
-          />
-        )}
-        <Button
-          variant="outline"
-          tone="neutral"
-          label="No access"
-          onPress={() => setIsSheetVisible(true)}
-        />
-      </ButtonRow>
+      <FormButtons
+        buttons={[
+          canPassAll && {
+            label: "All checks pass",
+            variant: "outline",
+            tone: "success",
+            icon: "check-all",
+            disabled: !hasOpenChecks,
+            onPress: handlePassAll,
+          },
+          {
+            label: "No access",
+            variant: "outline",
+            tone: "neutral",
+            onPress: () => setIsSheetVisible(true),
+          },
+        ]}
+      />
       {isWithheld && (
         <AppText variant="caption" tone="secondary">
           This pin has a defect, so answer each check yourself.

@@ -6,7 +6,7 @@ import { useAction } from "../../hooks/useAction.js";
  * The ways out of the form. `prompt` is null, or `{ kind: "leave" | "discard", navigate }` while the
  * user is being asked. The draft is already stored, so nothing is lost if the question is bypassed.
  */
-export function useFormExit({ isStored, isEdited, saveForLater, discard }) {
+export function useFormExit({ isStored, isEdited, saveForLater, discard }, mediaGrids) {
   const navigation = useNavigation();
   const [prompt, setPrompt] = useState(null);
   const isLeaving = useRef(false);
@@ -24,6 +24,7 @@ export function useFormExit({ isStored, isEdited, saveForLater, discard }) {
   }
 
   const saveAction = useAction(async (navigate) => {
+    await mediaGrids.waitForImports();
     const isSaved = await saveForLater();
     setPrompt(null);
     if (isSaved) leave(navigate);

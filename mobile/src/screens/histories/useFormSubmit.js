@@ -10,14 +10,14 @@ import { ROUTES } from "../../navigation/routeNames.js";
 import { buildRepairTaskParams } from "./buildRepairTaskParams.js";
 
 /** Submits the form and moves on, or shows the first thing that stops it. */
-export function useFormSubmit({ context, template, form, exit, round, scrollToField }) {
+export function useFormSubmit({ context, template, form, exit, round, mediaGrids, scrollToField }) {
   const navigation = useNavigation();
   const { haptics } = useServices();
   const showToast = useToast();
   const submitHistory = useSubmitHistory(context, template);
   const { pin } = context;
 
-  const action = useAction(async (draft) => {
+  async function submitDraft(draft) {
     const { outcome, answers } = await submitHistory(draft);
     haptics.signalSuccess();
     const taskAction = {
@@ -30,19 +30,24 @@ export function useFormSubmit({ context, template, form, exit, round, scrollToFi
       outcome === "fail" ? taskAction : undefined,
     );
     exit.leave(draft.supersedes_id ? undefined : round.completePin);
-  });
+  }
 
   function showFirstError() {
-    const [error] = listFormErrors(template, form.getValues());
+    const [{ name, message }] = listFormErrors(template, form.getValues());
     haptics.signalError();
-    AccessibilityInfo.announceForAccessibility(error.message);
-    scrollToField(error.name);
+    AccessibilityInfo.announceForAccessibility(message);
+    scrollToField(name);
   }
 
-  function submitForm() {
+  const {
+    run: submitForm,
+    isRunning,
+    error,
+  } = useAction(async () => {
     Keyboard.dismiss();
-    return form.handleSubmit((draft) => action.run(draft), showFirstError)();
-  }
+    await mediaGrids.waitForImports();
+    await form.handleSubmit(submitDraft, showFirstError)();
+  });
 
   function submitNoAccess(reason) {
     form.setValue("outcome", "no_access");
@@ -50,5 +55,5 @@ export function useFormSubmit({ context, template, form, exit, round, scrollToFi
     return submitForm();
   }
 
-  return { isRunning: action.isRunning, error: action.error, submitForm, submitNoAccess };
+  return { isRunning, error, submitForm, submitNoAccess };
 }
