@@ -6,6 +6,7 @@ import {
   memberEmailSchema,
   nameSchema,
   parseInput,
+  SERVER_FORMAT_VERSION,
   STARTER_TEMPLATES,
   templateSchema,
 } from "@threadmark/domain";
@@ -64,7 +65,7 @@ export async function createCompany(input) {
   return runTransaction(async (store) => {
     const id = store.createId();
     const settings = { name, time_zone, subscription_status: "active", extended_timesheets: false };
-    const company = { id, company_id: id, ...settings };
+    const company = { id, company_id: id, format_version: SERVER_FORMAT_VERSION, ...settings };
     const context = createContext(store, company);
     store.create("companies", id, company);
     store.create("companyCredits", id, { company_id: id, credits: 0 });
