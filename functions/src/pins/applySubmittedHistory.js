@@ -13,15 +13,21 @@ import { priceHistory } from "../rates/priceHistory.js";
 import { recordPinChange } from "./recordPinChange.js";
 
 const EVENT_HISTORY_FIELDS = ["outcome", "template_name", "effective_at", "supersedes_id"];
+const ALREADY_CORRECTED = { code: "already_corrected", field_keys: [] };
 
 function listMedia(store, historyId) {
   return store.list("media", { history_id: historyId });
 }
 
-/** A history has one successor at most; the first correction that is applied wins. */
-function validateCorrection(history, appliedHistories) {
-  const isSecondCorrection = getSupersededIds(appliedHistories).has(history.supersedes_id);
-  return isSecondCorrection ? { code: "invalid_correction", field_keys: [] } : null;
+/**
+ * A history has one successor at most; the first correction that is applied wins. A correction of
+ * a losing one loses too, or it would count beside the winner.
+ */
+function validateCorrection(supersededHistory, appliedHistories) {
+  const isAlreadyCorrected =
+    getSupersededIds(appliedHistories).has(supersededHistory?.id) ||
+    supersededHistory?.validation_error?.code === ALREADY_CORRECTED.code;
+  return isAlreadyCorrected ? ALREADY_CORRECTED : null;
 }
 
 async function deriveServerFields({ store, actor }, { history, pin, appliedHistories }) {
@@ -42,7 +48,7 @@ async function deriveServerFields({ store, actor }, { history, pin, appliedHisto
     effective_at: getEffectiveTime(history, supersededHistory),
     frequency_days: getFrequencyDays(template, currentPinTemplate),
     validation_error:
-      validateCorrection(history, appliedHistories) ?? validateHistory(template, history),
+      validateCorrection(supersededHistory, appliedHistories) ?? validateHistory(template, history),
   };
 }
 

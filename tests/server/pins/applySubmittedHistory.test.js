@@ -98,8 +98,19 @@ test("a second correction of one history is flagged and does not count", async (
 
   const second = await submitHistory({ ...correction, ...FAIL });
 
-  expect(second.validation_error.code).toBe("invalid_correction");
+  expect(second.validation_error.code).toBe("already_corrected");
   expect((await readPin()).status).toBe("compliant");
+});
+
+test("a correction of a flagged correction does not count beside the valid one", async () => {
+  const correctHistory = ({ id }) =>
+    submitHistory({ supersedes_id: id, correction_reason: "Wrong door" });
+  const original = await submitHistory();
+  await correctHistory(original);
+
+  const third = await correctHistory(await correctHistory(original));
+
+  expect(third.validation_error).toMatchObject({ code: "already_corrected" });
 });
 
 test("only the history that sets the status is marked as the latest", async () => {
