@@ -1,5 +1,5 @@
 import { drawingPinsQuery } from "@threadmark/api";
-import { getScope } from "@threadmark/domain";
+import { DAY_MS, getScope } from "@threadmark/domain";
 import { createQueueItem } from "@threadmark/mobile/src/sync/queue/createQueueItem.js";
 import * as builders from "../support/documentBuilders.js";
 import { openTestWorkspace } from "../support/openTestWorkspace.js";
@@ -59,4 +59,13 @@ test("a sent item is kept when the signal drops before that refresh", async () =
   await workspace.resumeSync();
 
   expect(workspace.queue.getItems()).toMatchObject([{ id: "edit", state: "sent" }]);
+});
+
+test("a sent item is forgotten although the clock was a year ahead when it was sent", async () => {
+  const { workspace } = await sendPinChange();
+  jest.setSystemTime(Date.now() - 365 * DAY_MS);
+
+  await workspace.resumeSync();
+
+  expect(workspace.queue.getItems()).toEqual([]);
 });

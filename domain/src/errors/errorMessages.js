@@ -11,8 +11,7 @@ export const GENERAL_ERROR_MESSAGES = {
   weak_password: "Choose a longer password.",
   signed_out: "Your session has ended. Sign in again.",
   permission_denied: "You do not have permission to do this. Ask your company admin.",
-  company_left:
-    "You are no longer a member of that company. Any unsent work is still on this phone.",
+  company_left: "Your access to that company has ended. Any unsent work is still on this phone.",
   access_lost: "You no longer have access to this. Ask your admin, then retry.",
   subscription_lapsed: "Your company's subscription has lapsed, so Threadmark is read-only.",
   drawing_expired: "This drawing has expired. Ask an admin to extend it.",
@@ -22,5 +21,6 @@ export const GENERAL_ERROR_MESSAGES = {
   invalid_input: ({ reason }) => `Check what you entered. ${reason ?? ""}`.trim(),
   storage_write_failed: "This phone could not save that. Free up some space and try again.",
   storage_read_failed: "This phone could not read its saved work. Nothing was deleted. Try again.",
+  already_sent: "This is already on its way, so it can no longer be discarded.",
   not_downloaded: "This is not on your phone yet. Connect to load it.",
 };

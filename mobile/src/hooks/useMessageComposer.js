@@ -44,12 +44,18 @@ export function useMessageComposer(scope) {
       body: body.trim(),
       hasAttachment: messageId !== null,
     };
-    await enqueue(({ id, author }) =>
-      buildMessageItem({ ...message, id: messageId ?? id, author }),
-    );
+    try {
+      // Cleared first: a later message with the same id would be taken for a replay, and dropped.
+      await saveMessageId(null);
+      await enqueue(({ id, author }) =>
+        buildMessageItem({ ...message, id: messageId ?? id, author }),
+      );
+    } catch (error) {
+      saveMessageId(messageId).catch(logBackgroundError);
+      throw error;
+    }
     changeBody("");
     haptics.signalSuccess();
-    await saveMessageId(null);
   });
 
   return {

@@ -2,6 +2,7 @@ import { useDispatch, useSelector } from "react-redux";
 import { selectUnsentItems } from "../context/store/workspaceSlice.js";
 import { checkConnection, discardItem } from "../context/store/workspaceThunks.js";
 import { exportQueueItem } from "../sync/queue/exportQueueItem.js";
+import { findBlockedIds } from "../sync/queue/selectReadyItems.js";
 import { useServices } from "./useServices.js";
 import { useWorkspace } from "./useWorkspace.js";
 
@@ -10,9 +11,12 @@ export function useSyncQueue() {
   const dispatch = useDispatch();
   const { files, sharing } = useServices();
   const workspace = useWorkspace();
+  const items = useSelector(selectUnsentItems);
 
   return {
-    items: useSelector(selectUnsentItems),
+    items,
+    /** The items that have failed, or wait for one that has. */
+    blockedIds: findBlockedIds(items),
     /** A fraction by item id, for the items that are being sent. */
     progress: useSelector((state) => state.workspace.progress),
     lastContactAt: useSelector((state) => state.connection.lastContactAt),

@@ -1,5 +1,5 @@
-import { createQueueItem, listItemsWithFollowUps } from "../../sync/queue/createQueueItem.js";
 import { getThumbnailPath } from "@threadmark/domain";
+import { createQueueItem, listItemsWithFollowUps } from "../../sync/queue/createQueueItem.js";
 import { logBackgroundError } from "./logBackgroundError.js";
 import { selectActiveCompany, selectNow } from "./sessionSlice.js";
 import { entryChanged } from "./workspaceSlice.js";
@@ -37,7 +37,7 @@ export const discardItem =
   (item) =>
   async (_dispatch, _getState, { runtime }) => {
     const { queue, fileCache } = runtime.workspace;
-    await queue.removeItem(item.id);
+    await queue.discardItem(item.id);
     const storagePaths = listItemsWithFollowUps([item]).flatMap(({ uploads }) => uploads);
     await Promise.all(storagePaths.map(fileCache.removeFile)).catch(logBackgroundError);
   };

@@ -1,4 +1,5 @@
 import { formatCount, getErrorMessage } from "@threadmark/domain";
+import { StyleSheet, View } from "react-native";
 import AppText from "../../components/ui/AppText.jsx";
 import Badge from "../../components/ui/Badge.jsx";
 import Button from "../../components/ui/Button.jsx";
@@ -8,7 +9,6 @@ import Icon from "../../components/ui/Icon.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
 import ProgressBar from "../../components/ui/ProgressBar.jsx";
 import { SPACING } from "../../styles/index.js";
-import { StyleSheet, View } from "react-native";
 
 const ICONS_BY_KIND = {
   pin: "map-marker-outline",
@@ -37,7 +37,15 @@ function describeFailure({ error, retry_count }) {
   return `${getErrorMessage(error)}${retries}${location}`;
 }
 
-export default function QueueItemRow({ item, progress, onRetry, onShare, onDiscard, onOpenMenu }) {
+export default function QueueItemRow({
+  item,
+  progress,
+  isBlocked,
+  onRetry,
+  onShare,
+  onDiscard,
+  onOpenMenu,
+}) {
   const icon = ICONS_BY_KIND[item.kind] ?? "cloud-upload-outline";
   const isSending = progress !== undefined;
 
@@ -46,7 +54,7 @@ export default function QueueItemRow({ item, progress, onRetry, onShare, onDisca
       <ListRow
         icon={icon}
         title={item.title}
-        subtitle={describeItem(item, isSending)}
+        subtitle={isBlocked ? "Waiting for an item that failed" : describeItem(item, isSending)}
         trailing={<Icon name="cloud-upload-outline" tone={isSending ? "primary" : "secondary"} />}
         showChevron={false}
         onPress={isSending ? undefined : onOpenMenu}

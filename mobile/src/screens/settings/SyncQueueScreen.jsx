@@ -31,6 +31,7 @@ export default function SyncQueueScreen({ navigation }) {
   const [itemToDiscard, setItemToDiscard] = useState(null);
 
   const [failedItems, waitingItems] = partition(queue.items, (item) => item.state === "failed");
+  const sendableItems = waitingItems.filter((item) => !queue.blockedIds.has(item.id));
   const sections = [
     { title: "Needs you", rows: failedItems },
     { title: "Waiting", rows: waitingItems },
@@ -39,6 +40,11 @@ export default function SyncQueueScreen({ navigation }) {
 
   const handleShare = (item) =>
     queue.shareItem(item).catch((error) => showToast(getErrorMessage(error)));
+
+  function handleCloseDiscard() {
+    discarding.clearError();
+    setItemToDiscard(null);
+  }
 
   async function handleDiscard() {
     const { error } = await discarding.run(itemToDiscard);
@@ -68,6 +74,7 @@ export default function SyncQueueScreen({ navigation }) {
     <QueueItemRow
       item={item}
       progress={queue.progress[item.id]}
+      isBlocked={queue.blockedIds.has(item.id)}
       onRetry={() => queue.retryItem(item)}
       onShare={() => handleShare(item)}
       onDiscard={() => setItemToDiscard(item)}
@@ -86,7 +93,7 @@ export default function SyncQueueScreen({ navigation }) {
         list={{ status: "ready", refresh: syncing.run, isRefreshing: syncing.isRunning }}
         sections={sections}
         header={
-          waitingItems.length > 0 && <QueueSummaryCard items={waitingItems} isOnline={isOnline} />
+          sendableItems.length > 0 && <QueueSummaryCard items={sendableItems} isOnline={isOnline} />
         }
         renderRow={(row, _index, section) =>
           section.title === DRAFTS_TITLE ? renderDraft(row) : renderItem(row)
@@ -123,7 +130,7 @@ export default function SyncQueueScreen({ navigation }) {
           busy={discarding.isRunning}
           error={discarding.error}
           onConfirm={handleDiscard}
-          onDismiss={() => setItemToDiscard(null)}
+          onDismiss={handleCloseDiscard}
         />
       )}
     </AppScreen>

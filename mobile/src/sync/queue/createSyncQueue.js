@@ -1,4 +1,4 @@
-import { isNetworkError, serializeError } from "@threadmark/domain";
+import { AppError, isNetworkError, serializeError } from "@threadmark/domain";
 import { sortBy } from "es-toolkit";
 import { getRetryDelayMs, RENEWABLE_CODES, shouldRetry } from "./retryPolicy.js";
 import { selectReadyItems } from "./selectReadyItems.js";
@@ -12,6 +12,7 @@ import { selectReadyItems } from "./selectReadyItems.js";
 export function createSyncQueue({ repository, sender, connection, getNow, events }) {
   const items = new Map();
   const sendingIds = new Set();
+  const discardingIds = new Set();
   const retryTimers = new Map();
   let nextSequence = 0;
   let isStopped = false;
@@ -91,7 +92,8 @@ export function createSyncQueue({ repository, sender, connection, getNow, events
 
   function processSyncQueue() {
     if (isStopped || !connection.isOnline()) return;
-    selectReadyItems(items.values(), { sendingIds, delayedIds: retryTimers }).forEach(sendItem);
+    const delayedIds = new Set([...retryTimers.keys(), ...discardingIds]);
+    selectReadyItems([...items.values()], { sendingIds, delayedIds }).forEach(sendItem);
   }
 
   async function retryItem(id) {
@@ -100,8 +102,16 @@ export function createSyncQueue({ repository, sender, connection, getNow, events
     processSyncQueue();
   }
 
+  async function removeItem(id) {
+    await repository.remove(id);
+    items.delete(id);
+    events.onRemoval(id);
+    processSyncQueue();
+  }
+
   return {
     processSyncQueue,
+    removeItem,
     retryItem,
     getItems: () => [...items.values()],
     hasItem: (id) => items.has(id),
@@ -119,11 +129,13 @@ export function createSyncQueue({ repository, sender, connection, getNow, events
       processSyncQueue();
     },
 
-    async removeItem(id) {
-      await repository.remove(id);
-      items.delete(id);
-      events.onRemoval(id);
-      processSyncQueue();
+    /** Removes an unsent item. One that may have reached the server still needs its files. */
+    async discardItem(id) {
+      if (!items.has(id) || items.get(id).state === "sent" || sendingIds.has(id)) {
+        throw new AppError("already_sent", `Item "${id}" has been sent or is being sent`);
+      }
+      discardingIds.add(id);
+      await removeItem(id).finally(() => discardingIds.delete(id));
     },
 
     /** Retries the items that were refused for a lapse or an expiry that has since ended. */

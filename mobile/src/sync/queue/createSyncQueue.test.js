@@ -9,7 +9,7 @@ function createQueue(send) {
   const link = { isOnline: true, isServerReachable: true };
   const startedIds = [];
   const queue = createSyncQueue({
-    repository: { save: async () => {} },
+    repository: { save: async () => {}, remove: async () => {} },
     sender: {
       reportFailure: async () => {},
       async send(item) {
@@ -22,7 +22,7 @@ function createQueue(send) {
       check: async () => (link.isOnline = link.isServerReachable),
     },
     getNow: () => new Date().toISOString(),
-    events: { onItem: noop, onProgress: noop },
+    events: { onItem: noop, onProgress: noop, onRemoval: noop },
   });
 
   /** Queues the items together, and lets the queue run for a minute. */
@@ -34,7 +34,7 @@ function createQueue(send) {
     await jest.advanceTimersByTimeAsync(60_000);
     return Object.fromEntries(queue.getItems().map((item) => [item.id, item]));
   }
-  return { link, startedIds, runItems };
+  return { link, queue, startedIds, runItems };
 }
 
 const waitForever = () => new Promise(noop);
@@ -57,6 +57,27 @@ test("an item that depends on a refused one waits and is kept", async () => {
 
   expect(startedIds).toEqual(["pin"]);
   expect(items.history.state).toBe("waiting");
+});
+
+test("a refused change to a pin does not hold up the pin's history", async () => {
+  const { runItems } = createQueue((item) => item.id === "move" && rejectWith("parent_archived"));
+
+  const items = await runItems([
+    { id: "move", document_id: "pin" },
+    { id: "history", depends_on: ["pin"] },
+  ]);
+
+  expect(items.history.state).toBe("sent");
+});
+
+test.each([
+  ["is being sent", waitForever],
+  ["has been sent", noop],
+])("an item that %s cannot be discarded", async (_state, send) => {
+  const { queue, runItems } = createQueue(send);
+  await runItems([{ id: "history" }]);
+
+  await expect(queue.discardItem("history")).rejects.toMatchObject({ code: "already_sent" });
 });
 
 test("changes to one document are sent one at a time", async () => {

@@ -32,8 +32,9 @@ export async function settleSentItems({
   membership,
   now,
 }) {
+  // `sent_at` is in the future when the clock has since been corrected.
   const isSettled = (item) =>
-    item.state === "sent" && Date.parse(now) - Date.parse(item.sent_at) > SETTLE_DELAY_MS;
+    item.state === "sent" && Math.abs(Date.parse(now) - Date.parse(item.sent_at)) > SETTLE_DELAY_MS;
   const sentItems = queue.getItems().filter(isSettled);
   if (sentItems.length === 0) return;
 
