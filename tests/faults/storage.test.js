@@ -58,6 +58,15 @@ test("a cached list gives way to a draft when storage is full", async () => {
   ]);
 });
 
+test("another company's cached list gives way to a draft", async () => {
+  await storePins(buildPins(100));
+  controls.setStorageLimit(1000);
+  const otherMember = builders.buildMembership(builders.buildCompany());
+  const workspace = await openTestWorkspace({ member: otherMember, storage, api: {} });
+
+  expect(await workspace.saveDraft({ id: "draft" })).toBe(true);
+});
+
 test("a draft that cannot be saved reports it, and leaves the previous one intact", async () => {
   const workspace = await launchWorkspace();
   await workspace.saveDraft({ id: "draft", note: "first" });

@@ -21,12 +21,11 @@ const COMPARATORS = {
 //   order, limit   [field, direction] and a count; the result is then not paged
 //   isIncremental  after the first read, only documents past an `updated_at` cursor are read. For
 //                  collections whose documents never leave the query's parameters
-//   isGlobal       the collection belongs to no company
 // A list request is `{ query, params, membership }`.
 
 function getParameterConditions({ query, params, membership }) {
   const conditions = (query.parameters ?? []).map((field) => [field, "==", params[field]]);
-  return query.isGlobal ? conditions : [["company_id", "==", membership.company_id], ...conditions];
+  return [["company_id", "==", membership.company_id], ...conditions];
 }
 
 function getFilterConditions({ query, params, membership }) {
@@ -55,7 +54,6 @@ function expandReadFilter(readFilter, fixedValues, ownConditionCount) {
 
 function getAccessAlternatives(request) {
   const { query, membership } = request;
-  if (query.isGlobal) return [[]];
   const ownConditions = [...getParameterConditions(request), ...getFilterConditions(request)];
   const fixedValues = Object.fromEntries(
     ownConditions

@@ -1,5 +1,5 @@
 import { AppError } from "@threadmark/domain";
-import { minBy, range } from "es-toolkit";
+import { minBy, noop, range } from "es-toolkit";
 import { getKeyPrefix } from "./storageKeys.js";
 
 // Android cannot read a value over 2 MB, and a character takes up to 3 bytes.
@@ -33,14 +33,8 @@ export function createListRepository({ storageClient, owner }) {
     range(chunk_count).map((index) => `${chunkPrefix}${key}/${generation}/${index}`);
 
   function runInOrder(key, operation) {
-    const result = (lastOperations.get(key) ?? Promise.resolve()).then(operation, operation);
-    lastOperations.set(
-      key,
-      result.then(
-        () => {},
-        () => {},
-      ),
-    );
+    const result = (lastOperations.get(key) ?? Promise.resolve()).then(operation);
+    lastOperations.set(key, result.then(noop, noop));
     return result;
   }
 
@@ -91,6 +85,11 @@ export function createListRepository({ storageClient, owner }) {
     /** `{ key, rows, ...header fields }`, or null. */
     read: (key) => runInOrder(key, () => readList(key)),
     save: (list) => runInOrder(list.key, () => writeList(list)),
+
+    async removeAll() {
+      await storageClient.removeKeys(await storageClient.listKeys(chunkPrefix));
+      await storageClient.removeKeys(await storageClient.listKeys(headerPrefix));
+    },
 
     /** Resolves false when there is nothing left to remove. */
     async removeOldest() {

@@ -1,6 +1,7 @@
 import { createListRepository } from "../database/createListRepository.js";
 import { createRecordRepository } from "../database/createRecordRepository.js";
 import { createStorageClient } from "../database/createStorageClient.js";
+import { evictCachedList } from "../database/evictCachedList.js";
 import { createFileCache } from "./createFileCache.js";
 import { createListCache } from "./lists/createListCache.js";
 import { removeRevokedData } from "./lists/removeRevokedData.js";
@@ -26,14 +27,9 @@ export async function openWorkspace({
   const storageClient = createStorageClient(services.storage);
   const listRepository = createListRepository({ storageClient, owner });
   // Cached lists can be read again from the server, so they give way to the user's own work.
+  const freeSpace = () => evictCachedList({ storageClient, owner, listRepository });
   const [draftRepository, queueRepository, valueRepository] = ["drafts", "queue", "values"].map(
-    (kind) =>
-      createRecordRepository({
-        storageClient,
-        owner,
-        kind,
-        freeSpace: listRepository.removeOldest,
-      }),
+    (kind) => createRecordRepository({ storageClient, owner, kind, freeSpace }),
   );
   const fileCache = createFileCache({ files, mediaStore, userId: owner.userId });
   const lists = createListCache({ api, repository: listRepository, getMembership, ...events });
@@ -55,7 +51,17 @@ export async function openWorkspace({
   const isSubmitted = (id) => submittedIds.has(id) || queue.hasItem(id);
   let isResuming = false;
 
-  const listUnsentItems = () => queue.getItems().filter((item) => item.state !== "sent");
+  function removeUnreadableData() {
+    const unsentItems = queue.getItems().filter((item) => item.state !== "sent");
+    return removeRevokedData({
+      repository: listRepository,
+      fileCache,
+      membership: getMembership(),
+      unsentDocumentIds: new Set(
+        listItemsWithFollowUps(unsentItems).map((item) => item.document_id),
+      ),
+    }).catch(events.onError);
+  }
 
   return {
     owner,
@@ -104,18 +110,15 @@ export async function openWorkspace({
       isResuming = false;
     },
 
-    /** `membership` is null when the user has left the company. */
-    removeRevokedData(membership) {
-      const unsentDocumentIds = new Set(
-        listItemsWithFollowUps(listUnsentItems()).map((item) => item.document_id),
-      );
-      return removeRevokedData({
-        repository: listRepository,
-        fileCache,
-        membership,
-        unsentDocumentIds,
-      });
+    /** Removes what the membership no longer covers, and reads the watched lists again. */
+    async applyAccessChange() {
+      // Stopped first: a list saved under the new access no longer names the files to remove.
+      lists.suspend();
+      await removeUnreadableData();
+      lists.restart();
     },
+
+    removeUnreadableData,
 
     close() {
       queue.stop();

@@ -1,12 +1,17 @@
 import { isMembershipCurrent, isSubscriptionActive } from "@threadmark/domain";
 import { isEqual, pick } from "es-toolkit";
 import { openWorkspace } from "../../sync/openWorkspace.js";
+import { removeLeftCompanyData } from "../../sync/removeLeftCompanyData.js";
 import { logBackgroundError } from "./logBackgroundError.js";
 import { selectActiveCompany, selectNow, sessionChanged } from "./sessionSlice.js";
 import { entryChanged, workspaceClosed, workspaceOpened } from "./workspaceSlice.js";
 
 const STORED_SESSION_FIELDS = ["user", "companies", "activeCompanyId", "clockOffsetMs"];
 const ACCESS_FIELDS = ["role", "permissions", "drawing_ids"];
+
+const getAccess = ({ membership }) => pick(membership, ACCESS_FIELDS);
+const findEntry = (companies, companyId) =>
+  companies.find(({ company }) => company.id === companyId);
 
 export const saveSession =
   () =>
@@ -35,42 +40,56 @@ export const closeCompany =
     return dispatch(saveSession());
   };
 
+export const removeLeftCompanies =
+  () =>
+  async (_dispatch, getState, { services }) => {
+    const { user, companies } = getState().session;
+    if (!user) return;
+    const companyIds = companies.map(({ company }) => company.id);
+    await removeLeftCompanyData(services, { userId: user.id, companyIds }).catch(
+      logBackgroundError,
+    );
+  };
+
 /** Takes in the server's `companies`, and applies what changed to the open one. */
 export const applyCompanies =
   (companies) =>
   async (dispatch, getState, { runtime }) => {
-    if (isEqual(companies, getState().session.companies)) return;
-    const { workspace } = runtime;
+    const previousCompanies = getState().session.companies;
+    if (isEqual(companies, previousCompanies)) return;
     const previous = selectActiveCompany(getState());
-    const next = companies.find(({ company }) => company.id === previous?.company.id);
+    const next = findEntry(companies, previous?.company.id);
 
     if (previous && !next) dispatch(closeCompany({ code: "company_left" }));
     dispatch(sessionChanged({ companies }));
-    if (
-      previous &&
-      !isEqual(
-        pick(previous.membership, ACCESS_FIELDS),
-        next && pick(next.membership, ACCESS_FIELDS),
-      )
-    ) {
-      if (next) workspace.lists.restart();
-      await workspace.removeRevokedData(next?.membership ?? null).catch(logBackgroundError);
+    const saving = dispatch(saveSession());
+    if (next && !isEqual(getAccess(previous), getAccess(next))) {
+      await runtime.workspace?.applyAccessChange();
     }
-    await dispatch(saveSession());
+    if (previousCompanies.some(({ company }) => !findEntry(companies, company.id))) {
+      await dispatch(removeLeftCompanies());
+    }
+    await saving;
     if (next) runtime.workspace?.resumeSync();
   };
+
+/** Applies the `companies` whose access has not ended by this phone's corrected clock. */
+export const applyCurrentCompanies = (companies) => (dispatch, getState) => {
+  const now = selectNow(getState());
+  return dispatch(
+    applyCompanies(companies.filter(({ membership }) => isMembershipCurrent(membership, now))),
+  );
+};
 
 /** A change of role, access or subscription reaches the open app through these listeners. */
 const watchCompany =
   ({ membership, company }) =>
   (dispatch, getState, { services, runtime }) => {
     function handleDocument(field, document) {
-      const companies = getState()
-        .session.companies.map((entry) =>
-          entry.company.id === company.id ? { ...entry, [field]: document } : entry,
-        )
-        .filter((entry) => isMembershipCurrent(entry.membership, selectNow(getState())));
-      dispatch(applyCompanies(companies));
+      const companies = getState().session.companies.map((entry) =>
+        entry.company.id === company.id ? { ...entry, [field]: document } : entry,
+      );
+      dispatch(applyCurrentCompanies(companies));
     }
     const watch = (collection, id, field) =>
       services.api.watchDocument(
@@ -87,12 +106,13 @@ const watchCompany =
     runtime.stopCompanyWatch = () => stopFunctions.forEach((stop) => stop());
   };
 
-/** Opens a company from what is stored, with no request. */
+/** Opens a company from what is stored, with no request, unless the user has left it. */
 export const startWorkspace =
   (companyId) =>
   async (dispatch, getState, { services, runtime }) => {
     const { user, companies } = getState().session;
-    const entry = companies.find(({ company }) => company.id === companyId);
+    const entry = findEntry(companies, companyId);
+    if (!entry) return;
     let workspace = null;
     const isOpen = () => workspace !== null && runtime.workspace === workspace;
     // A late response for a company that has been closed must not reach the next one's screens.
@@ -115,7 +135,8 @@ export const startWorkspace =
         onError: logBackgroundError,
       },
     });
-    if (getState().session.user !== user) return;
+    const { session } = getState();
+    if (session.user !== user || !findEntry(session.companies, companyId)) return;
 
     dispatch(stopWorkspace());
     runtime.workspace = workspace;
@@ -125,11 +146,11 @@ export const startWorkspace =
     dispatch(watchCompany(entry));
     queue.processSyncQueue();
     // Access may have changed while this company was closed.
-    workspace.removeRevokedData(entry.membership).catch(logBackgroundError);
+    workspace.removeUnreadableData();
   };
 
 export const openCompany = (companyId) => async (dispatch, getState) => {
-  const { company } = getState().session.companies.find((entry) => entry.company.id === companyId);
+  const { company } = findEntry(getState().session.companies, companyId);
   if (!isSubscriptionActive(company)) {
     dispatch(sessionChanged({ blockedCompanyId: companyId }));
     return;

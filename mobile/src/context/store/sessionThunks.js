@@ -1,9 +1,16 @@
 import { AppError, isMembershipCurrent, isNetworkError, serializeError } from "@threadmark/domain";
-import { withTimeout } from "es-toolkit";
+import { noop, withTimeout } from "es-toolkit";
 import { createConnectionMonitor } from "../../sync/createConnectionMonitor.js";
 import { measureClockOffset } from "../../sync/measureClockOffset.js";
 import { clearReminders } from "../../sync/reminders/reminderSchedule.js";
-import { applyCompanies, saveSession, startWorkspace, stopWorkspace } from "./companyThunks.js";
+import {
+  applyCompanies,
+  applyCurrentCompanies,
+  removeLeftCompanies,
+  saveSession,
+  startWorkspace,
+  stopWorkspace,
+} from "./companyThunks.js";
 import { connectionChanged, serverContacted } from "./connectionSlice.js";
 import { logBackgroundError } from "./logBackgroundError.js";
 import { selectNow, sessionChanged, signedIn, signedOut, startFailed } from "./sessionSlice.js";
@@ -35,6 +42,16 @@ export const refreshCompanies =
     // A listener may have brought something newer meanwhile.
     if (session.companies === companiesAtStart) await dispatch(applyCompanies(companies));
   };
+
+/** The connection's probe. With no answer, this phone's clock decides whose access has ended. */
+const probeServer = () => async (dispatch, getState) => {
+  try {
+    await dispatch(refreshCompanies());
+  } catch (error) {
+    await dispatch(applyCurrentCompanies(getState().session.companies));
+    throw error;
+  }
+};
 
 const refreshClockOffset =
   () =>
@@ -72,7 +89,7 @@ const watchSession =
   (dispatch, getState, { services, runtime }) => {
     const { api, network, appState } = services;
     // The last offset stays in use when this fails.
-    const measureClock = () => dispatch(refreshClockOffset()).catch(() => {});
+    const measureClock = () => dispatch(refreshClockOffset()).catch(noop);
 
     function handleConnectionChange(isOnline) {
       dispatch(connectionChanged(isOnline));
@@ -93,7 +110,7 @@ const watchSession =
     const connection = createConnectionMonitor({
       network,
       appState,
-      probe: () => dispatch(refreshCompanies()),
+      probe: () => dispatch(probeServer()),
       onChange: handleConnectionChange,
       onInterval: () => runtime.workspace?.resumeSync(),
     });
@@ -119,13 +136,16 @@ export const restoreSession =
       }
       const { activeCompanyId, ...session } = stored;
       dispatch(sessionChanged({ ...session, status: "starting" }));
+      const companies = session.companies.filter(({ membership }) =>
+        isMembershipCurrent(membership, selectNow(getState())),
+      );
+      dispatch(sessionChanged({ companies }));
       dispatch(watchSession());
-      const active = session.companies.find(({ company }) => company.id === activeCompanyId);
-      if (isMembershipCurrent(active?.membership, selectNow(getState())))
-        await dispatch(startWorkspace(activeCompanyId));
+      await dispatch(startWorkspace(activeCompanyId));
       if (!getState().session.user) return;
       dispatch(sessionChanged({ status: "signed_in" }));
       runtime.connection.check();
+      dispatch(removeLeftCompanies());
     } catch (error) {
       dispatch(stopSession());
       dispatch(startFailed(serializeError(error)));
@@ -147,6 +167,7 @@ export const signIn =
     dispatch(stopSession());
     dispatch(signedIn(session));
     dispatch(watchSession());
+    dispatch(removeLeftCompanies());
     await dispatch(saveSession());
   };
 

@@ -26,10 +26,11 @@ export function createCachedList({ key, getRequest, api, repository, onChange })
 
   function removeUnreadableRows() {
     const { query, membership } = getRequest();
-    if (!list || query.isGlobal || list.access_signature === getAccessSignature(getRequest()))
-      return;
+    if (!list || list.access_signature === getAccessSignature(getRequest())) return;
     list = {
       ...list,
+      // The removed rows are behind the cursor, and may be granted again.
+      cursor: null,
       rows: list.rows.filter((row) => canReadDocument(membership, query.collection, row)),
     };
   }
@@ -102,8 +103,8 @@ export function createCachedList({ key, getRequest, api, repository, onChange })
     }
   }
 
-  /** Follows the server until the returned function is called. */
-  function listen() {
+  /** Follows the server until the returned function is called, or an error calls `onFailure`. */
+  function listen(onFailure) {
     const request = getRequest();
     const cursor = getCursor();
     function handleResult(result) {
@@ -112,7 +113,11 @@ export function createCachedList({ key, getRequest, api, repository, onChange })
       if (cursor && list.rows.length > LONG_LIST_ROW_COUNT) saveAfterDelay();
       else saveInBackground();
     }
-    const stopWatching = api.watchList(request, cursor, handleResult, publish);
+    function handleError(error) {
+      publish(error);
+      onFailure();
+    }
+    const stopWatching = api.watchList(request, cursor, handleResult, handleError);
     return () => {
       stopWatching();
       saveAfterDelay.flush();
@@ -125,7 +130,7 @@ export function createCachedList({ key, getRequest, api, repository, onChange })
     listen,
     getRows: () => list?.rows ?? null,
 
-    applyAccessChange() {
+    hideUnreadableRows() {
       removeUnreadableRows();
       if (list) publish();
     },

@@ -47,7 +47,7 @@ export function createListCache({ api, repository, getMembership, onListChange, 
   async function runWithList(query, params, work) {
     const entry = acquireEntry(query, params);
     try {
-      return await work(entry.list, entry.key);
+      return await work(entry);
     } finally {
       releaseEntry(entry);
     }
@@ -57,6 +57,7 @@ export function createListCache({ api, repository, getMembership, onListChange, 
     entry.listenerId += 1;
     entry.stopListener?.();
     entry.stopListener = null;
+    entry.hasListenerFailed = false;
   }
 
   async function startListening(entry) {
@@ -65,7 +66,10 @@ export function createListCache({ api, repository, getMembership, onListChange, 
     await list.load();
     // A paged read is far quicker than a listener's first snapshot of a long list.
     if (query.isIncremental && !list.getRows()) await list.refresh().catch(onError);
-    if (listenerId === entry.listenerId && !isClosed) entry.stopListener = list.listen();
+    if (listenerId !== entry.listenerId || isClosed) return;
+    entry.stopListener = list.listen(() => {
+      entry.hasListenerFailed = true;
+    });
   }
 
   const listWatchedEntries = () => [...entries.values()].filter((entry) => entry.watcherCount > 0);
@@ -85,17 +89,19 @@ export function createListCache({ api, repository, getMembership, onListChange, 
 
     /** The rows on this phone, or null. Makes no request. */
     read: (query, params = {}) =>
-      runWithList(query, params, async (list) => {
+      runWithList(query, params, async ({ list }) => {
         await list.load();
         return list.getRows();
       }),
 
     /** Resolves with the server's rows once they are stored. */
     refresh: (query, params = {}) =>
-      runWithList(query, params, async (list, key) => {
+      runWithList(query, params, async (entry) => {
         // Storage may have evicted a list that is still in memory.
-        if (!(await repository.readHeader(key))) list.markUnsaved();
-        return list.refresh();
+        if (!(await repository.readHeader(entry.key))) entry.list.markUnsaved();
+        const rows = await entry.list.refresh();
+        if (entry.hasListenerFailed) startListening(entry);
+        return rows;
       }),
 
     isStored: async (query, params = {}) =>
@@ -118,11 +124,16 @@ export function createListCache({ api, repository, getMembership, onListChange, 
       await repository.remove(getKey(query, params));
     },
 
-    /** Reopens the listeners, after the connection returns or the member's access changes. */
-    restart() {
-      entries.forEach((entry) => entry.list.applyAccessChange());
-      listWatchedEntries().forEach(startListening);
+    /** Stops the listeners until `restart`, and hides the rows that the member may not read. */
+    suspend() {
+      for (const entry of entries.values()) {
+        stopListening(entry);
+        entry.list.hideUnreadableRows();
+      }
     },
+
+    /** Reopens the listeners, after the connection returns or the member's access changes. */
+    restart: () => listWatchedEntries().forEach(startListening),
 
     close() {
       isClosed = true;

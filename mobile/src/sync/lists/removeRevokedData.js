@@ -5,20 +5,15 @@ import { listStoredRequests } from "./listStoredRequests.js";
 
 const COLLECTIONS_WITH_FILES = ["drawings", "media", "messages", "documents"];
 
-/**
- * Removes the cached rows and files that `membership` no longer covers; all of them when it is null.
- * Files of `unsentDocumentIds` stay.
- */
+/** Removes the cached rows and files that `membership` does not cover, except `unsentDocumentIds`' files. */
 export async function removeRevokedData({ repository, fileCache, membership, unsentDocumentIds }) {
   for (const { header, request } of await listStoredRequests(repository, membership)) {
-    const { collection, isGlobal } = request.query;
-    if (membership && (isGlobal || header.access_signature === getAccessSignature(request)))
-      continue;
+    const { collection } = request.query;
+    if (header.access_signature === getAccessSignature(request)) continue;
 
     const list = await repository.read(header.key);
-    const [readableRows, revokedRows] = partition(
-      list?.rows ?? [],
-      (row) => membership !== null && canReadDocument(membership, collection, row),
+    const [readableRows, revokedRows] = partition(list?.rows ?? [], (row) =>
+      canReadDocument(membership, collection, row),
     );
     if (COLLECTIONS_WITH_FILES.includes(collection)) {
       for (const row of revokedRows.filter(({ id }) => !unsentDocumentIds.has(id))) {
@@ -26,6 +21,9 @@ export async function removeRevokedData({ repository, fileCache, membership, uns
       }
     }
     if (readableRows.length === 0) await repository.remove(header.key);
-    else if (revokedRows.length > 0) await repository.save({ ...list, rows: readableRows });
+    // With its cursor, the list would never read the removed rows if they were granted again.
+    else if (revokedRows.length > 0) {
+      await repository.save({ ...list, rows: readableRows, cursor: null });
+    }
   }
 }
