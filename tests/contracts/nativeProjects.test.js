@@ -5,7 +5,7 @@ import path from "node:path";
 import { promisify } from "node:util";
 
 const PREBUILD_TIMEOUT_MS = 240_000;
-const PROJECT_FILES = ["app.config.js", "appConfigBase.js", "package.json", "assets"];
+const PROJECT_FILES = ["app.config.js", "appConfigBase.js", "package.json", "assets", "plugins"];
 const SETTINGS = {
   THREADMARK_FIREBASE_API_KEY: "test-api-key",
   THREADMARK_FIREBASE_PROJECT_ID: "demo-threadmark",
@@ -62,6 +62,24 @@ describe("the iOS project", () => {
     expect(await readInfoPlist()).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/);
   });
 
+  test("excludes photos, plans and documents from backups", async () => {
+    expect(await readProjectFile("ios/Threadmark/AppDelegate.swift")).toMatch(
+      /didFinishLaunching.+isExcludedFromBackup = true.+\.documentDirectory.+startReactNative/s,
+    );
+  });
+
+  test("may read NFC tags, with the only format that the App Store accepts", async () => {
+    expect(await readProjectFile("ios/Threadmark/Threadmark.entitlements")).toMatch(
+      /readersession\.formats<\/key>\s*<array>\s*<string>TAG<\/string>\s*<\/array>/,
+    );
+  });
+
+  test("declares the NDEF application, so that ISO 7816 tags are reported", async () => {
+    expect(await readInfoPlist()).toMatch(
+      /iso7816\.select-identifiers<\/key>\s*<array>\s*<string>D2760000850101</,
+    );
+  });
+
   test("refuses cleartext traffic", async () => {
     expect(await readInfoPlist()).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
   });
@@ -78,6 +96,12 @@ describe("the Android project", () => {
 
   test("disables backups", async () => {
     expect(await readAndroidManifest()).toContain('android:allowBackup="false"');
+  });
+
+  test("raises the limit of requests for each host before React Native loads", async () => {
+    expect(
+      await readProjectFile("android/app/src/main/java/uk/threadmark/app/MainApplication.kt"),
+    ).toMatch(/onCreate.+maxRequestsPerHost = 64.+loadReactNative\(this\)/s);
   });
 
   test("raises the AsyncStorage size limit", async () => {
