@@ -25,7 +25,13 @@ export const SAMPLE_MEMBERS = ROLES.map((role) => ({
 
 /** Has a value for any parameter: an id that the member may read, or else an instant. */
 function createSampleParams(userId) {
-  const ids = { site_id: "site-0", drawing_id: "drawing-0", user_id: userId, assignee_id: userId };
+  const ids = {
+    site_id: "site-0",
+    drawing_id: "drawing-0",
+    pin_ids: range(api.MAX_PIN_IDS_PER_QUERY).map((index) => `pin-${index}`),
+    user_id: userId,
+    assignee_id: userId,
+  };
   return new Proxy(ids, { get: (_ids, field) => ids[field] ?? SAMPLE_INSTANT });
 }
 

@@ -9,6 +9,13 @@ export const drawingPinsQuery = {
   isIncremental: true,
 };
 
+/** One row or none. */
+export const pinQuery = {
+  name: "pin",
+  collection: "pins",
+  parameters: [...DRAWING_PARAMETERS, "id"],
+};
+
 export const pinHistoriesQuery = {
   name: "pinHistories",
   collection: "histories",

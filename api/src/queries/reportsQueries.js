@@ -19,6 +19,28 @@ function definePeriodQuery(name, collection, field, parameters) {
   };
 }
 
+/** Four conditions for each of this many ids stay within Firestore's 100 filters a query. */
+export const MAX_PIN_IDS_PER_QUERY = 24;
+
+/** The documents of `params.pin_ids`, which are on one drawing. */
+function definePinGroupQuery(name, collection) {
+  return {
+    name,
+    collection,
+    parameters: ["site_id", "drawing_id"],
+    getFilters: (_membership, { pin_ids }) => [["pin_id", "in", pin_ids]],
+  };
+}
+
+export const pinGroupHistoriesQuery = definePinGroupQuery("pinGroupHistories", "histories");
+export const pinGroupMediaQuery = definePinGroupQuery("pinGroupMedia", "media");
+
+export const reportSummariesQuery = {
+  name: "reportSummaries",
+  collection: "pinSummaries",
+  getFilters: () => [["level", "==", "drawing"]],
+};
+
 export const reportBuildingsQuery = { name: "reportBuildings", collection: "buildings" };
 export const reportFloorsQuery = { name: "reportFloors", collection: "floors" };
 export const reportDrawingsQuery = { name: "reportDrawings", collection: "drawings" };

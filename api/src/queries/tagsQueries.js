@@ -4,3 +4,9 @@ export const drawingTagsQuery = {
   collection: "tags",
   parameters: ["site_id", "drawing_id"],
 };
+
+export const pinTagsQuery = {
+  name: "pinTags",
+  collection: "tags",
+  parameters: ["site_id", "drawing_id", "pin_id"],
+};

@@ -1,5 +1,8 @@
 const getOpenFilters = () => [["state", "==", "open"]];
 
+/** One row or none. */
+export const taskQuery = { name: "task", collection: "tasks", parameters: ["id"] };
+
 export const assigneeOpenTasksQuery = {
   name: "assigneeOpenTasks",
   collection: "tasks",
