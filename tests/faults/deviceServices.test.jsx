@@ -3,6 +3,8 @@ import ThemeProvider from "@threadmark/mobile/src/components/ui/ThemeProvider.js
 import { ServicesContext } from "@threadmark/mobile/src/context/ServicesContext.js";
 import { createDeviceServices } from "@threadmark/mobile/src/services/createDeviceServices.js";
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Directory, File, Paths } from "expo-file-system";
+import { Image } from "expo-image";
 import { Platform } from "react-native";
 import { createTestDevice } from "../support/createTestDevice.js";
 import { pickDateTime } from "../support/pickDateTime.js";
@@ -21,6 +23,7 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("expo-video", () => ({}));
 jest.mock("expo-crypto/build/ExpoCrypto", () => ({ randomUUID: () => "native-uuid" }));
 
+beforeEach(() => jest.spyOn(Image, "clearDiskCache").mockResolvedValue(true));
 afterEach(() => jest.restoreAllMocks());
 
 describe("the phone's services", () => {
@@ -32,6 +35,17 @@ describe("the phone's services", () => {
     } finally {
       Object.defineProperty(globalThis, "crypto", descriptor);
     }
+  });
+
+  test("remove an earlier launch's camera files, and keep the stored photos", () => {
+    const [cachedFile, storedFile] = [Paths.cache, Paths.document].map((parent) => {
+      new Directory(parent, "Camera").create();
+      const file = new File(parent, "Camera", "photo.jpg");
+      file.create();
+      return file;
+    });
+    createDeviceServices();
+    expect([cachedFile.exists, storedFile.exists]).toEqual([false, true]);
   });
 
   test("each have a counterpart on the test device, with the same methods", () => {

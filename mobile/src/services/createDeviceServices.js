@@ -19,6 +19,7 @@ import { createSecureStore } from "./createSecureStore";
 import { expoFileSystem } from "./expoFileSystem";
 import { documentPicker, imagePicker } from "./pickers";
 import { printer } from "./printer";
+import { removeTemporaryFiles } from "./removeTemporaryFiles";
 import VideoPlayer from "./VideoPlayer";
 
 function createNetwork() {
@@ -39,8 +40,9 @@ async function createVideoPoster(uri) {
   }
 }
 
-/** The phone's implementation of the services in docs/device-services.md. */
+/** The phone's implementation of the services in docs/device-services.md. Call it once, at launch. */
 export function createDeviceServices() {
+  removeTemporaryFiles();
   return {
     createId: randomUUID,
     storage: AsyncStorage,

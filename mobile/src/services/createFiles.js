@@ -2,7 +2,8 @@ import { AppError } from "@threadmark/domain";
 
 const PARTIAL_DIRECTORY = "partial";
 const DEFAULT_STALL_TIMEOUT_MS = 30_000;
-const DISK_FULL_PATTERN = /ENOSPC|no space|enough space/i;
+// iOS words these in the app's language, which is only English, whatever the phone's.
+const DISK_FULL_PATTERN = /ENOSPC|no space|enough space|out of space/i;
 // expo-file-system reports a refused download only in its message, on both platforms.
 const HTTP_STATUS_PATTERN = /response has status:? (\d+)/;
 

@@ -39,6 +39,11 @@ export default function ModalSurface({ isSheet = false, label, onDismiss, childr
   const bottomInset = keyboardHeight ? 0 : insets.bottom;
   const marginBottom = keyboardHeight + (isSheet ? 0 : bottomInset);
   const maxHeight = height - insets.top - marginBottom - SPACING.xl;
+  const sheetPadding = {
+    paddingBottom: bottomInset,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
 
   // Runs before the content mounts in the portal, so a field with autoFocus keeps the keyboard.
   useLayoutEffect(() => Keyboard.dismiss(), []);
@@ -57,7 +62,7 @@ export default function ModalSurface({ isSheet = false, label, onDismiss, childr
           aria-label={label}
           testID={isSheet ? "sheet" : "dialog"}
           style={[
-            isSheet ? [styles.sheet, { paddingBottom: bottomInset }] : styles.dialog,
+            isSheet ? [styles.sheet, sheetPadding] : styles.dialog,
             { maxHeight, backgroundColor: colors.card },
             entryStyle,
           ]}
