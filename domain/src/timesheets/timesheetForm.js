@@ -36,6 +36,13 @@ const formFieldsSchema = z.object({
   note: z.string().trim().max(2000, "Use 2,000 characters or fewer"),
 });
 
+const clockOutFieldsSchema = formFieldsSchema.pick({
+  break_min: true,
+  overtime_min: true,
+  travel_min: true,
+  note: true,
+});
+
 /** Clock times are kept to the minute, so a total always agrees with the times on screen. */
 export function truncateToMinute(instant) {
   return new Date(Math.floor(parseInstant(instant) / MINUTE_MS) * MINUTE_MS).toISOString();
@@ -131,13 +138,15 @@ export function createEntryFormSchema({ entry, entries, now, timeZone }) {
   );
 }
 
-/** Turns the break and the note that the user confirms into the changes that end `entry` at `endAt`. */
+/** Turns the values that the user confirms into the changes that end `entry` at `endAt`. */
 export function createClockOutSchema(entry, endAt) {
-  return formFieldsSchema.pick({ break_min: true, note: true }).transform((values, context) => {
+  return clockOutFieldsSchema.transform((values, context) => {
     const changes = { ...values, end_at: endAt, break_started_at: null };
     const code = findEntryError({ ...entry, ...changes });
-    if (code)
-      context.addIssue({ code: "custom", path: ["break_min"], message: getErrorMessage({ code }) });
+    if (code) {
+      const field = code === "extra_hours_too_long" ? "overtime_min" : "break_min";
+      context.addIssue({ code: "custom", path: [field], message: getErrorMessage({ code }) });
+    }
     return changes;
   });
 }

@@ -22,6 +22,7 @@ beforeEach(async () => {
 const addEntry = (overrides) =>
   createTimesheetEntry(operative, scenario.site, { date: LAST_MONDAY, ...overrides });
 const listEntries = () => listDocuments("timesheets", { user_id: operative.user_id });
+const getMinutesAgo = (minuteCount) => new Date(Date.now() - minuteCount * 60_000).toISOString();
 const findDialog = async () => within(await screen.findByTestId("dialog"));
 
 async function openTimesheets(member = operative) {
@@ -56,7 +57,6 @@ test("a clock-in made offline survives a restart and reaches the server once", a
 });
 
 test("a running break is added to the shift when it ends", async () => {
-  const getMinutesAgo = (minuteCount) => new Date(Date.now() - minuteCount * 60_000).toISOString();
   const entry = await addEntry({
     start_at: getMinutesAgo(240),
     end: null,
@@ -70,6 +70,19 @@ test("a running break is added to the shift when it ends", async () => {
   await waitUntil(async () => !(await readDocument("timesheets", entry.id)).break_started_at);
   // Clock times are truncated to the minute, which can shorten this break by one.
   expect([29, 30]).toContain((await readDocument("timesheets", entry.id)).break_min);
+});
+
+test("overtime is recorded while clocking out", async () => {
+  const entry = await addEntry({ start_at: getMinutesAgo(240), end: null });
+  await openTimesheets();
+
+  await pressButton("Clock out");
+  const dialog = await findDialog();
+  await typeInto("Overtime", "45", dialog);
+  await pressButton("Clock out", dialog);
+
+  await waitUntil(async () => (await readDocument("timesheets", entry.id)).end_at);
+  expect((await readDocument("timesheets", entry.id)).overtime_min).toBe(45);
 });
 
 test("a manual night shift with overtime joins the week's totals", async () => {
@@ -153,6 +166,23 @@ test("an admin approves a person's week", async () => {
 
   expect(await screen.findByText("Approved by Priya Shah")).toBeOnTheScreen();
   expect((await readDocument("timesheets", entry.id)).approved_by).toBe(scenario.admin.user_id);
+});
+
+test("an admin approves everyone's finished shifts at once", async () => {
+  const colleague = await scenario.addMember("site_admin");
+  await addEntry();
+  await addEntry({ date: addCalendarDays(LAST_MONDAY, 2), end: null });
+  await createTimesheetEntry(colleague, scenario.site, { date: LAST_MONDAY });
+  await openTimesheets(scenario.admin);
+  await pressButton("Team hours");
+  await pressButton("Previous week");
+
+  await pressButton("Approve the week");
+  await pressButton("Approve", await findDialog());
+
+  await waitUntil(() => screen.queryByText("Approve the week") === null);
+  const filter = { company_id: scenario.company.id, approved_by: scenario.admin.user_id };
+  expect(await listDocuments("timesheets", filter)).toHaveLength(2);
 });
 
 test("an approved entry cannot be opened for editing", async () => {

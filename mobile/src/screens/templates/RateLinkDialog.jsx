@@ -1,10 +1,8 @@
 import { parseQuantityInput } from "@threadmark/domain";
 import { useController, useForm } from "react-hook-form";
-import { View } from "react-native";
 import FormDialog from "../../components/dialogs/FormDialog.jsx";
-import ChoiceRow from "../../components/inputs/ChoiceRow.jsx";
 import ControlledTextField from "../../components/inputs/ControlledTextField.jsx";
-import Icon from "../../components/ui/Icon.jsx";
+import RadioGroup from "../../components/inputs/RadioGroup.jsx";
 import { getFieldTitle } from "./templateText.js";
 
 const QUANTITY_RULES = {
@@ -18,10 +16,10 @@ export default function RateLinkDialog({ link, rate, fields, onSave, onDismiss }
   });
   const { field: source } = useController({ control, name: "field_key" });
   const sourceOptions = [
-    { key: null, label: "A fixed quantity" },
+    { value: null, label: "A fixed quantity" },
     ...fields
       .filter((field) => field.type === "number")
-      .map((field) => ({ key: field.key, label: `The answer to "${getFieldTitle(field)}"` })),
+      .map((field) => ({ value: field.key, label: `The answer to "${getFieldTitle(field)}"` })),
   ];
 
   const handleSave = handleSubmit(({ field_key, quantity }) =>
@@ -41,23 +39,12 @@ export default function RateLinkDialog({ link, rate, fields, onSave, onDismiss }
       onSubmit={handleSave}
       onDismiss={onDismiss}
     >
-      <View role="radiogroup" aria-label="Where the quantity comes from">
-        {sourceOptions.map(({ key, label }) => (
-          <ChoiceRow
-            key={String(key)}
-            role="radio"
-            aria-checked={key === source.value}
-            label={label}
-            leading={
-              <Icon
-                name={key === source.value ? "radiobox-marked" : "radiobox-blank"}
-                tone="primary"
-              />
-            }
-            onPress={() => source.onChange(key)}
-          />
-        ))}
-      </View>
+      <RadioGroup
+        label="Where the quantity comes from"
+        options={sourceOptions}
+        value={source.value}
+        onChange={source.onChange}
+      />
       {source.value === null && (
         <ControlledTextField
           control={control}

@@ -4,6 +4,7 @@ import {
   isClockOutForgotten,
   truncateToMinute,
 } from "@threadmark/domain";
+import { sortBy } from "es-toolkit";
 import { useState } from "react";
 import OptionSheet from "../../components/dialogs/OptionSheet.jsx";
 import FieldError from "../../components/inputs/FieldError.jsx";
@@ -34,6 +35,8 @@ export default function ClockFooter({ clock, now, onAddEntry, onEditEntry }) {
     await enqueueChange();
     haptics.signalSuccess();
   });
+
+  const isLatestSite = (option) => option.value === latestEntry?.site_id;
 
   const clockIn = (site_id) =>
     createEntry({ site_id, start_at: getClockTime(latestEntry?.end_at) });
@@ -104,11 +107,13 @@ export default function ClockFooter({ clock, now, onAddEntry, onEditEntry }) {
       <OptionSheet
         visible={isChoosingSite}
         title="Where are you working?"
-        options={sites.options.map((option) => ({
-          ...option,
-          icon: "office-building-outline",
-          description: option.value === latestEntry?.site_id ? "Your last shift" : undefined,
-        }))}
+        options={sortBy(sites.options, [(option) => Number(!isLatestSite(option))]).map(
+          (option) => ({
+            ...option,
+            icon: "office-building-outline",
+            description: isLatestSite(option) ? "Your last shift" : undefined,
+          }),
+        )}
         emptyMessage={
           sites.list.status === "ready"
             ? "You have no sites yet. Ask an admin for access."

@@ -1,19 +1,26 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { countBreakMinutes, createClockOutSchema, formatTime } from "@threadmark/domain";
+import {
+  countBreakMinutes,
+  createClockOutSchema,
+  formatTime,
+  getEntryFormValues,
+} from "@threadmark/domain";
 import { useForm } from "react-hook-form";
 import FormDialog from "../../components/dialogs/FormDialog.jsx";
 import ControlledTextField from "../../components/inputs/ControlledTextField.jsx";
 import { useAction } from "../../hooks/useAction.js";
 import { useSession } from "../../hooks/useSession.js";
+import ExtendedHoursFields from "./ExtendedHoursFields.jsx";
+import MinutesField from "./MinutesField.jsx";
 
-/** Confirms the break and the note of `entry`, which ends at `endAt`. */
+/** Confirms the break, any overtime and travel, and the note of `entry`, which ends at `endAt`. */
 export default function ClockOutDialog({ entry, endAt, onClockOut, onDismiss }) {
-  const { timeZone } = useSession();
+  const { company, timeZone } = useSession();
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: {
-      break_min: String(countBreakMinutes(entry, endAt) || ""),
-      note: entry.note ?? "",
-    },
+    defaultValues: getEntryFormValues(
+      { ...entry, break_min: countBreakMinutes(entry, endAt) },
+      timeZone,
+    ),
     resolver: zodResolver(createClockOutSchema(entry, endAt)),
   });
   const submission = useAction(handleSubmit(onClockOut));
@@ -30,14 +37,8 @@ export default function ClockOutDialog({ entry, endAt, onClockOut, onDismiss }) 
       onSubmit={submission.run}
       onDismiss={onDismiss}
     >
-      <ControlledTextField
-        control={control}
-        name="break_min"
-        label="Break"
-        suffix="min"
-        placeholder="0"
-        keyboardType="number-pad"
-      />
+      <MinutesField control={control} name="break_min" label="Break" />
+      {company.extended_timesheets && <ExtendedHoursFields control={control} />}
       <ControlledTextField control={control} name="note" label="Note" multiline />
     </FormDialog>
   );

@@ -15,7 +15,6 @@ import ControlledTextField from "../../components/inputs/ControlledTextField.jsx
 import DateTimeField from "../../components/inputs/DateTimeField.jsx";
 import FieldRow, { DATE_AND_TIME_WIDTHS } from "../../components/inputs/FieldRow.jsx";
 import SelectField from "../../components/inputs/SelectField.jsx";
-import AppText from "../../components/ui/AppText.jsx";
 import Card from "../../components/ui/Card.jsx";
 import { useAction } from "../../hooks/useAction.js";
 import { useGetNow, useToday } from "../../hooks/useClock.js";
@@ -23,8 +22,8 @@ import { useSession } from "../../hooks/useSession.js";
 import { useSiteOptions } from "../../hooks/useSiteOptions.js";
 import { useOwnTimesheets, useTimesheetActions } from "../../hooks/useTimesheets.js";
 import FormScreen from "../shared/FormScreen.jsx";
-
-const MINUTES_PROPS = { suffix: "min", placeholder: "0", keyboardType: "number-pad" };
+import ExtendedHoursFields from "./ExtendedHoursFields.jsx";
+import MinutesField from "./MinutesField.jsx";
 
 /** Edits `entry`, or adds one on `date` with `site_id` suggested. */
 export default function EntryFormScreen({ route }) {
@@ -116,27 +115,11 @@ export default function EntryFormScreen({ route }) {
             isClearable={entry && isEntryOpen(entry)}
           />
         </FieldRow>
-        <ControlledTextField control={control} name="break_min" label="Break" {...MINUTES_PROPS} />
+        <MinutesField control={control} name="break_min" label="Break" />
       </Card>
       {company.extended_timesheets && (
         <Card>
-          <FieldRow>
-            <ControlledTextField
-              control={control}
-              name="overtime_min"
-              label="Overtime"
-              {...MINUTES_PROPS}
-            />
-            <ControlledTextField
-              control={control}
-              name="travel_min"
-              label="Travel"
-              {...MINUTES_PROPS}
-            />
-          </FieldRow>
-          <AppText variant="caption" tone="secondary">
-            Both are part of the hours above. The rest counts as standard time.
-          </AppText>
+          <ExtendedHoursFields control={control} />
         </Card>
       )}
       <Card>

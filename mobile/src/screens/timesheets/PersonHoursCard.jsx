@@ -1,26 +1,15 @@
-import {
-  calculateWorkedMinutes,
-  canApproveEntry,
-  formatCount,
-  formatHours,
-  isEntryCounted,
-  summarizeWeek,
-} from "@threadmark/domain";
-import { sumBy } from "es-toolkit";
+import { formatCount, formatHours, isEntryCounted, summarizeWeek } from "@threadmark/domain";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
 import AppText from "../../components/ui/AppText.jsx";
 import Avatar from "../../components/ui/Avatar.jsx";
-import Button from "../../components/ui/Button.jsx";
 import Card from "../../components/ui/Card.jsx";
 import Icon from "../../components/ui/Icon.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
-import { useCommand } from "../../hooks/useCommand.js";
-import { useServices } from "../../hooks/useServices.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSiteOptions } from "../../hooks/useSiteOptions.js";
 import { SPACING, useAppTheme } from "../../styles/index.js";
+import ApproveButton from "./ApproveButton.jsx";
 import EntryRow from "./EntryRow.jsx";
 
 function describeEntries(entries) {
@@ -36,33 +25,15 @@ function describeEntries(entries) {
 }
 
 /** One person's week, which opens to show its shifts and, with extended timesheets, to approve them. */
-export default function PersonHoursCard({ person: { name, entries }, weekStart }) {
+export default function PersonHoursCard({
+  person: { name, entries, approvableEntries },
+  weekStart,
+}) {
   const { colors } = useAppTheme();
-  const { haptics } = useServices();
-  const { membership, company, timeZone, isReadOnly } = useSession();
+  const { timeZone } = useSession();
   const { getSiteName } = useSiteOptions();
-  const approval = useCommand("approveTimesheets");
   const [isExpanded, setIsExpanded] = useState(false);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const approvableEntries = entries.filter(
-    (entry) => !entry.sync_state && canApproveEntry(membership, company, entry),
-  );
-  const shiftCount = formatCount(approvableEntries.length, "shift");
   const dividerStyle = [styles.divider, { borderTopColor: colors.border }];
-
-  function handleDismiss() {
-    approval.clearError();
-    setIsConfirming(false);
-  }
-
-  async function handleApprove() {
-    const { error } = await approval.run({
-      timesheet_ids: approvableEntries.map((entry) => entry.id),
-    });
-    if (error) return;
-    haptics.signalSuccess();
-    setIsConfirming(false);
-  }
 
   return (
     <Card padded={false}>
@@ -90,25 +61,15 @@ export default function PersonHoursCard({ person: { name, entries }, weekStart }
             style={dividerStyle}
           />
         ))}
-      {isExpanded && !isReadOnly && approvableEntries.length > 0 && (
+      {isExpanded && approvableEntries.length > 0 && (
         <View style={[dividerStyle, styles.approval]}>
-          <Button
-            label={`Approve ${shiftCount}`}
-            icon="check"
-            onPress={() => setIsConfirming(true)}
+          <ApproveButton
+            variant="outline"
+            label={`Approve ${formatCount(approvableEntries.length, "shift")}`}
+            entries={approvableEntries}
           />
         </View>
       )}
-      <ConfirmDialog
-        visible={isConfirming && approvableEntries.length > 0}
-        title={`Approve ${shiftCount}?`}
-        message={`This locks ${formatHours(sumBy(approvableEntries, calculateWorkedMinutes))} hours of ${name}'s for payroll. They cannot be changed afterwards.`}
-        confirmLabel="Approve"
-        busy={approval.isRunning}
-        error={approval.error}
-        onConfirm={handleApprove}
-        onDismiss={handleDismiss}
-      />
     </Card>
   );
 }

@@ -1,40 +1,14 @@
-import { formatHours, WEEKDAY_NAMES } from "@threadmark/domain";
+import { formatHours } from "@threadmark/domain";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../components/ui/AppText.jsx";
 import DetailItem from "../../components/ui/DetailItem.jsx";
-import { SPACING, useAppTheme } from "../../styles/index.js";
+import { SPACING } from "../../styles/index.js";
+import WeekChart from "./WeekChart.jsx";
 
-const BAR_HEIGHT = 64;
-const MIN_SCALE_MINUTES = 8 * 60;
 const HOUR_KINDS = { standard_min: "Standard", overtime_min: "Overtime", travel_min: "Travel" };
-
-function DayBar({ day, dayName, scaleMinutes, isToday }) {
-  const { colors, tones } = useAppTheme();
-  const hours = formatHours(day.worked_min);
-  const height = (BAR_HEIGHT * day.worked_min) / scaleMinutes;
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
-  return (
-    <View accessible role="img" aria-label={`${dayName}, ${hours} hours`} style={styles.day}>
-      <AppText variant="caption" tone="secondary" {...textProps}>
-        {day.worked_min > 0 ? hours : "–"}
-      </AppText>
-      <View style={[styles.track, { backgroundColor: colors.track }]}>
-        <View style={{ height, backgroundColor: tones.primary.accent }} />
-      </View>
-      <AppText
-        variant={isToday ? "captionStrong" : "caption"}
-        tone={isToday ? "primary" : "secondary"}
-        {...textProps}
-      >
-        {dayName.slice(0, 3)}
-      </AppText>
-    </View>
-  );
-}
 
 /** `summary` is from `summarizeWeek`. */
 export default function WeekSummary({ summary, today, isExtended }) {
-  const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...summary.days.map((day) => day.worked_min));
   return (
     <>
       <View accessible style={styles.total}>
@@ -43,17 +17,7 @@ export default function WeekSummary({ summary, today, isExtended }) {
           Weekly total
         </AppText>
       </View>
-      <View style={styles.days}>
-        {summary.days.map((day, dayIndex) => (
-          <DayBar
-            key={day.date}
-            day={day}
-            dayName={WEEKDAY_NAMES[dayIndex]}
-            scaleMinutes={scaleMinutes}
-            isToday={day.date === today}
-          />
-        ))}
-      </View>
+      <WeekChart days={summary.days} today={today} />
       {isExtended && (
         <View style={styles.kinds}>
           {Object.entries(HOUR_KINDS).map(([field, label]) => (
@@ -69,15 +33,6 @@ export default function WeekSummary({ summary, today, isExtended }) {
 
 const styles = StyleSheet.create({
   total: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACING.sm },
-  days: { flexDirection: "row" },
-  day: { flex: 1, alignItems: "center", gap: SPACING.xs },
-  track: {
-    width: 24,
-    height: BAR_HEIGHT,
-    justifyContent: "flex-end",
-    borderRadius: 6,
-    overflow: "hidden",
-  },
   kinds: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
   kind: { flexGrow: 1 },
 });

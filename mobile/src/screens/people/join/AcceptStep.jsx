@@ -3,7 +3,6 @@ import { useNavigation } from "@react-navigation/native";
 import { buildJoinSchema, getErrorMessage, ROLE_LABELS } from "@threadmark/domain";
 import { mapValues } from "es-toolkit";
 import { useForm } from "react-hook-form";
-import ControlledTextField from "../../../components/inputs/ControlledTextField.jsx";
 import Avatar from "../../../components/ui/Avatar.jsx";
 import Badge from "../../../components/ui/Badge.jsx";
 import Button from "../../../components/ui/Button.jsx";
@@ -16,7 +15,7 @@ import SectionHeading from "../../../components/ui/SectionHeading.jsx";
 import { useSession } from "../../../hooks/useSession.js";
 import { ROUTES } from "../../../navigation/routeNames.js";
 import { useDiscardPrompt } from "../../shared/useDiscardPrompt.jsx";
-import { ACCOUNT_FIELD_PROPS } from "../accountFields.js";
+import AccountFields from "../AccountFields.jsx";
 import CommandFooter from "../CommandFooter.jsx";
 
 export default function AcceptStep({ invitation, join, ...screenProps }) {
@@ -62,14 +61,7 @@ export default function AcceptStep({ invitation, join, ...screenProps }) {
         <SectionHeading title={has_account ? "Your account" : "Create your account"} />
         <Card>
           <DetailItem label="E-mail" value={email} />
-          {Object.keys(schema.shape).map((name) => (
-            <ControlledTextField
-              key={name}
-              control={control}
-              name={name}
-              {...ACCOUNT_FIELD_PROPS[name]}
-            />
-          ))}
+          <AccountFields control={control} schema={schema} />
         </Card>
         {needsCurrentPassword && (
           <Button

@@ -2,9 +2,8 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { mapValues } from "es-toolkit";
 import { useForm } from "react-hook-form";
 import FormDialog from "../../../components/dialogs/FormDialog.jsx";
-import ControlledTextField from "../../../components/inputs/ControlledTextField.jsx";
 import { useToast } from "../../../components/ui/useToast.js";
-import { ACCOUNT_FIELD_PROPS } from "../accountFields.js";
+import AccountFields from "../AccountFields.jsx";
 
 /** A field for each key of `schema`. `action`, as from `useAction`, is run with their values. */
 export default function AccountFormDialog({
@@ -47,14 +46,7 @@ export default function AccountFormDialog({
       onDismiss={handleDismiss}
       {...dialogProps}
     >
-      {Object.keys(schema.shape).map((name) => (
-        <ControlledTextField
-          key={name}
-          control={control}
-          name={name}
-          {...ACCOUNT_FIELD_PROPS[name]}
-        />
-      ))}
+      <AccountFields control={control} schema={schema} />
     </FormDialog>
   );
 }

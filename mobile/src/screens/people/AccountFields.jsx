@@ -1,5 +1,6 @@
-/** TextField's props for the fields of an account, by name. */
-export const ACCOUNT_FIELD_PROPS = {
+import ControlledTextField from "../../components/inputs/ControlledTextField.jsx";
+
+const FIELD_PROPS = {
   display_name: {
     label: "Your name",
     help: "It appears on the records that you make.",
@@ -14,3 +15,10 @@ export const ACCOUNT_FIELD_PROPS = {
     autoComplete: "new-password",
   },
 };
+
+/** A text field for each key of `schema`. */
+export default function AccountFields({ control, schema }) {
+  return Object.keys(schema.shape).map((name) => (
+    <ControlledTextField key={name} control={control} name={name} {...FIELD_PROPS[name]} />
+  ));
+}
