@@ -3,6 +3,7 @@ import {
   formatInvitationCode,
   INVITATION_CODE_ALPHABET,
   INVITATION_CODE_LENGTH,
+  isInvitationExpired,
   normalizeInvitationCode,
 } from "./invitations.js";
 
@@ -26,4 +27,13 @@ test("every formatted code is read back", () => {
     fc.property(codes, (code) => normalizeInvitationCode(formatInvitationCode(code)) === code),
     { seed: 1 },
   );
+});
+
+test("a guest's invitation expires with the access that it offers", () => {
+  const invitation = {
+    expires_at: "2027-01-17T09:00:00.000Z",
+    access_ends_at: "2027-01-12T00:00:00.000Z",
+  };
+
+  expect(isInvitationExpired(invitation, "2027-01-13T09:00:00.000Z")).toBe(true);
 });

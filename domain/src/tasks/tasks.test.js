@@ -5,6 +5,7 @@ import {
   getNewTaskFormValues,
   getTaskFormValues,
   groupTasksByDueDate,
+  hasFutureReminder,
   REMINDER_OPTIONS,
 } from "./index.js";
 
@@ -56,6 +57,15 @@ test("an overdue task can be edited without changing its past reminder", () => {
   const values = buildFormValues({ due_date: "2027-05-01" });
 
   expect(createTaskFormSchema({ ...CLOCK, task }).parse(values).remind_at).toBe(task.remind_at);
+});
+
+test.each([
+  ["open", true],
+  ["done", false],
+])("a task that is %s keeps its future reminder: %s", (state, expected) => {
+  const task = { state, remind_at: "2027-06-02T15:00:00.000Z" };
+
+  expect(hasFutureReminder(task, CLOCK.now)).toBe(expected);
 });
 
 test("a saved task reopens with the same date, time and reminder all year", () => {

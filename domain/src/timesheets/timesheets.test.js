@@ -162,12 +162,18 @@ describe("validateTimesheetEntry", () => {
     ["was left open days ago", buildEntry("2027-01-05 06:00", null), null],
     ["lasts over 24 hours", buildEntry("2027-01-09 08:00", "2027-01-10 08:01"), "shift_too_long"],
     [
-      "has more overtime than work",
-      buildEntry("2027-01-09 08:00", "2027-01-09 09:00", { overtime_min: 61 }),
+      "has more overtime than work after its break",
+      buildEntry("2027-01-09 08:00", "2027-01-09 09:00", { break_min: 15, overtime_min: 46 }),
       "extra_hours_too_long",
     ],
   ])("an entry that %s", (_name, entry, expectedCode) => {
     expect(validateTimesheetEntry(entry, [morning, entry])).toBe(expectedCode);
+  });
+
+  test("an entry can take the hours of a removed one", () => {
+    const entry = buildEntry("2027-01-08 09:00", "2027-01-08 13:00");
+
+    expect(validateTimesheetEntry(entry, [{ ...morning, archived: true }, entry])).toBeNull();
   });
 });
 
