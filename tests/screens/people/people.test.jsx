@@ -205,7 +205,7 @@ describe("drawing access and credits", () => {
     const { company, drawing, admin } = scenario;
     await writeDocument("drawings", { id: drawing.id, expires_at: getInstantInDays(3) });
     const phone = await openScreen(admin, "Credits");
-    await pressButton("Extend General arrangement");
+    await pressButton(/^Extend General arrangement \(.+, .+\)$/);
     await screen.findByText("New expiry");
     phone.proxy.setMode("responses_lost");
     await pressInDialog("Extend");

@@ -5,16 +5,16 @@ import Button from "../../components/ui/Button.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
 import { useNow } from "../../hooks/useClock.js";
 import { useSession } from "../../hooks/useSession.js";
-import { useSiteHierarchy } from "../../hooks/useSiteHierarchy.js";
 import { SPACING } from "../../styles/index.js";
 import { EXPIRY_APPEARANCE } from "./expiryAppearance.js";
+import { useDrawingLabel } from "./useDrawingLabel.js";
 
 export default function ExpiringDrawingRow({ drawing, onExtend }) {
   const { timeZone, isReadOnly } = useSession();
-  const { building, floor } = useSiteHierarchy(drawing);
+  const { location, fullName } = useDrawingLabel(drawing);
   const now = useNow();
   return (
-    <ListRow overline={building && floor && `${building.name}, ${floor.name}`} title={drawing.name}>
+    <ListRow overline={location} title={drawing.name}>
       <View style={styles.status}>
         <Badge
           {...EXPIRY_APPEARANCE[getExpiryState(drawing, now)]}
@@ -25,7 +25,7 @@ export default function ExpiringDrawingRow({ drawing, onExtend }) {
             compact
             variant="outline"
             label="Extend"
-            accessibilityLabel={`Extend ${drawing.name}`}
+            accessibilityLabel={`Extend ${fullName}`}
             onPress={() => onExtend(drawing)}
           />
         )}

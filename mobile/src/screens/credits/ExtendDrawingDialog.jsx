@@ -13,11 +13,13 @@ import { useCommand } from "../../hooks/useCommand.js";
 import { useCreditBalance } from "../../hooks/useCredits.js";
 import { useServices } from "../../hooks/useServices.js";
 import { useSession } from "../../hooks/useSession.js";
+import { useDrawingLabel } from "./useDrawingLabel.js";
 
 function OpenExtendDialog({ drawing, extension, onDismiss }) {
   const { timeZone } = useSession();
   const { haptics } = useServices();
   const { credits } = useCreditBalance();
+  const { fullName } = useDrawingLabel(drawing);
   const now = useNow();
   const showToast = useToast();
 
@@ -47,7 +49,7 @@ function OpenExtendDialog({ drawing, extension, onDismiss }) {
     <ConfirmDialog
       visible
       title={`Extend by ${EXTENSION_DAYS} days?`}
-      message={`This spends 1 credit on ${drawing.name}.`}
+      message={`This spends 1 credit on ${fullName}.`}
       confirmLabel="Extend"
       busy={extension.isRunning}
       error={extension.error}

@@ -34,7 +34,7 @@ function describeVersion({ uploaded_by_name, uploaded_at, expiry_date }, timeZon
 export default function DocumentDetailScreen({ navigation, route }) {
   const { document_id } = route.params;
   const { timeZone } = useSession();
-  const { documents, sites, list } = useDocuments();
+  const { documents, list } = useDocuments();
   const kept = useKeptDocuments(documents);
   const file = useFileOpener();
   const archiving = useCommand("setDocumentArchived");
@@ -156,7 +156,7 @@ export default function DocumentDetailScreen({ navigation, route }) {
       {isEditing && (
         <EditDocumentDialog
           document={document}
-          sites={sites}
+
           onDismiss={() => setIsEditing(false)}
         />
       )}

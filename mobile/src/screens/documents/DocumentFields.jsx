@@ -1,6 +1,5 @@
 import {
   canCategoryExpire,
-  compareText,
   DOCUMENT_CATEGORIES,
   DOCUMENT_CATEGORY_LABELS,
   isCompanyAdmin,
@@ -12,6 +11,7 @@ import DateTimeField from "../../components/inputs/DateTimeField.jsx";
 import SelectField from "../../components/inputs/SelectField.jsx";
 import { WHOLE_COMPANY_LABEL } from "../../hooks/useDocuments.js";
 import { useSession } from "../../hooks/useSession.js";
+import { useSiteOptions } from "../../hooks/useSiteOptions.js";
 import { CATEGORY_ICONS } from "./documentAppearance.js";
 
 const CATEGORY_OPTIONS = DOCUMENT_CATEGORIES.map((value) => ({
@@ -20,23 +20,17 @@ const CATEGORY_OPTIONS = DOCUMENT_CATEGORIES.map((value) => ({
   icon: CATEGORY_ICONS[value],
 }));
 
-function listSiteOptions(membership, sites, selectedSiteId) {
-  const siteOptions = sites
-    .filter((site) => !site.archived || site.id === selectedSiteId)
-    .map((site) => ({ value: site.id, label: site.name }))
-    .sort((left, right) => compareText(left.label, right.label));
-  const companyOption = {
-    value: null,
-    label: WHOLE_COMPANY_LABEL,
-    description: "Everyone with access to documents",
-  };
-  return isCompanyAdmin(membership) ? [companyOption, ...siteOptions] : siteOptions;
-}
+const WHOLE_COMPANY_OPTION = {
+  value: null,
+  label: WHOLE_COMPANY_LABEL,
+  description: "Everyone with access to documents",
+};
 
 /** The fields of `documentDetailsSchema`. A new version, `isReplacing`, changes only the expiry. */
-export default function DocumentFields({ control, sites, isReplacing = false }) {
+export default function DocumentFields({ control, isReplacing = false }) {
   const { membership } = useSession();
   const [category, siteId] = useWatch({ control, name: ["category", "site_id"] });
+  const sites = useSiteOptions(siteId);
   return (
     <>
       {!isReplacing && (
@@ -59,7 +53,9 @@ export default function DocumentFields({ control, sites, isReplacing = false }) 
             control={control}
             name="site_id"
             label="Site"
-            options={listSiteOptions(membership, sites, siteId)}
+            options={
+              isCompanyAdmin(membership) ? [WHOLE_COMPANY_OPTION, ...sites.options] : sites.options
+            }
           />
         </>
       )}

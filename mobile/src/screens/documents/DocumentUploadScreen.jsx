@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import {
+  canCategoryExpire,
   documentDetailsSchema,
   formatByteCount,
   isCompanyAdmin,
@@ -7,6 +8,7 @@ import {
   suggestTitle,
 } from "@threadmark/domain";
 import { useForm } from "react-hook-form";
+import Card from "../../components/ui/Card.jsx";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
 import { useDocuments } from "../../hooks/useDocuments.js";
 import { useDocumentSubmission } from "../../hooks/useDocumentSubmission.js";
@@ -30,10 +32,11 @@ function getDefaultValues(membership, { title = "", category, site_id }) {
 export default function DocumentUploadScreen({ navigation, route }) {
   const { document_id, defaults = {} } = route.params ?? {};
   const { membership } = useSession();
-  const { documents, sites } = useDocuments();
+  const { documents } = useDocuments();
   const submission = useDocumentSubmission(document_id);
   const { file, picking } = submission;
   const document = documents.find(({ id }) => id === document_id);
+  const hasFields = !document || canCategoryExpire(document.category);
   const { control, handleSubmit, setValue, getValues } = useForm({
     resolver: zodResolver(documentDetailsSchema),
     defaultValues: getDefaultValues(membership, document ?? defaults),
@@ -75,9 +78,10 @@ export default function DocumentUploadScreen({ navigation, route }) {
           disabled={submission.isRunning}
           onChoose={handleChoose}
         />
-
-        {file && (
-          <DocumentFields control={control} sites={sites} isReplacing={Boolean(document_id)} />
+        {file && hasFields && (
+          <Card>
+            <DocumentFields control={control} isReplacing={Boolean(document_id)} />
+          </Card>
         )}
       </ScrollBody>
     </AppScreen>

@@ -5,7 +5,7 @@ import FormDialog from "../../components/dialogs/FormDialog.jsx";
 import { useCommand } from "../../hooks/useCommand.js";
 import DocumentFields from "./DocumentFields.jsx";
 
-export default function EditDocumentDialog({ document, sites, onDismiss }) {
+export default function EditDocumentDialog({ document, onDismiss }) {
   const command = useCommand("updateDocument");
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(documentDetailsSchema),
@@ -27,7 +27,7 @@ export default function EditDocumentDialog({ document, sites, onDismiss }) {
       onSubmit={handleSubmit(handleSave)}
       onDismiss={onDismiss}
     >
-      <DocumentFields control={control} sites={sites} />
+      <DocumentFields control={control} />
     </FormDialog>
   );
 }

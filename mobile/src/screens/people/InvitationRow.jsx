@@ -21,7 +21,7 @@ export default function InvitationRow({ invitation, onOpen }) {
       <Badge
         icon="clock-outline"
         tone={isExpired ? "warning" : "primary"}
-        label={isExpired ? "Code expired" : `Code expires ${expiryDate}`}
+        label={isExpired ? "Code expired" : `Expires ${expiryDate}`}
       />
     </ListRow>
   );

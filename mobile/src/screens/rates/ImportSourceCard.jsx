@@ -1,9 +1,10 @@
-import { formatByteCount, hasRequiredColumns } from "@threadmark/domain";
+import { formatByteCount, getErrorMessage, hasRequiredColumns } from "@threadmark/domain";
 import { mapValues } from "es-toolkit";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import SelectField from "../../components/inputs/SelectField.jsx";
 import AppText from "../../components/ui/AppText.jsx";
+import Banner from "../../components/ui/Banner.jsx";
 import Button from "../../components/ui/Button.jsx";
 import Card from "../../components/ui/Card.jsx";
 import IconTile from "../../components/ui/IconTile.jsx";
@@ -15,6 +16,7 @@ const COLUMN_LABELS = {
   unit: "Unit column",
   unit_price: "Price column",
 };
+const MAX_SAMPLE_LENGTH = 40;
 const NO_UNIT_OPTION = { value: null, label: "None" };
 
 /** A, B … Z, AA: a column's name in a spreadsheet. */
@@ -23,11 +25,14 @@ function formatColumnName(index) {
   return index < 26 ? letter : formatColumnName(Math.floor(index / 26) - 1) + letter;
 }
 
+const truncateSample = (sample) =>
+  sample.length > MAX_SAMPLE_LENGTH ? `${sample.slice(0, MAX_SAMPLE_LENGTH)}…` : sample;
+
 function buildColumnOption({ index, title, samples }) {
   return {
     value: index,
     label: [`Column ${formatColumnName(index)}`, title].filter(Boolean).join(": "),
-    description: samples.join(" · "),
+    description: samples.map(truncateSample).join(" · "),
   };
 }
 
@@ -84,6 +89,14 @@ export default function ImportSourceCard({ rateImport }) {
           value={preview.sheet_index}
           disabled={isBusy}
           onChange={rateImport.chooseSheet}
+        />
+      )}
+      {preview && !hasRequiredColumns(columnIndexes) && (
+        <Banner
+          rounded
+          tone="primary"
+          icon="table-column"
+          message={getErrorMessage({ code: "rate_columns_required" })}
         />
       )}
       {showsColumns && (

@@ -1,14 +1,11 @@
-import { getErrorMessage, hasRequiredColumns, isNetworkError } from "@threadmark/domain";
-import Banner from "../../components/ui/Banner.jsx";
+import { getErrorMessage, isNetworkError } from "@threadmark/domain";
 import EmptyState from "../../components/ui/EmptyState.jsx";
 import SkeletonList from "../../components/ui/SkeletonList.jsx";
 
 const RETRYABLE_CODES = ["connection_required", "server_error"];
 
 /** What stands between the admin and a preview, if anything does. */
-export default function ImportStatus({
-  rateImport: { file, reading, picking, readAgain, columnIndexes },
-}) {
+export default function ImportStatus({ rateImport: { file, reading, picking, readAgain } }) {
   const pickAction = { icon: "file-search-outline", onPress: () => picking.run() };
   if (!file) {
     return (
@@ -39,13 +36,5 @@ export default function ImportStatus({
       />
     );
   }
-  if (hasRequiredColumns(columnIndexes)) return null;
-  return (
-    <Banner
-      rounded
-      tone="primary"
-      icon="table-column"
-      message={getErrorMessage({ code: "rate_columns_required" })}
-    />
-  );
+  return null;
 }

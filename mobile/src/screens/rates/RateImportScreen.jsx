@@ -12,6 +12,14 @@ import ImportSourceCard from "./ImportSourceCard.jsx";
 import ImportStatus from "./ImportStatus.jsx";
 import ImportSummary, { listPreviewGroups } from "./ImportSummary.jsx";
 
+function describeImport({ added_count, changed_count, retired_count }) {
+  const counts = { added: added_count, changed: changed_count, retired: retired_count };
+  return Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([action, count]) => `${formatCount(count, "rate")} ${action}`)
+    .join(", ");
+}
+
 export default function RateImportScreen({ navigation }) {
   const showToast = useToast();
   const rateImport = useRateImport();
@@ -33,8 +41,7 @@ export default function RateImportScreen({ navigation }) {
   async function handleConfirm() {
     const { result } = await confirmation.run({ retiresMissing });
     if (!result) return;
-    const { added_count, changed_count, retired_count } = result;
-    showToast(`Imported: ${added_count} new, ${changed_count} changed, ${retired_count} retired`);
+    showToast(describeImport(result));
     if (navigation.isFocused()) navigation.goBack();
   }
 

@@ -1,6 +1,7 @@
 import { recentNotificationsQuery } from "@threadmark/api";
 import { formatDateTime, getErrorMessage, REMINDER_OPTIONS } from "@threadmark/domain";
 import { orderBy } from "es-toolkit";
+import { StyleSheet, View } from "react-native";
 import SelectField from "../../components/inputs/SelectField.jsx";
 import SwitchRow from "../../components/inputs/SwitchRow.jsx";
 import Button from "../../components/ui/Button.jsx";
@@ -15,6 +16,7 @@ import {
   useReminderPreferences,
 } from "../../hooks/useReminderSettings.js";
 import { useSession } from "../../hooks/useSession.js";
+import { SPACING } from "../../styles/index.js";
 import AppScreen from "../shared/AppScreen.jsx";
 import { TASK_ROUTES } from "./routeNames.js";
 
@@ -39,18 +41,22 @@ function PermissionCard() {
     );
   }
   return (
-    <ListRow
-      icon="bell-off-outline"
-      iconTone="warning"
-      title="Notifications are off"
-      subtitle="Threadmark uses them only to remind you of your tasks."
-    >
-      <Button
-        compact
-        label={permission.canAskAgain ? "Allow notifications" : "Open settings"}
-        onPress={enable}
+    <Card padded={false}>
+      <ListRow
+        plain
+        icon="bell-off-outline"
+        iconTone="warning"
+        title="Notifications are off"
+        subtitle="Threadmark uses them only to remind you of your tasks."
       />
-    </ListRow>
+      <View style={styles.action}>
+        <Button
+          compact
+          label={permission.canAskAgain ? "Allow notifications" : "Open settings"}
+          onPress={enable}
+        />
+      </View>
+    </Card>
   );
 }
 
@@ -102,3 +108,7 @@ export default function NotificationSettingsScreen({ navigation }) {
     </AppScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+});

@@ -49,7 +49,7 @@ function TemplateEditor({ navigation, draft, onEdit, onClose }) {
   return (
     <AppScreen
       title={template_family_id ? "Edit template" : "New template"}
-      subtitle={draft.is_edited ? "Saved, not published" : "Not published"}
+      subtitle={draft.is_edited ? "Saved, not published" : "No changes yet"}
       actions={[
         draft.is_edited && {
           label: "Discard",

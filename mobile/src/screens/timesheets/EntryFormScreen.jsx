@@ -25,6 +25,11 @@ import FormScreen from "../shared/FormScreen.jsx";
 import ExtendedHoursFields from "./ExtendedHoursFields.jsx";
 import MinutesField from "./MinutesField.jsx";
 
+function suggestSiteId(siteOptions, latestSiteId) {
+  if (siteOptions.length === 1) return siteOptions[0].value;
+  return siteOptions.some((option) => option.value === latestSiteId) ? latestSiteId : null;
+}
+
 /** Edits `entry`, or adds one on `date` with `site_id` suggested. */
 export default function EntryFormScreen({ route }) {
   const { entry, date, site_id } = route.params;
@@ -33,10 +38,9 @@ export default function EntryFormScreen({ route }) {
   const today = useToday();
   const sites = useSiteOptions(entry?.site_id);
   const { createEntry, updateEntry } = useTimesheetActions();
-  const suggestedSiteId = sites.options.some((option) => option.value === site_id) ? site_id : null;
   const defaultValues = entry
     ? getEntryFormValues(entry, timeZone)
-    : getNewEntryFormValues({ date, site_id: suggestedSiteId });
+    : getNewEntryFormValues({ date, site_id: suggestSiteId(sites.options, site_id) });
   const [startDate, setStartDate] = useState(defaultValues.start_date);
   const { entries } = useOwnTimesheets(startDate, addCalendarDays(startDate, 1));
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);

@@ -6,8 +6,9 @@ import { SPACING, useAppTheme } from "../../styles/index.js";
 
 const BAR_HEIGHT = 64;
 const MIN_SCALE_MINUTES = 8 * 60;
-// The narrowest window, at the default text size, in which "10.25" fits each of seven columns.
-const MIN_COLUMNS_WIDTH = 320;
+// Seven columns of "10.25" fit a 320 dp window at the default text size. A team's totals are longer.
+const MIN_LABEL_LENGTH = 5;
+const WINDOW_WIDTH_PER_CHARACTER = 64;
 
 function DayColumn({ name, hours, fraction, nameProps }) {
   const { colors, tones } = useAppTheme();
@@ -43,7 +44,9 @@ function DayRow({ name, hours, fraction, nameProps }) {
 /** A bar for each of `summarizeWeek`'s `days`: columns, or rows when the text is too large for them. */
 export default function WeekChart({ days, today }) {
   const { width, fontScale } = useWindowDimensions();
-  const hasColumns = width >= MIN_COLUMNS_WIDTH * fontScale;
+  const labelLengths = days.map((day) => formatHours(day.worked_min).length);
+  const labelLength = Math.max(MIN_LABEL_LENGTH, ...labelLengths);
+  const hasColumns = width >= labelLength * WINDOW_WIDTH_PER_CHARACTER * fontScale;
   const DayBar = hasColumns ? DayColumn : DayRow;
   const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...days.map((day) => day.worked_min));
   return (

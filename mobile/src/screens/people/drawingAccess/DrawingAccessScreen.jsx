@@ -36,7 +36,7 @@ function getEmptyState({ drawings, searchText, inviteAction }) {
     icon: "account-hard-hat-outline",
     title: "No operatives on this site",
     message: inviteAction
-      ? "Invite an operative, then give them their drawings here."
+      ? "People that you invite appear here once they have joined. Then give them their drawings."
       : "Ask a company admin to add operatives to this site.",
     action: inviteAction,
   };
@@ -70,7 +70,7 @@ export default function DrawingAccessScreen({ navigation, route }) {
         tone="primary"
         icon="floor-plan"
         title={`${formatCount(drawings.length, "drawing")}.`}
-        message="Operatives open only the drawings that you grant, so grant new uploads too. This site's admins and guests see them all."
+        message="Operatives need a grant for each, and for later uploads. The site's admins and guests do not."
       />
       {grantable.length >= MIN_SEARCHABLE_OPERATIVE_COUNT && (
         <SearchField label="Search operatives" value={searchText} onChangeText={setSearchText} />
