@@ -1,5 +1,5 @@
 import { templatesQuery } from "@threadmark/api";
-import { canEditPins, isDrawingExpired } from "@threadmark/domain";
+import { canEditPins, isDrawingExpired, isDrawingInUse } from "@threadmark/domain";
 import { useNow } from "./useClock.js";
 import { useDrawingPins } from "./useDrawingPins.js";
 import { combineLists, useList } from "./useList.js";
@@ -10,7 +10,7 @@ import { useSiteHierarchy } from "./useSiteHierarchy.js";
 function getRestrictionCode({ session, pin, drawing, now }) {
   if (session.isReadOnly) return "subscription_lapsed";
   if (!canEditPins(session.membership, pin)) return "permission_denied";
-  if (pin.archived || drawing?.archived || drawing?.has_archived_parent) return "pin_is_archived";
+  if (pin.archived || (drawing && !isDrawingInUse(drawing))) return "pin_is_archived";
   return drawing && isDrawingExpired(drawing, now) ? "drawing_expired" : null;
 }
 

@@ -1,4 +1,4 @@
-import { canEditPins, isDrawingExpired } from "@threadmark/domain";
+import { canEditPins, isDrawingExpired, isDrawingInUse } from "@threadmark/domain";
 import { partition } from "es-toolkit";
 import { useCallback, useState } from "react";
 import { useNow } from "../../hooks/useClock.js";
@@ -24,8 +24,7 @@ export function useRoundCandidates(scope) {
   const scopeDrawings = siteDrawings.filter(
     (drawing) =>
       SCOPE_FIELDS.every((field) => !scope[field] || drawing[field] === scope[field]) &&
-      !drawing.archived &&
-      !drawing.has_archived_parent &&
+      isDrawingInUse(drawing) &&
       canEditPins(membership, drawing),
   );
   const [expiredDrawings, drawings] = partition(scopeDrawings, (drawing) =>

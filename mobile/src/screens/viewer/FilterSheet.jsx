@@ -1,11 +1,4 @@
-import {
-  DISCIPLINE_LABELS,
-  DISCIPLINES,
-  DUE_SOON_DAYS,
-  EMPTY_PIN_FILTER,
-  formatCount,
-  PIN_STATUSES,
-} from "@threadmark/domain";
+import { DUE_SOON_DAYS, EMPTY_PIN_FILTER, formatCount, PIN_STATUSES } from "@threadmark/domain";
 import { xor } from "es-toolkit";
 import { View } from "react-native";
 import BottomSheet from "../../components/dialogs/BottomSheet.jsx";
@@ -16,6 +9,7 @@ import Button from "../../components/ui/Button.jsx";
 import ButtonRow from "../../components/ui/ButtonRow.jsx";
 import SegmentedControl from "../../components/ui/SegmentedControl.jsx";
 import { STATUS_APPEARANCE } from "../../styles/index.js";
+import { listDisciplineOptions } from "../pins/listDisciplineOptions.js";
 
 const DUE_OPTIONS = [
   { value: "any", label: "Any" },
@@ -45,10 +39,7 @@ function CheckboxGroup({ label, options, values, onChange }) {
 }
 
 export default function FilterSheet({ pins, filter, matchCount, onChange, onDismiss }) {
-  const usedDisciplines = new Set(pins.map((pin) => pin.discipline));
-  const disciplineOptions = DISCIPLINES.filter((value) => usedDisciplines.has(value)).map(
-    (value) => ({ value, label: DISCIPLINE_LABELS[value] }),
-  );
+  const disciplineOptions = listDisciplineOptions(pins);
   const archivedCount = pins.filter((pin) => pin.archived).length;
   const createSetter = (field) => (value) => onChange({ ...filter, [field]: value });
 
