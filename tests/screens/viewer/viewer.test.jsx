@@ -81,10 +81,26 @@ describe("dropping a pin", () => {
     expect(await screen.findByText("New pin FD-402")).toBeOnTheScreen();
   });
 
+  test("the list and the menu are withheld while a pin is being placed", async () => {
+    const { drawing } = await openDrawing();
+    await tapPlan(drawing, CENTER);
+    await findButton("Cancel");
+    expect(queryButton("Show list")).not.toBeOnTheScreen();
+    expect(queryButton("More options")).not.toBeOnTheScreen();
+  });
+
   test("a guest's tap does nothing", async () => {
     const { drawing } = await openDrawing({ role: "guest" });
     await tapPlan(drawing, CENTER);
     expect(screen.queryByTestId("plan-panel")).not.toBeOnTheScreen();
+  });
+
+  test("a subscription that lapses withdraws Drop a pin", async () => {
+    const { company } = await openDrawing();
+    await findButton("Drop a pin");
+    await writeDocument("companies", { ...company, subscription_status: "lapsed" });
+    await waitFor(() => expect(queryButton("Drop a pin")).not.toBeOnTheScreen());
+    expect(listMarkerNames()).toHaveLength(2);
   });
 
   test("an expired drawing takes no pin and no history, and stays readable", async () => {
@@ -190,6 +206,14 @@ describe("finding a pin", () => {
     expect(within(await screen.findByTestId("plan-panel")).getByText("FD-402")).toBeOnTheScreen();
   });
 
+  test("Open on a search result opens its pin", async () => {
+    await openDrawing();
+    await pressButton("Search");
+    await typeInto("Search pins", "bin");
+    await pressButton("Open FD-402");
+    expect(await screen.findByRole("heading", { name: "FD-402" })).toBeOnTheScreen();
+  });
+
   test("pins at one position open a chooser", async () => {
     const { drawing } = await openDrawing({ pins: DOORS.map((door) => ({ ...door, ...CENTER })) });
     await tapPlan(drawing, CENTER);
@@ -216,6 +240,14 @@ describe("finding a pin", () => {
     fireEvent.press(await screen.findByRole("radio", { name: "Floor 5" }));
     await layOutPlan();
     await waitFor(() => expect(listMarkerNames()).toEqual(["FD-501, Not inspected"]));
+  });
+
+  test("a round started under a filter holds only the filtered pins", async () => {
+    await openDrawing({ pins: [DOORS[0], { ...DOORS[1], status: "defect" }] });
+    await pressButton("Defects 1");
+    await chooseMenuItem("Start a round");
+    await pressButton("Start with 1 pin");
+    expect(await screen.findByText("FD-402 · 0 of 1 done")).toBeOnTheScreen();
   });
 
   test("a round shows its progress and its next pin", async () => {

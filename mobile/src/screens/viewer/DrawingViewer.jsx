@@ -19,6 +19,7 @@ import { listDrawingMenuItems } from "./listDrawingMenuItems.js";
 import PinList from "./PinList.jsx";
 import PlanView from "./PlanView.jsx";
 import { useFocusedValue } from "./useFocusedValue.js";
+import { usePlanSelection } from "./usePlanSelection.js";
 import { useViewerRound } from "./useViewerRound.js";
 
 export default function DrawingViewer({ hierarchy, params }) {
@@ -31,6 +32,7 @@ export default function DrawingViewer({ hierarchy, params }) {
   const viewerRound = useViewerRound(drawing);
   const pinList = useDrawingPins(scope);
   const pins = useFocusedValue(pinList.rows);
+  const selection = usePlanSelection({ pins, params, permissions, viewerRound });
   const [filter, setFilter] = useState(EMPTY_PIN_FILTER);
   const [openDialog, setOpenDialog] = useState(null);
 
@@ -49,6 +51,18 @@ export default function DrawingViewer({ hierarchy, params }) {
 
   const locatePin = (pin) => navigation.replaceParams({ ...scope, focus_pin_id: pin.id });
 
+  const viewAction = isListShown
+    ? { icon: "floor-plan", label: "Show plan", onPress: () => showView(null) }
+    : { icon: "format-list-bulleted", label: "Show list", onPress: () => showView("list") };
+  const menuItems = listDrawingMenuItems({
+    drawing,
+    session,
+    permissions,
+    navigation,
+    hasPins: pins.some((pin) => !pin.archived),
+    onStartRound: () => setOpenDialog("round"),
+    onExtend: () => setOpenDialog("extend"),
+  });
   const viewProps = {
     drawing,
     pinList,
@@ -71,20 +85,9 @@ export default function DrawingViewer({ hierarchy, params }) {
       ]
         .filter(Boolean)
         .join(" · ")}
-      actions={[
-        isListShown
-          ? { icon: "floor-plan", label: "Show plan", onPress: () => showView(null) }
-          : { icon: "format-list-bulleted", label: "Show list", onPress: () => showView("list") },
-      ]}
-      menuItems={listDrawingMenuItems({
-        drawing,
-        session,
-        permissions,
-        navigation,
-        hasPins: pins.some((pin) => !pin.archived),
-        onStartRound: () => setOpenDialog("round"),
-        onExtend: () => setOpenDialog("extend"),
-      })}
+      // Selecting another pin would discard the one that is being placed.
+      actions={selection.isPlacingPin ? [] : [viewAction]}
+      menuItems={selection.isPlacingPin ? [] : menuItems}
       banner={
         <>
           <DrawingExpiryBanner drawing={drawing} />
@@ -100,6 +103,7 @@ export default function DrawingViewer({ hierarchy, params }) {
           {...viewProps}
           floor={floor}
           params={params}
+          selection={selection}
           permissions={permissions}
           viewerRound={viewerRound}
           onSearch={() => showView("search")}

@@ -35,6 +35,20 @@ function getEmptyState({ isSearching, isFiltered, onClearFilter }) {
   };
 }
 
+function RowButton({ pin, icon, label, onPress }) {
+  return (
+    <Button
+      variant="text"
+      icon={icon}
+      label={label}
+      maxFontScale={1.2}
+      accessibilityLabel={`${label} ${pin.asset_ref}`}
+      style={styles.rowButton}
+      onPress={() => onPress(pin)}
+    />
+  );
+}
+
 /** The filtered pins as a list. A search covers every pin of the drawing, whatever the filter. */
 export default function PinList({
   drawing,
@@ -70,14 +84,12 @@ export default function PinList({
       today={today}
       onPress={() => onOpenPin(pin)}
       action={
-        <Button
-          variant="text"
-          icon="crosshairs-gps"
-          label="Locate"
-          maxFontScale={1.2}
-          accessibilityLabel={`Locate ${pin.asset_ref}`}
-          onPress={() => handleLocate(pin)}
-        />
+        <View>
+          <RowButton pin={pin} icon="crosshairs-gps" label="Locate" onPress={handleLocate} />
+          {isSearching && (
+            <RowButton pin={pin} icon="arrow-right" label="Open" onPress={onOpenPin} />
+          )}
+        </View>
       }
     />
   );
@@ -116,5 +128,6 @@ export default function PinList({
 const styles = StyleSheet.create({
   controls: { gap: SPACING.sm, paddingTop: SPACING.md, paddingHorizontal: SPACING.gutter },
   filters: { flexDirection: "row", alignItems: "center" },
+  rowButton: { justifyContent: "flex-start" },
   chips: { flexGrow: 1, flexShrink: 1 },
 });

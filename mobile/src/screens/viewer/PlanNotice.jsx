@@ -41,7 +41,7 @@ function getNotice({
   return {
     icon: "gesture-tap",
     title: "No pins yet.",
-    message: canAdd && "Tap the plan to drop the first one.",
+    message: canAdd && "Tap the plan to drop one.",
   };
 }
 

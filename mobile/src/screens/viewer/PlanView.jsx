@@ -13,12 +13,12 @@ import PlanFileState from "./PlanFileState.jsx";
 import PlanNotice from "./PlanNotice.jsx";
 import QuickFilters from "./QuickFilters.jsx";
 import SelectedPinPanel from "./SelectedPinPanel.jsx";
-import { usePlanSelection } from "./usePlanSelection.js";
 
 export default function PlanView({
   drawing,
   floor,
   params,
+  selection,
   permissions,
   viewerRound,
   pinList,
@@ -34,8 +34,8 @@ export default function PlanView({
   const file = useFileUri(drawing.file_path);
   const [addedPinId, setAddedPinId] = useState(null);
   const [overlappingPins, setOverlappingPins] = useState(null);
-  const { mode, selectedPin, position, activePin, clearSelection, handlePressPlan } =
-    usePlanSelection({ pins, params, permissions, viewerRound });
+  const { mode, selectedPin, position, activePin, isPlacingPin, clearSelection, handlePressPlan } =
+    selection;
 
   useEffect(() => navigation.addListener("blur", () => setAddedPinId(null)), [navigation]);
 
@@ -92,8 +92,7 @@ export default function PlanView({
     );
   }
 
-  const canBrowse = !activePin?.is_provisional;
-  const canFilter = canBrowse && pins.length > 0;
+  const canFilter = !isPlacingPin && pins.length > 0;
   return (
     <>
       <ZoomablePlan
@@ -121,7 +120,7 @@ export default function PlanView({
             onChangeFilter={onChangeFilter}
           />
         }
-        isPlacingPin={!canBrowse}
+        isPlacingPin={isPlacingPin}
         panel={mode && renderPanel()}
         isFiltered={isFiltered}
         onDropPin={
@@ -131,7 +130,7 @@ export default function PlanView({
         }
         onSearch={canFilter && onSearch}
         onOpenFilters={canFilter && onOpenFilters}
-        onSwitchFloor={canBrowse && onSwitchFloor}
+        onSwitchFloor={!isPlacingPin && onSwitchFloor}
       />
       {overlappingPins && (
         <OverlapSheet

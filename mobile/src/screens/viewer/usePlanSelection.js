@@ -51,5 +51,6 @@ export function usePlanSelection({ pins, params, permissions, viewerRound }) {
     setTap({ pinId: selectedPin?.id, position: tappedPosition });
   }
 
-  return { mode, selectedPin, position, activePin, clearSelection, handlePressPlan };
+  const isPlacingPin = mode === "new" || mode === "move";
+  return { mode, selectedPin, position, activePin, isPlacingPin, clearSelection, handlePressPlan };
 }
