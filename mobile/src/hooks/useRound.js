@@ -44,6 +44,7 @@ export function useRound() {
     isLastPin: (pinId) =>
       countRoundPins(round, progress).remaining === 1 &&
       findNextRoundPin(round, progress).pin_id === pinId,
+    isPinDone: (pinId) => progress.done_pin_ids.includes(pinId),
     startRound: setRound,
     recordPin,
     endRound,

@@ -2,8 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import {
   buildRound,
   buildRoundProgress,
-  DISCIPLINE_LABELS,
-  DISCIPLINES,
   DUE_SOON_DAYS,
   findNextRoundPin,
   formatCount,
@@ -24,6 +22,7 @@ import { useAction } from "../../hooks/useAction.js";
 import { useToday } from "../../hooks/useClock.js";
 import { useRound } from "../../hooks/useRound.js";
 import { useServices } from "../../hooks/useServices.js";
+import { listDisciplineOptions } from "../pins/listDisciplineOptions.js";
 import DrawingPinsLoader from "./DrawingPinsLoader.jsx";
 import { getRoundRoute } from "./getRoundRoute.js";
 import { useRoundCandidates } from "./useRoundCandidates.js";
@@ -48,15 +47,7 @@ function listSelections(pins, pinIds, today) {
   ].filter(Boolean);
 }
 
-function listDisciplineOptions(pins) {
-  const disciplines = new Set(pins.map((pin) => pin.discipline));
-  return DISCIPLINES.filter((value) => disciplines.has(value)).map((value) => ({
-    value,
-    label: DISCIPLINE_LABELS[value],
-  }));
-}
-
-function listWarnings({ candidates, pinCount, round, counts }) {
+function listWarnings({ candidates, pinCount }) {
   return [
     pinCount === 0 && !candidates.isLoading && "No pins match, so there is nothing to inspect.",
     pinCount > MAX_ROUND_PIN_COUNT &&
@@ -65,7 +56,6 @@ function listWarnings({ candidates, pinCount, round, counts }) {
       `This leaves out ${formatCount(candidates.expiredCount, "expired drawing")}.`,
     candidates.isIncomplete &&
       "Some drawings are not on this phone, so their pins are left out. Connect to include them.",
-    round && `This replaces your round of ${round.title} (${formatRoundProgress(counts)}).`,
   ].filter(Boolean);
 }
 
@@ -73,7 +63,7 @@ function OpenStartRoundDialog({ pin_ids, onDismiss, ...scope }) {
   const navigation = useNavigation();
   const { createId } = useServices();
   const today = useToday();
-  const { round, counts, startRound } = useRound();
+  const { round, counts, findNextPin, startRound } = useRound();
   const candidates = useRoundCandidates(scope);
   const [selection, setSelection] = useState(pin_ids ? "filter" : "due");
   const [discipline, setDiscipline] = useState(ALL_DISCIPLINES.value);
@@ -96,12 +86,13 @@ function OpenStartRoundDialog({ pin_ids, onDismiss, ...scope }) {
       ...getRoundRoute(newRound, findNextRoundPin(newRound, buildRoundProgress(newRound))),
     );
   });
-  const warnings = listWarnings({
-    candidates,
-    pinCount: pins.length,
-    round: !start.isRunning && round,
-    counts,
-  });
+
+  function handleCarryOn() {
+    onDismiss();
+    navigation.navigate(...getRoundRoute(round, findNextPin()));
+  }
+
+  const warnings = listWarnings({ candidates, pinCount: pins.length });
 
   return (
     <>
@@ -131,6 +122,14 @@ function OpenStartRoundDialog({ pin_ids, onDismiss, ...scope }) {
           />
         }
       >
+        {round && !start.isRunning && (
+          <Banner
+            rounded
+            icon="play-circle-outline"
+            message={`A new round replaces ${round.title} (${formatRoundProgress(counts)}).`}
+            action={{ label: "Carry on", onPress: handleCarryOn }}
+          />
+        )}
         <Field label="Pins to inspect" help={SELECTION_HELP[selection]}>
           <SegmentedControl
             label="Pins to inspect"

@@ -24,7 +24,6 @@ export function useRoundNavigation({ site_id, drawing_id, pin_id, is_round }, on
       site_id,
       drawing_id,
       focus_pin_id: pin_id,
-      is_round: true,
     });
 
   function moveOn(options) {

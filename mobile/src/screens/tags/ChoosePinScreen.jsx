@@ -1,5 +1,5 @@
 import { drawingTagsQuery } from "@threadmark/api";
-import { compareText, formatTag, matchesSearch } from "@threadmark/domain";
+import { formatTag, matchesSearch, sortPinsByReference } from "@threadmark/domain";
 import { useMemo, useState } from "react";
 import SelectField from "../../components/inputs/SelectField.jsx";
 import Badge from "../../components/ui/Badge.jsx";
@@ -20,8 +20,8 @@ import { useDrawingChoice } from "./useDrawingChoice.js";
 
 export const CHOOSE_PIN_ROUTE = "ChoosePinForTag";
 
-function getEmptyState({ place, searchText }) {
-  if (!place)
+function getEmptyState({ drawingScope, searchText }) {
+  if (!drawingScope)
     return {
       icon: "floor-plan",
       title: "Choose a drawing",
@@ -41,27 +41,24 @@ export default function ChoosePinScreen({ navigation, route: { params: tag } }) 
   const showToast = useToast();
   const { attachTag } = useTags();
   // Labels go on one floor after another, so the last drawing is the likely one.
-  const [lastPlace, saveLastPlace] = useStoredValue("lastTaggedDrawing");
-  const { place, list, siteField, drawingField } = useDrawingChoice(lastPlace);
-  const pins = useDrawingPins(place);
-  const tags = useList(drawingTagsQuery, place);
+  const [lastScope, saveLastScope] = useStoredValue("last_tagged_drawing");
+  const { drawingScope, list, siteField, drawingField } = useDrawingChoice(lastScope);
+  const pins = useDrawingPins(drawingScope);
+  const tags = useList(drawingTagsQuery, drawingScope);
   const [searchText, setSearchText] = useState("");
   const [selectedPin, setSelectedPin] = useState(null);
 
   const taggedPinIds = useMemo(() => new Set(tags.rows.map((row) => row.pin_id)), [tags.rows]);
   const sortedPins = useMemo(
-    () =>
-      pins.rows
-        .filter((pin) => !pin.archived)
-        .sort((left, right) => compareText(left.asset_ref, right.asset_ref)),
+    () => sortPinsByReference(pins.rows.filter((pin) => !pin.archived)),
     [pins.rows],
   );
 
   const attachment = useAction(async () => {
-    await saveLastPlace(place);
+    await saveLastScope(drawingScope);
     await attachTag(selectedPin, tag);
     showToast(`Tag attached to ${selectedPin.asset_ref}`);
-    navigation.replace(ROUTES.PinDetail, { ...place, pin_id: selectedPin.id });
+    navigation.replace(ROUTES.PinDetail, { ...drawingScope, pin_id: selectedPin.id });
   });
 
   return (
@@ -78,7 +75,7 @@ export default function ChoosePinScreen({ navigation, route: { params: tag } }) 
             )}
           </>
         }
-        empty={{ compact: true, ...getEmptyState({ place, searchText }) }}
+        empty={{ compact: true, ...getEmptyState({ drawingScope, searchText }) }}
         renderRow={(pin) => (
           <ListRow
             icon={DISCIPLINE_ICONS[pin.discipline]}

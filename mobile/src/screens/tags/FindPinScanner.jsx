@@ -8,6 +8,13 @@ import { CHOOSE_PIN_ROUTE } from "./ChoosePinScreen.jsx";
 import { RESTRICTED_NOTICE } from "./ScanNoticeSheet.jsx";
 import TagReader from "./TagReader.jsx";
 
+const ALREADY_DONE_NOTICE = {
+  icon: "check",
+  tone: "primary",
+  title: "Already done",
+  message: "You have recorded this pin in this round.",
+};
+
 const NOTICES = {
   restricted: RESTRICTED_NOTICE,
   unknown: {
@@ -24,14 +31,11 @@ const NOTICES = {
   },
 };
 
-/** Scan-to-next: a match opens its History form in place of this screen. */
-export function RoundScanner() {
-  const { counts } = useRound();
-  return <FindPinScanner isRound subtitle={counts && formatRoundProgress(counts)} />;
-}
-
-export default function FindPinScanner({ isRound = false, subtitle }) {
+/** With `isRound`, a match opens its History form in place of this screen. */
+export default function FindPinScanner({ isRound }) {
   const navigation = useNavigation();
+  const { counts, findNextPin, isPinDone } = useRound();
+  const isInRound = Boolean(isRound && counts);
   const { membership, isReadOnly } = useSession();
   const { findTag } = useTags();
   const canAttach = canEditAnyPin(membership) && !isReadOnly;
@@ -40,12 +44,16 @@ export default function FindPinScanner({ isRound = false, subtitle }) {
     const params = { site_id, drawing_id, pin_id };
     // The user may have gone back while the lookup waited for the server.
     if (!navigation.isFocused()) return;
-    if (isRound) navigation.replace(ROUTES.HistoryForm, { ...params, is_round: true });
+    if (isInRound) navigation.replace(ROUTES.HistoryForm, { ...params, is_round: true });
     else navigation.navigate(ROUTES.PinDetail, params);
   }
 
   async function handleTag(scannedTag) {
     const { status, tag } = await findTag(scannedTag.code);
+    if (status === "found" && isInRound && isPinDone(tag.pin_id)) {
+      const action = { label: "Inspect again", run: () => openPin(tag) };
+      return { ...ALREADY_DONE_NOTICE, tag, action };
+    }
     if (status === "found") return openPin(tag);
     const attachAction = {
       label: "Attach to a pin",
@@ -61,11 +69,13 @@ export default function FindPinScanner({ isRound = false, subtitle }) {
   return (
     <TagReader
       title="Scan tag"
-      subtitle={subtitle}
+      subtitle={isInRound ? formatRoundProgress(counts) : undefined}
       submitLabel="Find pin"
       actions={[
+        // A pin whose tag is missing or unreadable must not stop the round.
+        isInRound && { label: "Nearest pin", onPress: () => openPin(findNextPin()) },
         canAttach &&
-          !isRound && {
+          !isInRound && {
             icon: "printer-outline",
             label: "Print labels",
             onPress: () => navigation.navigate(ROUTES.PrintLabels),

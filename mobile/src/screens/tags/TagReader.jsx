@@ -1,11 +1,13 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { getErrorMessage, normalizeTagCode } from "@threadmark/domain";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import ActionFooter from "../../components/ui/ActionFooter.jsx";
 import Button from "../../components/ui/Button.jsx";
 import { useAction } from "../../hooks/useAction.js";
 import { useForegroundValue } from "../../hooks/useForegroundValue.js";
 import { useServices } from "../../hooks/useServices.js";
+import { SPACING } from "../../styles/index.js";
 import AppScreen from "../shared/AppScreen.jsx";
 import EnterCodeDialog from "./EnterCodeDialog.jsx";
 import NfcSheet from "./NfcSheet.jsx";
@@ -70,6 +72,7 @@ export default function TagReader({
           icon="nfc"
           variant="outline"
           disabled={lookup.isRunning}
+          style={styles.button}
           onPress={() => setInput("nfc")}
         />
       )}
@@ -78,6 +81,7 @@ export default function TagReader({
         icon="keyboard-outline"
         variant="outline"
         disabled={lookup.isRunning}
+        style={styles.button}
         onPress={() => setInput("keyboard")}
       />
     </ActionFooter>
@@ -114,3 +118,5 @@ export default function TagReader({
     </AppScreen>
   );
 }
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: SPACING.sm } });

@@ -34,9 +34,9 @@ function listDrawingOptions({ buildings, floors, drawings }) {
     }));
 }
 
-/** A site and a drawing for the user to choose. `place` is null until both are. */
-export function useDrawingChoice(initialPlace) {
-  const [choice, setChoice] = useState(initialPlace ?? {});
+/** A site and a drawing for the user to choose. `drawingScope` is null until both are. */
+export function useDrawingChoice(initialScope) {
+  const [choice, setChoice] = useState(initialScope ?? {});
   const siteOptions = useList(sitesQuery)
     .rows.filter((site) => !site.archived)
     .map((site) => ({ value: site.id, label: site.name }))
@@ -47,7 +47,7 @@ export function useDrawingChoice(initialPlace) {
   const drawing_id = resolveChoice(drawingOptions, choice.drawing_id);
 
   return {
-    place: drawing_id && { site_id, drawing_id },
+    drawingScope: drawing_id && { site_id, drawing_id },
     list: hierarchy.list,
     siteField: {
       label: "Site",

@@ -32,7 +32,8 @@ const BLANK_PAGE_OPTIONS = [1, 2, 5, 10, 20].map((count) => ({
 function describeCodes({ isBlank, newCodeCount }) {
   if (isBlank)
     return "Each label gets a new code. Stick one on an asset, scan it and choose its pin.";
-  if (newCodeCount === 0) return "These are reprints, so labels already in place keep working.";
+  if (newCodeCount === 0)
+    return "These are reprints, so labels already in drawingScope keep working.";
   return `${formatCount(newCodeCount, "pin")} will get a new QR tag, which needs a connection.`;
 }
 
@@ -82,11 +83,11 @@ export default function PrintLabelsScreen({ route: { params = {} } }) {
   const { company } = useSession();
   const [isBlank, setIsBlank] = useState(!drawing_id);
   const choice = useDrawingChoice({ site_id, drawing_id });
-  const place = pin_id ? { site_id, drawing_id } : choice.place;
-  const job = useLabelJob({ place, pinId: pin_id, isBlank });
+  const drawingScope = pin_id ? { site_id, drawing_id } : choice.drawingScope;
+  const job = useLabelJob({ drawingScope, pinId: pin_id, isBlank });
   const list = isBlank || pin_id ? job.list : combineLists(choice.list, job.list);
   const [firstPin] = job.selectedPins;
-  const empty = place
+  const empty = drawingScope
     ? { icon: "tag-off-outline", title: "No pins to label" }
     : { icon: "floor-plan", title: "Choose a drawing", message: "Each of its pins gets a label." };
 

@@ -17,10 +17,10 @@ import { useLabelPins } from "./useLabelPins.js";
 const PDF_PATH = "labels/Threadmark-labels.pdf";
 
 /** The choices of the Print labels screen, what they amount to, and `output.run("print" | "share")`. */
-export function useLabelJob({ place, pinId, isBlank }) {
+export function useLabelJob({ drawingScope, pinId, isBlank }) {
   const { createId, files, printer, sharing } = useServices();
   const { company } = useSession();
-  const { pins, issueCodes, ...pinState } = useLabelPins(isBlank ? null : place, pinId);
+  const { pins, issueCodes, ...pinState } = useLabelPins(isBlank ? null : drawingScope, pinId);
   const [progress, setProgress] = useState(0);
   const [options, setOptions] = useState({
     sheetName: "L7160",

@@ -1,5 +1,9 @@
 import { drawingTagsQuery } from "@threadmark/api";
-import { compareText, findPrintableTag, MAX_LABEL_PINS_PER_REQUEST } from "@threadmark/domain";
+import {
+  findPrintableTag,
+  MAX_LABEL_PINS_PER_REQUEST,
+  sortPinsByReference,
+} from "@threadmark/domain";
 import { chunk, groupBy } from "es-toolkit";
 import { useMemo, useState } from "react";
 import { useCommand } from "../../../hooks/useCommand.js";
@@ -7,12 +11,13 @@ import { useDrawingPins } from "../../../hooks/useDrawingPins.js";
 import { combineLists, useList } from "../../../hooks/useList.js";
 
 /**
- * The pins of `place` (or its one pin `pinId`) that can be labelled, in reference order, each with its
- * `code` or null. `issueCodes(pins, onProgress)` resolves with those pins, every one with a code.
+ * The pins of `drawingScope` (or its one pin `pinId`) that can be labelled, in reference order,
+ * each with its `code` or null. `issueCodes(pins, onProgress)` resolves with those pins, every one
+ * with a code.
  */
-export function useLabelPins(place, pinId) {
-  const pinList = useDrawingPins(place);
-  const tagList = useList(drawingTagsQuery, place);
+export function useLabelPins(drawingScope, pinId) {
+  const pinList = useDrawingPins(drawingScope);
+  const tagList = useList(drawingTagsQuery, drawingScope);
   const issuePinLabels = useCommand("issuePinLabels");
   const [issuedCodes, setIssuedCodes] = useState({});
 
@@ -32,7 +37,7 @@ export function useLabelPins(place, pinId) {
     // The server cannot give a code to a pin that it does not have yet.
     const readyPins = candidates.filter((pin) => pin.code || !pin.sync_state);
     return {
-      pins: readyPins.sort((left, right) => compareText(left.asset_ref, right.asset_ref)),
+      pins: sortPinsByReference(readyPins),
       unsyncedCount: candidates.length - readyPins.length,
     };
   }, [pinList.rows, tagList.rows, pinId, issuedCodes]);
