@@ -4,7 +4,8 @@ import {
   getCountedHistories,
   OUTCOME_LABELS,
 } from "@threadmark/domain";
-import { StyleSheet } from "react-native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 import Card from "../../components/ui/Card.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
@@ -13,35 +14,48 @@ import StatusBadge from "../../components/ui/StatusBadge.jsx";
 import { useSession } from "../../hooks/useSession.js";
 import { DISCIPLINE_ICONS, OUTCOME_APPEARANCE, RADIUS, SIZES } from "../../styles/index.js";
 import MediaThumbnail from "../capture/MediaThumbnail.jsx";
+import MediaViewer from "../capture/MediaViewer.jsx";
 import { summarizeHistory } from "../pins/summarizeHistory.js";
 import PlanExcerpt from "./PlanExcerpt.jsx";
 
 function LastResult({ history, templates }) {
   const { timeZone } = useSession();
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
   const summary = summarizeHistory(history, templates);
   const date = formatDate(getCalendarDate(history.effective_at, timeZone));
   const photo = history.media.find((media) => media.kind === "photo");
   const { icon, tone } = OUTCOME_APPEARANCE[history.outcome];
 
   return (
-    <ListRow
-      plain
-      overline="Last result"
-      title={`${OUTCOME_LABELS[history.outcome]}, ${date}`}
-      icon={icon}
-      iconTone={tone}
-      leading={photo && <MediaThumbnail media={photo} style={styles.thumbnail} />}
-    >
-      {Boolean(summary) && (
-        <AppText
-          variant="caption"
-          tone={history.outcome === "fail" ? "danger" : "secondary"}
-          numberOfLines={3}
-        >
-          {summary}
-        </AppText>
+    <>
+      <ListRow
+        plain
+        overline="Last result"
+        title={`${OUTCOME_LABELS[history.outcome]}, ${date}`}
+        icon={icon}
+        iconTone={tone}
+        leading={photo && <MediaThumbnail media={photo} style={styles.thumbnail} />}
+        showChevron={Boolean(photo)}
+        onPress={photo && (() => setIsViewerOpen(true))}
+      >
+        {Boolean(summary) && (
+          <AppText
+            variant="caption"
+            tone={history.outcome === "fail" ? "danger" : "secondary"}
+            numberOfLines={3}
+          >
+            {summary}
+          </AppText>
+        )}
+      </ListRow>
+      {isViewerOpen && (
+        <MediaViewer
+          media={history.media}
+          initialIndex={history.media.indexOf(photo)}
+          onClose={() => setIsViewerOpen(false)}
+        />
       )}
-    </ListRow>
+    </>
   );
 }
 
@@ -60,8 +74,13 @@ export default function AssetCard({ context, onOpenPlan }) {
         icon={DISCIPLINE_ICONS[pin.discipline]}
         title={[pin.asset_ref, pin.description].filter(Boolean).join(" · ")}
         subtitle={locationText}
-        trailing={!lastHistory && <StatusBadge status={pin.status} />}
-      />
+      >
+        {!lastHistory && (
+          <View style={styles.status}>
+            <StatusBadge status={pin.status} />
+          </View>
+        )}
+      </ListRow>
       {lastHistory && (
         <>
           <Divider />
@@ -73,5 +92,6 @@ export default function AssetCard({ context, onOpenPlan }) {
 }
 
 const styles = StyleSheet.create({
+  status: { alignItems: "flex-start" },
   thumbnail: { width: SIZES.tile, height: SIZES.tile, borderRadius: RADIUS.button },
 });

@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import PinMarker from "../../components/drawing/PinMarker.jsx";
 import Icon from "../../components/ui/Icon.jsx";
 import PressableArea from "../../components/ui/PressableArea.jsx";
@@ -8,12 +8,17 @@ import { useFileUri } from "../../hooks/useFileUri.js";
 import { FIXED_COLORS, RADIUS, SPACING, useAppTheme } from "../../styles/index.js";
 
 const PLAN_LONG_SIDE = 640;
+// In a shorter window, the plan would push "All checks pass" off the screen.
+const MIN_WINDOW_HEIGHT = 720;
 
 /** The part of the plan around a pin, which is at its centre. */
 export default function PlanExcerpt({ drawing, pin, onPress }) {
   const { colors } = useAppTheme();
   const today = useToday();
   const { uri } = useFileUri(drawing.file_path);
+  const { height: windowHeight } = useWindowDimensions();
+  if (windowHeight < MIN_WINDOW_HEIGHT) return null;
+
   const scale = PLAN_LONG_SIDE / Math.max(drawing.width_px, drawing.height_px);
   const [width, height] = [drawing.width_px * scale, drawing.height_px * scale];
 

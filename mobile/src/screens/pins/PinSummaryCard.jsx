@@ -50,6 +50,7 @@ export default function PinSummaryCard({ pin, tags, today, onAttachTag, onAddTas
               variant="outline"
               icon="tag-outline"
               label="Attach tag"
+              style={styles.button}
               onPress={onAttachTag}
             />
           )}
@@ -59,6 +60,7 @@ export default function PinSummaryCard({ pin, tags, today, onAttachTag, onAddTas
               variant="outline"
               icon="clipboard-plus-outline"
               label="Add task"
+              style={styles.button}
               onPress={onAddTask}
             />
           )}
@@ -70,5 +72,6 @@ export default function PinSummaryCard({ pin, tags, today, onAttachTag, onAddTas
 
 const styles = StyleSheet.create({
   details: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
-  detail: { flexGrow: 1, minWidth: "47%", maxWidth: "100%" },
+  detail: { flexGrow: 1, maxWidth: "100%" },
+  button: { paddingHorizontal: SPACING.xs },
 });
