@@ -10,6 +10,7 @@ import {
 import { compact, pick } from "es-toolkit";
 import { useAction } from "./useAction.js";
 import { useDraftActions } from "./useDrafts.js";
+import { useHistoryPrice } from "./useHistoryPrice.js";
 import { useList } from "./useList.js";
 import { useServices } from "./useServices.js";
 import { useSession } from "./useSession.js";
@@ -47,13 +48,12 @@ async function copyMedia(media, id, fileCache) {
 }
 
 /** A correction replaces the original in totals, so it must not start without the original's price. */
-function getOriginalRateLines(history, prices) {
-  const price = prices.rows.find((row) => row.id === history.id);
+function getOriginalRateLines(history, price, prices) {
   if (!price && !prices.isComplete && !history.sync_state) {
     throw new AppError("connection_required", `The price of history ${history.id} is not loaded`);
   }
-  if (price && !price.priced_lines && !price.validation_error) {
-    throw new AppError("history_not_priced", `The server has not priced history ${history.id}`);
+  if (price?.is_estimate && price.priced_lines.length === 0 && !price.validation_error) {
+    throw new AppError("history_not_priced", `The rates of history ${history.id} are not loaded`);
   }
   return restoreRateLines(price?.priced_lines ?? []);
 }
@@ -61,8 +61,9 @@ function getOriginalRateLines(history, prices) {
 /**
  * `useAction` whose `run` stores a draft that corrects `history`, or finds the one already begun.
  * Its result is `{ draft, omittedMediaCount }`. `canCorrect` says whether to offer it.
+ * `params` are those of the HistoryDetail route.
  */
-export function useCorrection({ pin, restrictionCode }, history, template) {
+export function useCorrection({ pin, restrictionCode }, params, history, template) {
   const { createId } = useServices();
   const { membership } = useSession();
   const fileCache = useFileCache();
@@ -74,16 +75,15 @@ export function useCorrection({ pin, restrictionCode }, history, template) {
     history.sync_state !== "failed" &&
     history.validation_error?.code !== "already_corrected" &&
     (history.created_by === membership.user_id || isAdmin(membership));
-  const prices = useList(
-    pinPricesQuery,
-    canCorrect ? pick(history, ["site_id", "drawing_id", "pin_id"]) : null,
-  );
+  const pinParams = pick(params, ["site_id", "drawing_id", "pin_id"]);
+  const prices = useList(pinPricesQuery, canCorrect ? pinParams : null);
+  const price = useHistoryPrice({ ...pinParams, id: params.history_id });
 
   const action = useAction(async () => {
     const storedDraft = getDrafts().find((draft) => draft.supersedes_id === history.id);
     if (storedDraft) return { draft: storedDraft, omittedMediaCount: 0 };
 
-    const rate_lines = getOriginalRateLines(history, prices);
+    const rate_lines = getOriginalRateLines(history, price, prices);
     if (history.media.length < history.media_ids.length) {
       throw new AppError("connection_required", `The media of history ${history.id} is not loaded`);
     }

@@ -25,7 +25,7 @@ export default function HistoryDetailScreen({ navigation, route: { params } }) {
   const { pin, histories, templates, locationText } = context;
   const history = histories.rows.find(({ id }) => id === params.history_id);
   const template = templates.find(({ id }) => id === history?.template_id);
-  const correction = useCorrection(context, history, template);
+  const correction = useCorrection(context, params, history, template);
   const list = combineLists(context.list, histories);
   const isOpenFailure =
     history?.outcome === "fail" && !history.is_superseded && pin?.status === "defect";
