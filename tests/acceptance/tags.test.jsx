@@ -3,7 +3,8 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { decodePrintedLabel } from "../support/decodePrintedLabel.js";
 import { readDocument } from "../support/emulatorClient.js";
 import { createDrawing, createScenario } from "../support/fixtures.js";
-import { writeObject } from "../support/objectStoreClient.js";
+import { getPinParams } from "../support/historyFormActions.js";
+import { storePlan } from "../support/planActions.js";
 import { renderAppAs } from "../support/renderApp.jsx";
 import { createTag, scanQrCode } from "../support/scanActions.js";
 import { pressButton, pressText, typeInto } from "../support/screenActions.js";
@@ -32,14 +33,12 @@ async function openScanner(role) {
   return context;
 }
 
-const getPinParams = ({ site_id, drawing_id, id }) => ({ site_id, drawing_id, pin_id: id });
-
 async function expectPinDetail(assetRef) {
   expect(await screen.findByRole("heading", { name: assetRef })).toBeOnTheScreen();
 }
 
 async function downloadSite({ phone, scenario: { site, drawing } }) {
-  await writeObject(drawing.file_path, Buffer.from("plan"));
+  await storePlan(drawing);
   phone.navigate("Site", { site_id: site.id });
   await pressButton("Download");
   await screen.findByText("Ready to work offline");
@@ -172,9 +171,9 @@ describe("attaching", () => {
 
 describe("offline", () => {
   async function attachOffline(context, code) {
-    await downloadSite(context);
-    context.phone.goOffline();
     context.phone.navigate("ScanTag", getPinParams(context.otherPin));
+    await screen.findByText("FD-402");
+    context.phone.goOffline();
     await scanQrCode(context.phone, code);
     await screen.findByText("Tag attached to FD-402");
   }

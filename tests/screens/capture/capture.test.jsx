@@ -5,6 +5,12 @@ import { createPhotoBytes } from "../../support/device/createTestMedia.js";
 import { buildMedia } from "../../support/documentBuilders.js";
 import { listDocuments, writeDocument } from "../../support/emulatorClient.js";
 import { createScenario } from "../../support/fixtures.js";
+import {
+  chooseAnswer,
+  getPinParams,
+  openHistoryForm,
+  takePhoto,
+} from "../../support/historyFormActions.js";
 import { renderAppAs } from "../../support/renderApp.jsx";
 import { pressButton, typeInto } from "../../support/screenActions.js";
 import { waitUntil } from "../../support/waitUntil.js";
@@ -12,19 +18,17 @@ import { waitUntil } from "../../support/waitUntil.js";
 const ADD_BUTTON = "Add to Photos and video";
 const TEMPLATE = { fields: [{ key: "notes", label: "Notes", type: "text", required: false }] };
 
-async function openHistoryForm() {
+async function openForm() {
   const scenario = await createScenario({ template: TEMPLATE });
   const pin = await scenario.addPin();
   const phone = await renderAppAs(scenario.admin);
-  const params = { site_id: pin.site_id, drawing_id: pin.drawing_id, pin_id: pin.id };
-  phone.navigate("HistoryForm", params);
-  await screen.findByRole("button", { name: ADD_BUTTON });
+  await openHistoryForm(phone, pin);
 
   return {
     scenario,
     pin,
     phone,
-    params,
+    params: getPinParams(pin),
     controls: phone.controls,
     /** Ends the process with no lifecycle event, and opens the draft again. */
     async relaunch(changeDevice) {
@@ -32,11 +36,11 @@ async function openHistoryForm() {
       changeDevice?.();
       phone.launch();
       await screen.findByText("Change company");
-      phone.navigate("HistoryForm", params);
+      await openHistoryForm(phone, pin);
     },
     /** Submits, and resolves with the media documents once `count` of them are uploaded. */
     async submit(count) {
-      await chooseOption("Pass");
+      await chooseAnswer("Outcome", "Pass");
       await pressButton("Submit");
       return waitUntil(async () => {
         const media = await listDocuments("media", { pin_id: pin.id, upload_state: "uploaded" });
@@ -44,17 +48,6 @@ async function openHistoryForm() {
       });
     },
   };
-}
-
-async function chooseOption(name) {
-  fireEvent.press(await screen.findByRole("radio", { name }));
-}
-
-async function takePhoto() {
-  await pressButton(ADD_BUTTON);
-  await pressButton("Take photo");
-  await pressButton("Keep");
-  await waitUntil(() => !screen.queryByLabelText("Camera"));
 }
 
 async function recordVideo() {
@@ -79,7 +72,7 @@ const waitForStoredDraft = (controls, text) =>
 
 describe("a draft", () => {
   test("keeps its answers when the process is killed with the camera open", async () => {
-    const form = await openHistoryForm();
+    const form = await openForm();
     await typeInto("Notes", "Closer is leaking");
     await pressButton(ADD_BUTTON);
     await screen.findByTestId("camera-view");
@@ -90,7 +83,7 @@ describe("a draft", () => {
   });
 
   test("uploads two photos and a video after a restart, an emptied cache and an app update", async () => {
-    const form = await openHistoryForm();
+    const form = await openForm();
     await takePhoto();
     await takePhoto();
     await recordVideo();
@@ -110,7 +103,7 @@ describe("a draft", () => {
 
 describe("the camera", () => {
   test("keeps nothing of a photo that was retaken", async () => {
-    const form = await openHistoryForm();
+    const form = await openForm();
     await pressButton(ADD_BUTTON);
     await pressButton("Take photo");
     await pressButton("Retake");
@@ -121,7 +114,7 @@ describe("the camera", () => {
   });
 
   test("holds a photo on screen while the disk is full, and keeps it afterwards", async () => {
-    const { controls } = await openHistoryForm();
+    const { controls } = await openForm();
     await pressButton(ADD_BUTTON);
     await pressButton("Take photo");
     controls.setDiskFull(true);
@@ -135,7 +128,7 @@ describe("the camera", () => {
   });
 
   test("explains a denied permission, and opens once it is allowed in the settings", async () => {
-    const { controls } = await openHistoryForm();
+    const { controls } = await openForm();
     controls.setCameraPermission(false);
     await pressButton(ADD_BUTTON);
     await screen.findByText(/uses the camera to record the condition/);
@@ -151,7 +144,7 @@ describe("the camera", () => {
 
 describe("the gallery", () => {
   test("gives a resized photo that is marked as an import, with the time that it was taken", async () => {
-    const form = await openHistoryForm();
+    const form = await openForm();
     const content = await createPhotoBytes({ width: 4000, height: 3000 });
     await chooseFromGallery(form.controls, [
       { name: "a.jpg", content, exif: { DateTimeOriginal: "2026:07:01 09:30:00" } },
@@ -169,7 +162,7 @@ describe("the gallery", () => {
   });
 
   test("refuses a long video before reading it, and adds the photo chosen with it", async () => {
-    const { controls, phone } = await openHistoryForm();
+    const { controls, phone } = await openForm();
     const createPoster = jest.spyOn(phone.device.videoProcessor, "createPoster");
     await chooseFromGallery(controls, [
       { name: "a.mp4", content: "video", kind: "video", content_type: "video/mp4", duration_s: 95 },
@@ -183,7 +176,7 @@ describe("the gallery", () => {
   });
 
   test("stops at 20 items, though the system picker returns more", async () => {
-    const { controls } = await openHistoryForm();
+    const { controls } = await openForm();
     const content = await createPhotoBytes({ width: 40, height: 30 });
     await chooseFromGallery(
       controls,
@@ -209,7 +202,7 @@ describe("the viewer", () => {
   }
 
   test("stores markup, less what was undone, on the media document", async () => {
-    const form = await openHistoryForm();
+    const form = await openForm();
     await takePhoto();
     await pressButton("Photo 1");
     await pressButton("Mark up");
@@ -230,7 +223,7 @@ describe("the viewer", () => {
   });
 
   test("removes a photo and its files after asking", async () => {
-    const { phone } = await openHistoryForm();
+    const { phone } = await openForm();
     await takePhoto();
     await pressButton("Photo 1");
     await pressButton("Remove");
@@ -244,13 +237,13 @@ describe("the viewer", () => {
   });
 
   test("retries a failed upload from its history", async () => {
-    const { pin, phone, params } = await openHistoryForm();
+    const { pin, phone, params } = await openForm();
     const listMedia = (upload_state) => listDocuments("media", { pin_id: pin.id, upload_state });
     jest
       .spyOn(phone.services.mediaStore, "upload")
       .mockRejectedValueOnce(new AppError("file_missing", "Injected failure"));
     await takePhoto();
-    await chooseOption("Pass");
+    await chooseAnswer("Outcome", "Pass");
     await pressButton("Submit");
     const { history_id } = await waitUntil(async () => (await listMedia("failed"))[0]);
     phone.navigate("HistoryDetail", { ...params, history_id });
@@ -262,7 +255,7 @@ describe("the viewer", () => {
   });
 
   test("tells a colleague that a photo has not been uploaded yet", async () => {
-    const { scenario, pin, phone, params } = await openHistoryForm();
+    const { scenario, pin, phone, params } = await openForm();
     const history = await scenario.addHistory(pin, { answers: {}, media_ids: [`photo-${pin.id}`] });
     await writeDocument("media", buildMedia(history, { id: history.media_ids[0] }));
     phone.navigate("HistoryDetail", { ...params, history_id: history.id });

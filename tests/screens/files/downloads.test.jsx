@@ -4,6 +4,7 @@ import { getLocalFilePath } from "@threadmark/mobile/src/database/storageKeys.js
 import { buildBuilding, buildFloor, buildMedia } from "../../support/documentBuilders.js";
 import { readDocument, writeDocument } from "../../support/emulatorClient.js";
 import { createDrawing, createScenario } from "../../support/fixtures.js";
+import { getPinParams } from "../../support/historyFormActions.js";
 import { writeObject } from "../../support/objectStoreClient.js";
 import { renderAppAs } from "../../support/renderApp.jsx";
 import { pressButton, pressText } from "../../support/screenActions.js";
@@ -59,11 +60,21 @@ test("after a download and an offline restart, a pin opens with its latest histo
   await phone.restart();
   await screen.findByText("Sites");
 
-  phone.navigate("PinDetail", { site_id: pin.site_id, drawing_id: pin.drawing_id, pin_id: pin.id });
+  phone.navigate("PinDetail", getPinParams(pin));
 
   expect(await screen.findByText(scenario.template.name)).toBeOnTheScreen();
   expect(await hasLocalFile(getThumbnailPath(media))).toBe(true);
   expect(await hasLocalFile(scenario.drawing.file_path)).toBe(true);
+});
+
+test("offline, a downloaded pin says that its earlier histories are not on the phone", async () => {
+  const { pin } = await addInspectedPin();
+  await downloadBuilding();
+  phone.goOffline();
+
+  phone.navigate("PinDetail", getPinParams(pin));
+
+  expect(await screen.findByText(/^Earlier histories are not on this phone/)).toBeOnTheScreen();
 });
 
 test("a photo that the store lacks does not stop a download", async () => {
