@@ -171,9 +171,9 @@ describe("attaching", () => {
 
 describe("offline", () => {
   async function attachOffline(context, code) {
-    context.phone.navigate("ScanTag", getPinParams(context.otherPin));
-    await screen.findByText("FD-402");
+    await downloadSite(context);
     context.phone.goOffline();
+    context.phone.navigate("ScanTag", getPinParams(context.otherPin));
     await scanQrCode(context.phone, code);
     await screen.findByText("Tag attached to FD-402");
   }
