@@ -130,6 +130,15 @@ describe("approveTimesheets", () => {
     expect((await readEntry(entries[0])).approved_at).toBeNull();
   });
 
+  test("refuses an overlap that the trigger has not flagged yet", async () => {
+    const [entry] = [await addEntry(), await addEntry()];
+    await writeDocument("timesheets", { id: entry.id, validation_error: null });
+
+    await expect(approveEntries(scenario.admin, [entry])).rejects.toMatchObject({
+      code: "entry_not_approvable",
+    });
+  });
+
   test.each([
     ["someone signed out", () => null, "signed_out"],
     ["the operative", () => operative, "permission_denied"],
@@ -147,7 +156,7 @@ describe("approveTimesheets", () => {
       "subscription_lapsed",
     ],
   ])("refuses %s", async (_name, getActor, code) => {
-    const entry = await addEntry();
+    const entry = await createTimesheetEntry(operative, scenario.site);
 
     await expect(approveEntries(await getActor(), [entry])).rejects.toMatchObject({ code });
   });

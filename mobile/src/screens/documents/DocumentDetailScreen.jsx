@@ -16,7 +16,7 @@ import AppScreen from "../shared/AppScreen.jsx";
 import ChoiceCard from "../shared/ChoiceCard.jsx";
 import TransferStatus from "../shared/TransferStatus.jsx";
 import DocumentImageViewer from "./DocumentImageViewer.jsx";
-import { DOCUMENT_ROUTES } from "./documentRoutes.js";
+import { DOCUMENT_ROUTES } from "./routeNames.js";
 import DocumentSummaryCard from "./DocumentSummaryCard.jsx";
 import EditDocumentDialog from "./EditDocumentDialog.jsx";
 

@@ -5,7 +5,7 @@ import Badge from "../../components/ui/Badge.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
 import { SPACING } from "../../styles/index.js";
 import { getFileType } from "./documentAppearance.js";
-import { DOCUMENT_ROUTES } from "./documentRoutes.js";
+import { DOCUMENT_ROUTES } from "./routeNames.js";
 import ExpiryBadge from "./ExpiryBadge.jsx";
 
 export default function DocumentRow({ document, isOnPhone }) {

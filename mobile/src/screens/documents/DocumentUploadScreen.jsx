@@ -18,7 +18,7 @@ import FileSourceCard from "../shared/FileSourceCard.jsx";
 import TransferStatus from "../shared/TransferStatus.jsx";
 import UploadFooter from "../shared/UploadFooter.jsx";
 import DocumentFields from "./DocumentFields.jsx";
-import { DOCUMENT_ROUTES } from "./documentRoutes.js";
+import { DOCUMENT_ROUTES } from "./routeNames.js";
 
 const FILE_HELP = `A PDF, an image, or a Word, Excel or PowerPoint file, up to ${formatByteCount(MAX_DOCUMENT_FILE_BYTES)}.`;
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatCount } from "@threadmark/domain";
 import ListRow from "../../components/ui/ListRow.jsx";
-import { DOCUMENT_ROUTES } from "./documentRoutes.js";
+import { DOCUMENT_ROUTES } from "./routeNames.js";
 
 export default function FolderRow({ folder: { title, icon, filter, documents } }) {
   const navigation = useNavigation();

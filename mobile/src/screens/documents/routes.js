@@ -1,7 +1,7 @@
 import { ROUTES } from "../../navigation/routeNames.js";
 import DocumentDetailScreen from "./DocumentDetailScreen.jsx";
 import DocumentFolderScreen from "./DocumentFolderScreen.jsx";
-import { DOCUMENT_ROUTES } from "./documentRoutes.js";
+import { DOCUMENT_ROUTES } from "./routeNames.js";
 import DocumentsScreen from "./DocumentsScreen.jsx";
 import DocumentUploadScreen from "./DocumentUploadScreen.jsx";
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { isAdmin } from "@threadmark/domain";
 import { useSession } from "../../hooks/useSession.js";
-import { DOCUMENT_ROUTES } from "./documentRoutes.js";
+import { DOCUMENT_ROUTES } from "./routeNames.js";
 
 /** The action that opens the upload form with `defaults` filled in, or null for other roles. */
 export function useUploadAction(defaults) {

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
 import { useToast } from "../../components/ui/useToast.js";
 import { useCommand } from "../../hooks/useCommand.js";
-import { PEOPLE_ROUTES } from "./peopleRouteNames.js";
+import { PEOPLE_ROUTES } from "./routeNames.js";
 
 export default function InvitationDialog({ invitation, onDismiss }) {
   const navigation = useNavigation();

@@ -10,7 +10,7 @@ import AppScreen from "../shared/AppScreen.jsx";
 import { useDiscardPrompt } from "../shared/useDiscardPrompt.jsx";
 import AccessFields from "./accessForm/AccessFields.jsx";
 import CommandFooter from "./CommandFooter.jsx";
-import { PEOPLE_ROUTES } from "./peopleRouteNames.js";
+import { PEOPLE_ROUTES } from "./routeNames.js";
 import RestrictedScreen from "./RestrictedScreen.jsx";
 
 const TITLE = "Invite someone";

@@ -16,7 +16,7 @@ import AppScreen from "../shared/AppScreen.jsx";
 import InvitationDialog from "./InvitationDialog.jsx";
 import InvitationRow from "./InvitationRow.jsx";
 import MemberRow from "./MemberRow.jsx";
-import { PEOPLE_ROUTES } from "./peopleRouteNames.js";
+import { PEOPLE_ROUTES } from "./routeNames.js";
 import RestrictedScreen from "./RestrictedScreen.jsx";
 
 const SECTION_ROLES = ["company_admin", "site_admin", "operative", "guest"];

@@ -3,7 +3,7 @@ import DrawingAccessScreen from "./drawingAccess/DrawingAccessScreen.jsx";
 import InvitationCodeScreen from "./InvitationCodeScreen.jsx";
 import InviteScreen from "./InviteScreen.jsx";
 import MemberScreen from "./MemberScreen.jsx";
-import { PEOPLE_ROUTES } from "./peopleRouteNames.js";
+import { PEOPLE_ROUTES } from "./routeNames.js";
 import PeopleScreen from "./PeopleScreen.jsx";
 import ProfileScreen from "./profile/ProfileScreen.jsx";
 

@@ -10,6 +10,7 @@ import { useRateSearch } from "../../hooks/useRateSearch.js";
 import AppScreen from "../shared/AppScreen.jsx";
 import RateDialog from "./RateDialog.jsx";
 import RateRow from "./RateRow.jsx";
+import { RATE_ROUTES } from "./routeNames.js";
 
 const NO_MATCHES = { icon: "magnify", title: "No rates match", message: "Try fewer words." };
 
@@ -23,7 +24,7 @@ export default function RatesScreen({ navigation }) {
   const uploadAction = {
     label: "Upload file",
     icon: "tray-arrow-up",
-    onPress: () => navigation.navigate("RateImport"),
+    onPress: () => navigation.navigate(RATE_ROUTES.RateImport),
   };
   const addAction = { label: "Add rate", icon: "plus", onPress: () => setDialog({ rate: null }) };
   const noRates = {

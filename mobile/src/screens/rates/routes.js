@@ -1,8 +1,9 @@
 import { ROUTES } from "../../navigation/routeNames.js";
 import RateImportScreen from "./RateImportScreen.jsx";
 import RatesScreen from "./RatesScreen.jsx";
+import { RATE_ROUTES } from "./routeNames.js";
 
 export const RATES_SCREENS = {
   [ROUTES.Rates]: RatesScreen,
-  RateImport: RateImportScreen,
+  [RATE_ROUTES.RateImport]: RateImportScreen,
 };

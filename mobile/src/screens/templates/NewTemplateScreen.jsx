@@ -8,6 +8,7 @@ import { useTemplateDrafts } from "../../hooks/useTemplateDrafts.js";
 import { DISCIPLINE_ICONS } from "../../styles/index.js";
 import AppScreen from "../shared/AppScreen.jsx";
 import { groupByDiscipline } from "./groupByDiscipline.js";
+import { TEMPLATE_ROUTES } from "./routeNames.js";
 import { BLANK_TEMPLATE, toEditableContent } from "./templateDraft.js";
 import { formatFieldCount, formatFrequency } from "./templateText.js";
 
@@ -16,7 +17,9 @@ export default function NewTemplateScreen({ navigation }) {
   const [searchText, setSearchText] = useState("");
 
   function handleStart(template) {
-    navigation.replace("TemplateEditor", { draft_id: startDraft(toEditableContent(template)) });
+    navigation.replace(TEMPLATE_ROUTES.TemplateEditor, {
+      draft_id: startDraft(toEditableContent(template)),
+    });
   }
 
   return (

@@ -10,6 +10,7 @@ import { useTemplateDrafts } from "../../hooks/useTemplateDrafts.js";
 import { useTemplateVersions } from "../../hooks/useTemplateVersions.js";
 import AppScreen from "../shared/AppScreen.jsx";
 import PublishDialog from "./PublishDialog.jsx";
+import { TEMPLATE_ROUTES } from "./routeNames.js";
 import { describeFirstError, parseContent } from "./templateDraft.js";
 import TemplateEditorBody, { getTabForPath } from "./TemplateEditorBody.jsx";
 
@@ -42,7 +43,10 @@ function TemplateEditor({ navigation, draft, onEdit, onClose }) {
     <Banner
       icon="alert-outline"
       message={`${newest.published_by_name} has published version ${newest.version} since you began.`}
-      action={{ label: "View", onPress: () => navigation.push("Template", { template_family_id }) }}
+      action={{
+        label: "View",
+        onPress: () => navigation.push(TEMPLATE_ROUTES.Template, { template_family_id }),
+      }}
     />
   );
 
@@ -65,7 +69,9 @@ function TemplateEditor({ navigation, draft, onEdit, onClose }) {
           <Button
             variant="outline"
             label="Preview"
-            onPress={() => runWhenValid(() => navigation.navigate("TemplatePreview", { draft_id }))}
+            onPress={() =>
+              runWhenValid(() => navigation.navigate(TEMPLATE_ROUTES.TemplatePreview, { draft_id }))
+            }
           />
           {canPublish && (
             <Button label="Publish" onPress={() => runWhenValid(() => setDialogName("publish"))} />
@@ -80,7 +86,9 @@ function TemplateEditor({ navigation, draft, onEdit, onClose }) {
         messages={messages}
         showsAllErrors={showsAllErrors}
         onEdit={onEdit}
-        onOpenField={(field_key) => navigation.navigate("FieldEditor", { draft_id, field_key })}
+        onOpenField={(field_key) =>
+          navigation.navigate(TEMPLATE_ROUTES.FieldEditor, { draft_id, field_key })
+        }
       />
       {dialogName === "publish" && (
         <PublishDialog

@@ -14,6 +14,7 @@ import { useCommand } from "../../hooks/useCommand.js";
 import { useTemplateDrafts } from "../../hooks/useTemplateDrafts.js";
 import { useTemplateVersions } from "../../hooks/useTemplateVersions.js";
 import AppScreen from "../shared/AppScreen.jsx";
+import { TEMPLATE_ROUTES } from "./routeNames.js";
 import { toEditableContent } from "./templateDraft.js";
 import TemplateSummaryCard from "./TemplateSummaryCard.jsx";
 
@@ -39,12 +40,16 @@ export default function TemplateScreen({ navigation, route }) {
   function handleEdit() {
     if (!hasDraft) startDraft(toEditableContent(template), newest);
     setEarlierVersionId(null);
-    navigation.navigate("TemplateEditor", { draft_id: template_family_id }, { pop: true });
+    navigation.navigate(
+      TEMPLATE_ROUTES.TemplateEditor,
+      { draft_id: template_family_id },
+      { pop: true },
+    );
   }
 
   function handleDuplicate() {
     const content = toEditableContent({ ...template, name: `${template.name} (copy)` });
-    navigation.replace("TemplateEditor", { draft_id: startDraft(content) });
+    navigation.replace(TEMPLATE_ROUTES.TemplateEditor, { draft_id: startDraft(content) });
   }
 
   async function handleArchivedChange(archived) {

@@ -14,6 +14,7 @@ import { useTemplateDrafts } from "../../hooks/useTemplateDrafts.js";
 import { DISCIPLINE_ICONS } from "../../styles/index.js";
 import AppScreen from "../shared/AppScreen.jsx";
 import { groupByDiscipline } from "./groupByDiscipline.js";
+import { TEMPLATE_ROUTES } from "./routeNames.js";
 import { formatFieldCount, formatFrequency } from "./templateText.js";
 
 const NO_MATCHES = { icon: "magnify", title: "No templates match", message: "Try fewer words." };
@@ -71,7 +72,7 @@ export default function TemplatesScreen({ navigation }) {
   const newAction = {
     label: "New template",
     icon: "plus",
-    onPress: () => navigation.navigate("NewTemplate"),
+    onPress: () => navigation.navigate(TEMPLATE_ROUTES.NewTemplate),
   };
   const noTemplates = {
     icon: "clipboard-list-outline",
@@ -84,13 +85,15 @@ export default function TemplatesScreen({ navigation }) {
     row.content ? (
       <DraftRow
         draft={row}
-        onPress={() => navigation.navigate("TemplateEditor", { draft_id: row.id })}
+        onPress={() => navigation.navigate(TEMPLATE_ROUTES.TemplateEditor, { draft_id: row.id })}
       />
     ) : (
       <TemplateRow
         template={row}
         onPress={() =>
-          navigation.navigate("Template", { template_family_id: row.template_family_id })
+          navigation.navigate(TEMPLATE_ROUTES.Template, {
+            template_family_id: row.template_family_id,
+          })
         }
       />
     );

@@ -13,7 +13,7 @@ import SearchField from "../../../components/ui/SearchField.jsx";
 import { useDrawingAccess } from "../../../hooks/useDrawingAccess.js";
 import { useSession } from "../../../hooks/useSession.js";
 import AppScreen from "../../shared/AppScreen.jsx";
-import { PEOPLE_ROUTES } from "../peopleRouteNames.js";
+import { PEOPLE_ROUTES } from "../routeNames.js";
 import RestrictedScreen from "../RestrictedScreen.jsx";
 import OperativeAccessRow from "./OperativeAccessRow.jsx";
 

@@ -1,0 +1,1 @@
+export const RATE_ROUTES = { RateImport: "RateImport" };
