@@ -6,6 +6,9 @@ import Button from "../../components/ui/Button.jsx";
 import { useCommand } from "../../hooks/useCommand.js";
 import { useServices } from "../../hooks/useServices.js";
 
+// One transaction validates and audits up to MAX_APPROVAL_COUNT entries.
+const APPROVAL_TIMEOUT_MS = 60_000;
+
 function describeOwners(entries) {
   const personCount = uniqBy(entries, (entry) => entry.user_id).length;
   return personCount === 1 ? (entries[0].created_by_name ?? "1 person") : `${personCount} people`;
@@ -14,7 +17,7 @@ function describeOwners(entries) {
 /** Approves `entries`, which must not be empty, after a confirmation. */
 export default function ApproveButton({ entries, ...buttonProps }) {
   const { haptics } = useServices();
-  const approval = useCommand("approveTimesheets");
+  const approval = useCommand("approveTimesheets", { timeoutMs: APPROVAL_TIMEOUT_MS });
   const [isConfirming, setIsConfirming] = useState(false);
   const hours = formatHours(sumBy(entries, calculateWorkedMinutes));
 
