@@ -13,7 +13,7 @@ test("a guest cannot be given pin editing", () => {
   expect(buildMemberAccess({ ...VALUES, role: "guest" }).permissions.can_edit_pins).toBe(false);
 });
 
-test.each(["operative", "site_admin", "company_admin"])("a %s has no end date", (role) => {
+test.each(["operative", "site_admin", "company_admin"])("the role %s has no end date", (role) => {
   expect(buildMemberAccess({ ...VALUES, role }).access_ends_at).toBeNull();
 });
 

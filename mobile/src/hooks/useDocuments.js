@@ -1,4 +1,4 @@
-import { documentsQuery, sitesQuery } from "@threadmark/api";
+import { getDocumentsQuery, sitesQuery } from "@threadmark/api";
 import { canManageSite, getDocumentExpiryState } from "@threadmark/domain";
 import { useMemo } from "react";
 import { useToday } from "./useClock.js";
@@ -13,7 +13,7 @@ export const WHOLE_COMPANY_LABEL = "Whole company";
  */
 export function useDocuments() {
   const { membership, isReadOnly } = useSession();
-  const documentList = useList(documentsQuery);
+  const documentList = useList(getDocumentsQuery(membership));
   const siteList = useList(sitesQuery);
   const today = useToday();
 

@@ -1,8 +1,14 @@
-import { assigneeOpenTasksQuery, openTasksQuery, recentlyDoneTasksQuery } from "@threadmark/api";
+import {
+  assigneeOpenTasksQuery,
+  openTasksQuery,
+  recentlyDoneTasksQuery,
+  taskQuery,
+} from "@threadmark/api";
 import { isStaff } from "@threadmark/domain";
 import { buildTaskItem, buildTaskStateItem, buildTaskUpdateItem } from "../sync/items/taskItems.js";
 import { useEnqueue } from "./useEnqueue.js";
 import { combineLists, useList } from "./useList.js";
+import { useNetworkStatus } from "./useNetworkStatus.js";
 import { useSession } from "./useSession.js";
 
 /** The open tasks assigned to the user. A guest has none. */
@@ -14,13 +20,15 @@ export function useOwnOpenTasks() {
   );
 }
 
-/** One task, open or recently done. Other people's are read only when it is not the user's own. */
+/** One task. Offline, it is looked for in the stored lists of open and recently done tasks. */
 export function useTask(taskId) {
   const findTask = (list) => list.rows.find((row) => row.id === taskId);
   const ownTasks = useOwnOpenTasks();
-  const params = taskId && !findTask(ownTasks) ? {} : null;
+  const { isOnline } = useNetworkStatus();
+  const params = taskId && !isOnline && !findTask(ownTasks) ? {} : null;
   const lists = [
     ownTasks,
+    useList(taskQuery, taskId && isOnline ? { id: taskId } : null),
     useList(openTasksQuery, params),
     useList(recentlyDoneTasksQuery, params),
   ];

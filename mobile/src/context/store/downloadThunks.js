@@ -1,4 +1,4 @@
-import { documentsQuery } from "@threadmark/api";
+import { getDocumentsQuery } from "@threadmark/api";
 import { serializeError } from "@threadmark/domain";
 import { isEqual, omit, omitBy } from "es-toolkit";
 import { getDownloadId } from "../../sync/downloads/downloadContents.js";
@@ -9,7 +9,7 @@ import {
   removeDownloadedData,
   selectClearableFiles,
 } from "../../sync/downloads/storedFiles.js";
-import { selectNow } from "./sessionSlice.js";
+import { selectActiveCompany, selectNow } from "./sessionSlice.js";
 import { runOnline } from "./sessionThunks.js";
 import { entryChanged, selectDrafts, selectUnsentItems } from "./workspaceSlice.js";
 import { saveValue } from "./workspaceThunks.js";
@@ -124,7 +124,8 @@ export const readStorageUse =
     const state = getState();
     const keptIds = state.workspace.values[KEPT_DOCUMENTS_KEY] ?? [];
     const storedFiles = await listStoredFiles(services.files, owner);
-    const documents = (await lists.read(documentsQuery)) ?? [];
+    const documents =
+      (await lists.read(getDocumentsQuery(selectActiveCompany(state).membership))) ?? [];
     const clearableFiles = await selectClearableFiles(lists, storedFiles, {
       downloads: Object.values(selectDownloads(state)),
       keptPaths: documents
