@@ -71,6 +71,21 @@ describe("a pin's state", () => {
     expect(derivePinState([history], TIME_ZONE).status).toBe("defect");
   });
 
+  test("ignores an invalid correction, although it reports a defect", () => {
+    const correction = buildHistory(2, "fail", {
+      supersedes_id: "history-1",
+      validation_error: { code: "already_corrected" },
+    });
+    const histories = [buildHistory(1, "pass"), correction];
+    expect(derivePinState(histories, TIME_ZONE).status).toBe("compliant");
+  });
+
+  test("shows a queued correction of its latest history", () => {
+    const pin = derivePinState([buildHistory(1, "pass")], TIME_ZONE);
+    const correction = buildHistory(1, "fail", { id: "correction", supersedes_id: "history-1" });
+    expect(applyPendingHistories(pin, [correction], TIME_ZONE).status).toBe("defect");
+  });
+
   test("does not depend on the order in which histories arrive", () => {
     fc.assert(
       fc.property(historiesArbitrary, (histories) => {
@@ -116,6 +131,15 @@ describe("a summary", () => {
       overdue: 1,
       due_soon: 1,
     });
+  });
+
+  test("leaves out archived pins", () => {
+    expect(countPins([{ status: "defect", next_due: null, archived: true }])).toEqual({});
+  });
+
+  test("counts a pin as due soon up to 30 days ahead", () => {
+    const counts = { compliant: { "2027-02-09": 1, "2027-02-10": 2 } };
+    expect(summarizePinCounts(counts, TODAY).due_soon).toBe(1);
   });
 
   test("shows 100% only when every pin is compliant", () => {

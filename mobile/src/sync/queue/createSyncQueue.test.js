@@ -104,6 +104,14 @@ test("at most 20 records are in flight", async () => {
   expect(startedIds).toHaveLength(20);
 });
 
+test("at most 3 files are in flight", async () => {
+  const { runItems, startedIds } = createQueue(waitForever);
+
+  await runItems(range(5).map((index) => ({ id: `photo-${index}`, ...UPLOAD })));
+
+  expect(startedIds).toHaveLength(3);
+});
+
 test("an upload is retried three times and then fails", async () => {
   const { runItems, startedIds } = createQueue(() => rejectWith("unreachable"));
 

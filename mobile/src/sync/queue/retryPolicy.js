@@ -1,6 +1,6 @@
 import { isNetworkError } from "@threadmark/domain";
 
-export const MAX_RETRY_COUNT = 3;
+const MAX_RETRY_COUNT = 3;
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 

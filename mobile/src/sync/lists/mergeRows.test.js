@@ -1,0 +1,8 @@
+import { mergeChangedRows } from "./mergeRows.js";
+
+test("a late response does not replace a newer copy of a row", () => {
+  const newerRow = { id: "pin", status: "defect", updated_at: "2027-01-10T09:00:01.000Z" };
+  const olderRow = { id: "pin", status: "compliant", updated_at: "2027-01-10T09:00:00.000Z" };
+
+  expect(mergeChangedRows([newerRow], [olderRow], () => true)).toEqual([newerRow]);
+});
