@@ -1,5 +1,7 @@
+import { getInstantInDays } from "../support/documentBuilders.js";
 import { createScenario } from "../support/fixtures.js";
 import { openApi } from "../support/openApi.js";
+import { runCommandAs } from "../support/runCommandAs.js";
 
 test("a signed-in user reads the server's time", async () => {
   const { admin } = await createScenario();
@@ -14,6 +16,14 @@ test("a refusal reaches the client with its code", async () => {
   const api = await openApi(null);
 
   const result = api.runCommand("readServerTime", {}, { requestId: "first" });
+
+  await expect(result).rejects.toMatchObject({ code: "signed_out" });
+});
+
+test("an account is not deleted when the sign-in is a day old", async () => {
+  const operative = await (await createScenario()).addMember("operative");
+
+  const result = runCommandAs(operative, "deleteAccount", {}, { now: getInstantInDays(1) });
 
   await expect(result).rejects.toMatchObject({ code: "signed_out" });
 });

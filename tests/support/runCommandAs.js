@@ -15,6 +15,7 @@ export function runCommandAs(
   const caller = {
     userId: member?.user_id ?? null,
     email: member?.email ?? null,
+    authenticatedAtMs: Date.now(),
     ipAddress: "127.0.0.1",
   };
   const request = {

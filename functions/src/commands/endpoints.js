@@ -9,6 +9,7 @@ export const executeCommand = onCall(
     const caller = {
       userId: auth?.uid ?? null,
       email: auth?.token.email ?? null,
+      authenticatedAtMs: auth ? auth.token.auth_time * 1000 : null,
       ipAddress: rawRequest.ip ?? null,
     };
     try {

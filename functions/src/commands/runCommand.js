@@ -1,8 +1,10 @@
-import { AppError, idSchema, parseInput } from "@threadmark/domain";
+import { AppError, idSchema, MINUTE_MS, parseInput } from "@threadmark/domain";
 import { z } from "zod";
 import { documentReader, runTransaction } from "../platform/documentStore.js";
 import { readMemberContext } from "../platform/readMemberContext.js";
 import * as commands from "./commandRegistry.js";
+
+const RECENT_SIGN_IN_MS = 5 * MINUTE_MS;
 
 const requestSchema = z.object({
   name: z.enum(Object.keys(commands)),
@@ -23,11 +25,13 @@ async function readCallerContext(command, { store, caller, companyId, now }) {
 }
 
 /**
- * Runs one command for `caller` (`{ userId, email, ipAddress }`; `userId` is null when signed out).
+ * Runs one command for `caller`, which is `{ userId, email, authenticatedAtMs, ipAddress }`. `userId`
+ * is null when signed out.
  *
  * A command is `{ schema, run(context, input) }`, with these options:
  * - `audience`: "member" (default) of `company_id`, any signed-in "user", or "public".
  * - `allowsLapsed`: runs although the subscription has lapsed.
+ * - `needsRecentSignIn`: the caller must have entered their password in the last 5 minutes.
  * - `isTransactional: false`: gets a read-only store and leaves no receipt. For a command that only
  *   reads, or that commits and makes itself idempotent.
  *
@@ -39,6 +43,10 @@ export async function runCommand(caller, request, now = new Date().toISOString()
   const command = commands[name];
   if (!caller.userId && command.audience !== "public") {
     throw new AppError("signed_out", `Command "${name}" needs a signed-in caller`);
+  }
+  const isSignInRecent = Date.parse(now) - caller.authenticatedAtMs < RECENT_SIGN_IN_MS;
+  if (command.needsRecentSignIn && !isSignInRecent) {
+    throw new AppError("signed_out", `Command "${name}" needs a recent sign-in`);
   }
   const input = parseInput(command.schema, request.input);
 

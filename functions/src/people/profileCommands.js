@@ -62,6 +62,7 @@ export const updateProfile = {
 export const deleteAccount = {
   schema: z.object({}),
   audience: "user",
+  needsRecentSignIn: true,
   isTransactional: false,
   async run(context) {
     await runTransaction((store) => deleteUserDocuments({ ...context, store }));
