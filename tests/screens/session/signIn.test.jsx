@@ -1,4 +1,6 @@
 import { screen } from "@testing-library/react-native";
+import { getApiSettings } from "@threadmark/dev/getApiSettings.js";
+import { DAY_MS } from "@threadmark/domain";
 import { buildMembership } from "../../support/documentBuilders.js";
 import { writeDocument } from "../../support/emulatorClient.js";
 import { createCompany, createMember } from "../../support/fixtures.js";
@@ -7,6 +9,20 @@ import { pressButton, typeInto } from "../../support/screenActions.js";
 
 async function createOperative(companyOverrides) {
   return createMember(await createCompany(companyOverrides));
+}
+
+async function relaunchWithExpiredToken(member, networkMode) {
+  const phone = await renderAppAs(member);
+  await screen.findByText("0 sites");
+  await phone.terminate();
+  const { secureStore } = phone.device;
+  const key = `firebase:authUser:${getApiSettings(phone.proxy.ports).apiKey}:[DEFAULT]`;
+  const user = JSON.parse(await secureStore.getItem(key));
+  user.stsTokenManager.expirationTime = Date.now() - DAY_MS;
+  await secureStore.setItem(key, JSON.stringify(user));
+  phone.proxy.setMode(networkMode);
+  phone.launch();
+  return phone;
 }
 
 describe("signing in", () => {
@@ -92,14 +108,24 @@ describe("a stored session", () => {
     expect([...phone.controls.storedValues.values()].join()).not.toContain(token);
   });
 
-  test.each(["cut", "stalled"])("opens on Home with the network %s", async (mode) => {
-    const phone = await renderAppAs(await createOperative());
-    await screen.findByText("0 sites");
-    phone.proxy.setMode(mode);
+  test.each(["cut", "stalled"])(
+    "with an expired token opens on Home with the network %s",
+    async (mode) => {
+      await relaunchWithExpiredToken(await createOperative(), mode);
 
-    await phone.restart();
+      expect(await screen.findByText("0 sites")).toBeOnTheScreen();
+    },
+  );
 
-    expect(await screen.findByText("0 sites")).toBeOnTheScreen();
+  test("with an expired token carries on when the network returns", async () => {
+    const member = await createOperative();
+    const phone = await relaunchWithExpiredToken(member, "cut");
+    await screen.findByText(/Offline\./);
+    await writeDocument("companies", { id: member.company_id, name: "Renamed Ltd" });
+
+    phone.goOnline();
+
+    expect(await screen.findByText("Renamed Ltd")).toBeOnTheScreen();
   });
 
   test("ends with Logout", async () => {

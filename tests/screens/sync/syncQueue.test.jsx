@@ -188,6 +188,20 @@ describe("a photo", () => {
   });
 });
 
+test("a draft survives a screen that throws while rendering", async () => {
+  const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
+  const scenario = await createScenario();
+  // Settings reads `config`, and so throws.
+  const phone = await renderAppAs(scenario.admin, { getServices: () => ({ config: null }) });
+  await startPassingHistory(phone, await scenario.addPin());
+  phone.navigate(ROUTES.Settings);
+
+  await pressButton("Restart");
+
+  expect(await screen.findByText("1 draft to finish")).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
+
 describe("the connection", () => {
   test("shows as offline when the phone has a link but nothing answers", async () => {
     const phone = await renderAppAs((await createScenario()).admin);
