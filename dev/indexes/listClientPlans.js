@@ -26,6 +26,7 @@ export const SAMPLE_MEMBERS = ROLES.map((role) => ({
 /** Has a value for any parameter: an id that the member may read, or else an instant. */
 function createSampleParams(userId) {
   const ids = {
+    id: "record-0",
     site_id: "site-0",
     drawing_id: "drawing-0",
     pin_ids: range(api.MAX_PIN_IDS_PER_QUERY).map((index) => `pin-${index}`),

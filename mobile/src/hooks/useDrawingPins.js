@@ -21,10 +21,11 @@ function groupHistoriesByPin(changes) {
 
 /**
  * `useList` for a drawing's pins, archived ones included, as they will be once queued histories
- * arrive. A pin also has `has_draft` and `is_unsynced`, when those are true.
+ * arrive. A pin also has `has_draft` and `is_unsynced`, when those are true. `query` may select
+ * fewer of the drawing's pins.
  */
-export function useDrawingPins(params) {
-  const list = useList(drawingPinsQuery, params);
+export function useDrawingPins(params, query = drawingPinsQuery) {
+  const list = useList(query, params);
   const { timeZone } = useSession();
   const historyChanges = useSelector(
     (state) => selectPendingChanges(state, "histories"),

@@ -1,12 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
-import { drawingPinsQuery } from "@threadmark/api";
 import { StyleSheet } from "react-native";
 import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ListStateView from "../../components/ui/ListStateView.jsx";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
-import { useList } from "../../hooks/useList.js";
+import { usePin } from "../../hooks/usePin.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSiteOptions } from "../../hooks/useSiteOptions.js";
 import { useThreadMessages } from "../../hooks/useThreadMessages.js";
@@ -33,9 +32,7 @@ export default function ThreadScreen({ navigation, route }) {
   const { site_id, drawing_id, pin_id } = route.params;
   const { isReadOnly } = useSession();
   const siteName = useSiteOptions().getSiteName(site_id);
-  const pin = useList(drawingPinsQuery, pin_id ? { site_id, drawing_id } : null).rows.find(
-    ({ id }) => id === pin_id,
-  );
+  const { pin } = usePin(route.params);
   const messages = useThreadMessages(route.params);
   const keyboardPaddingStyle = useKeyboardPaddingStyle();
   useThreadReadMarker(route.params, useIsFocused() && messages.isComplete);
