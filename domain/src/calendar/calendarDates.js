@@ -36,13 +36,20 @@ export function isCalendarDate(value) {
   return /^\d{4}-\d\d-\d\d$/.test(value) && new Date(value).toJSON()?.slice(0, 10) === value;
 }
 
+/** An iPhone's 12-hour clock setting can override `hourCycle`, which adds a `dayPeriod` part. */
+function formatHourOfDay({ hour, dayPeriod }) {
+  if (!dayPeriod) return hour;
+  const hourOffset = /^p/i.test(dayPeriod) ? 12 : 0;
+  return String((Number(hour) % 12) + hourOffset).padStart(2, "0");
+}
+
 /** The wall clock in `timeZone` at `instant`: `{ date: "2027-01-08", time: "10:24" }`. */
 export function getLocalDateTime(instant, timeZone = DEFAULT_TIME_ZONE) {
   const parts = getZoneFormatter(timeZone).formatToParts(parseInstant(instant));
-  const { year, month, day, hour, minute } = Object.fromEntries(
+  const { year, month, day, minute, ...hourParts } = Object.fromEntries(
     parts.map((part) => [part.type, part.value]),
   );
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  return { date: `${year}-${month}-${day}`, time: `${formatHourOfDay(hourParts)}:${minute}` };
 }
 
 export function getCalendarDate(instant, timeZone) {

@@ -67,3 +67,20 @@ test.each([
 ])("the due date %s reads %p", (dueDate, expectedText) => {
   expect(formatDueDate(dueDate, "2027-01-10")).toBe(expectedText);
 });
+
+test.each([
+  ["12", "am", "00:30"],
+  ["8", "am", "08:30"],
+  ["12", "pm", "12:30"],
+  ["4", "PM", "16:30"],
+])(
+  "a formatter forced to a 12-hour clock gives %s:30 %s as %s",
+  (hour, dayPeriod, expectedTime) => {
+    const parts = Object.entries({ hour, minute: "30", dayPeriod }).map(([type, value]) => ({
+      type,
+      value,
+    }));
+    jest.spyOn(Intl.DateTimeFormat.prototype, "formatToParts").mockReturnValueOnce(parts);
+    expect(getLocalDateTime("2027-01-08T00:00:00Z").time).toBe(expectedTime);
+  },
+);
