@@ -15,5 +15,5 @@ export default function FormButtons({ buttons }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: SPACING.md },
-  button: { flexGrow: 1, flexShrink: 1, minWidth: "38%", paddingHorizontal: SPACING.sm },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: "34%", paddingHorizontal: SPACING.sm },
 });
