@@ -61,6 +61,15 @@ describe("findNextRoundPin", () => {
     expect(findNextPinId(twoFloorRound, ["near", "far"])).toBe("above");
   });
 
+  test("stays on the floor of the last pin, though a lower one has pins", () => {
+    const round = buildRoundOf({
+      below: ["lower", 0, 0],
+      scanned: ["upper", 0, 0],
+      neighbour: ["upper", 1, 1],
+    });
+    expect(findNextPinId(round, ["scanned"])).toBe("neighbour");
+  });
+
   test("returns to a lower floor that still has pins", () => {
     expect(findNextPinId(twoFloorRound, ["above"])).toBe("near");
   });
