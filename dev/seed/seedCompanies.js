@@ -1,4 +1,9 @@
-import { DEFAULT_TIME_ZONE, getMembershipId, STARTER_TEMPLATES } from "@threadmark/domain";
+import {
+  DEFAULT_TIME_ZONE,
+  getMembershipId,
+  SERVER_FORMAT_VERSION,
+  STARTER_TEMPLATES,
+} from "@threadmark/domain";
 import { changeCredits } from "@threadmark/functions/src/credits/changeCredits.js";
 import { runTransaction } from "@threadmark/functions/src/platform/documentStore.js";
 import { getAdminAuth } from "@threadmark/functions/src/platform/firebaseAdmin.js";
@@ -13,6 +18,7 @@ function buildCompany(definition) {
   return {
     id,
     company_id: id,
+    format_version: SERVER_FORMAT_VERSION,
     subscription_status: "active",
     time_zone: DEFAULT_TIME_ZONE,
     extended_timesheets: false,
