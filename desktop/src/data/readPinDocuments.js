@@ -1,8 +1,8 @@
 import * as queries from "@threadmark/api";
-import { groupBy, keyBy, pick } from "es-toolkit";
+import { chunk, groupBy, keyBy, pick } from "es-toolkit";
 
-// Up to this many pins of a building, a query each is quicker than reading the whole building.
-const MAX_PIN_QUERY_COUNT = 24;
+// Up to this many pins of a building are read by id. For more, one paged query is quicker.
+const MAX_PINS_READ_BY_ID = 120;
 
 export function getPinParams(pin) {
   return { ...pick(pin, ["site_id", "drawing_id"]), pin_id: pin.id };
@@ -13,11 +13,20 @@ export async function readForBuildings(readList, query, buildings) {
   return (await Promise.all(lists)).flat();
 }
 
-/** The documents that belong to `pins`. Without a `pinQuery` it always reads whole buildings. */
-export async function readPinDocuments(readList, pins, { buildingQuery, pinQuery }) {
+function listPinGroupParams(pins) {
+  return Object.values(groupBy(pins, (pin) => pin.drawing_id))
+    .flatMap((drawingPins) => chunk(drawingPins, queries.MAX_PIN_IDS_PER_QUERY))
+    .map((group) => ({
+      ...pick(group[0], ["site_id", "drawing_id"]),
+      pin_ids: group.map((pin) => pin.id),
+    }));
+}
+
+/** The documents that belong to `pins`. Without a `groupQuery` it always reads whole buildings. */
+export async function readPinDocuments(readList, pins, { buildingQuery, groupQuery }) {
   const lists = Object.values(groupBy(pins, (pin) => pin.building_id)).flatMap((buildingPins) =>
-    pinQuery && buildingPins.length <= MAX_PIN_QUERY_COUNT
-      ? buildingPins.map((pin) => readList(pinQuery, getPinParams(pin)))
+    groupQuery && buildingPins.length <= MAX_PINS_READ_BY_ID
+      ? listPinGroupParams(buildingPins).map((params) => readList(groupQuery, params))
       : readList(buildingQuery, pick(buildingPins[0], ["site_id", "building_id"])),
   );
   const pinIds = new Set(pins.map((pin) => pin.id));
@@ -27,14 +36,14 @@ export async function readPinDocuments(readList, pins, { buildingQuery, pinQuery
 export function readPinHistories(readList, pins) {
   return readPinDocuments(readList, pins, {
     buildingQuery: queries.buildingHistoriesQuery,
-    pinQuery: queries.pinHistoriesQuery,
+    groupQuery: queries.pinGroupHistoriesQuery,
   });
 }
 
 export function readPinMedia(readList, pins) {
   return readPinDocuments(readList, pins, {
     buildingQuery: queries.buildingMediaQuery,
-    pinQuery: queries.pinMediaQuery,
+    groupQuery: queries.pinGroupMediaQuery,
   });
 }
 

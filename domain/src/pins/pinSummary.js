@@ -30,6 +30,16 @@ export function countPins(pins) {
   return buildCounts(listPinEntries(pins, 1));
 }
 
+/** The inverse of `countPins`: a `{ status, next_due }` for each counted pin. */
+export function listCountedPins(counts) {
+  return listCountEntries(counts).flatMap(({ status, dueDate, pinCount }) =>
+    Array(Math.max(0, pinCount)).fill({
+      status,
+      next_due: dueDate === NO_DUE_DATE ? null : dueDate,
+    }),
+  );
+}
+
 function sumEntries(entries) {
   const totals = listCountEntries(buildCounts(entries));
   return buildCounts(totals.filter((entry) => entry.pinCount !== 0));

@@ -1,14 +1,24 @@
-import { listStatusShares, SUMMARY_FIGURES } from "@threadmark/domain";
+import { listStatusShares, summarizeGroups, SUMMARY_FIGURES } from "@threadmark/domain";
 import { useState } from "react";
 import { Link } from "react-router-dom";
+import QueryResult from "../../components/QueryResult.jsx";
+import ReportSkeleton from "../../components/ReportSkeleton.jsx";
 import ReportTable from "../../components/ReportTable.jsx";
 import { getFigureUrl } from "../../components/SummaryCards.jsx";
 import TwoLineCell from "../../components/TwoLineCell.jsx";
 import ViewTabs from "../../components/ViewTabs.jsx";
+import { readPinRows } from "../../data/readPinRows.js";
+import { useReportQuery } from "../../hooks/useReportQuery.js";
 import { STATUS_SHARE_COLORS } from "../../styles/colors.js";
 
 const GROUPING_LABELS = { site: "Site", building: "Building", discipline: "Discipline" };
 const ALERT_FIGURES = ["defect", "overdue"];
+
+/** Summaries do not count by discipline, so this view alone reads the pins. */
+async function readDisciplineGroups(readList, { today }) {
+  const { rows } = await readPinRows(readList, {});
+  return summarizeGroups(rows, "discipline", today);
+}
 
 function ShareBar({ summary }) {
   return (
@@ -45,6 +55,8 @@ function buildFigureColumn([key, { label, filters }]) {
 
 export default function BreakdownCard({ groups }) {
   const [grouping, setGrouping] = useState("building");
+  const enabled = grouping === "discipline";
+  const disciplineQuery = useReportQuery("disciplineGroups", readDisciplineGroups, {}, { enabled });
   const columns = [
     {
       header: GROUPING_LABELS[grouping],
@@ -62,6 +74,13 @@ export default function BreakdownCard({ groups }) {
     },
     ...Object.entries({ total: { label: "Pins" }, ...SUMMARY_FIGURES }).map(buildFigureColumn),
   ];
+  const renderTable = (shownGroups) => (
+    <ReportTable
+      label="Breakdown"
+      rows={shownGroups.map(({ summary, ...group }) => ({ ...group, ...summary }))}
+      columns={columns}
+    />
+  );
   return (
     <section className="card table-card">
       <div className="row table-card-header">
@@ -73,11 +92,13 @@ export default function BreakdownCard({ groups }) {
           onChange={setGrouping}
         />
       </div>
-      <ReportTable
-        label="Breakdown"
-        rows={groups[grouping].map(({ summary, ...group }) => ({ ...group, ...summary }))}
-        columns={columns}
-      />
+      {enabled ? (
+        <QueryResult query={disciplineQuery} skeleton={<ReportSkeleton />}>
+          {renderTable}
+        </QueryResult>
+      ) : (
+        renderTable(groups[grouping])
+      )}
     </section>
   );
 }

@@ -1,28 +1,15 @@
-import { countDueByMonth, formatDate, summarizeGroups, summarizePinRows } from "@threadmark/domain";
+import { formatDate } from "@threadmark/domain";
 import EmptyState from "../../components/EmptyState.jsx";
 import PageHeader from "../../components/PageHeader.jsx";
 import QueryResult from "../../components/QueryResult.jsx";
 import ReportSkeleton from "../../components/ReportSkeleton.jsx";
 import SummaryCards from "../../components/SummaryCards.jsx";
-import { readPinRows } from "../../data/readPinRows.js";
 import { useReportQuery } from "../../hooks/useReportQuery.js";
 import { useSession } from "../../hooks/useSession.js";
 import BreakdownCard from "./BreakdownCard.jsx";
 import DueChart from "./DueChart.jsx";
+import { readOverview } from "./readOverview.js";
 import StatusChart from "./StatusChart.jsx";
-
-async function readOverview(readList, { today }) {
-  const { rows } = await readPinRows(readList, {});
-  return {
-    summary: summarizePinRows(rows, today),
-    dueMonths: countDueByMonth(rows, today),
-    groups: {
-      site: summarizeGroups(rows, "site", today),
-      building: summarizeGroups(rows, "building", today),
-      discipline: summarizeGroups(rows, "discipline", today),
-    },
-  };
-}
 
 function Overview({ summary, dueMonths, groups }) {
   if (summary.total === 0) {
