@@ -12,7 +12,7 @@ import { downloadBytes, downloadCsvRows, openDesktop, readAssets } from "./suppo
 
 const QUERY_URL_PATTERN = /documents:runQuery/;
 const getDateInDays = (dayCount) => addCalendarDays(getCalendarDate(getInstantInDays(0)), dayCount);
-const openCompliance = (member) => openDesktop(member, "Compliance report");
+const openCompliance = (member, search = "") => openDesktop(member, `/compliance${search}`);
 const downloadPdf = (page) => downloadBytes(page, "Export PDF", "Download PDF");
 const downloadArchive = async (page) =>
   unzipSync(await downloadBytes(page, "Handover archive", "Download archive"));
@@ -84,8 +84,7 @@ describe("filters", () => {
   });
 
   test("as at a past date, a pin that has since failed is compliant", async () => {
-    const page = await openCompliance(scenario.admin);
-    await chooseOption(page, "Status", "Compliant");
+    const page = await openCompliance(scenario.admin, "?status=compliant");
     await clickButton(page, "More filters");
     await page.getByRole("textbox", { name: "As at" }).fill(getDateInDays(-30));
     expect(await readAssets(page, 2)).toEqual(["FD-2", "FD-10"]);
@@ -115,8 +114,7 @@ describe("filters", () => {
 
 describe("exports", () => {
   test("the CSV holds exactly the filtered pins, with a formula kept as text", async () => {
-    const page = await openCompliance(scenario.admin);
-    await chooseOption(page, "Status", "Defect");
+    const page = await openCompliance(scenario.admin, "?status=defect");
     expect(await downloadCsvRows(page)).toMatchObject([
       { Asset: "FD-2", Inspector: "Zoë Łukasiewicz", "Routine door check: Notes": "'=1+1" },
     ]);
@@ -133,8 +131,7 @@ describe("exports", () => {
   });
 
   test("the PDF prints a pin's answers, photo, missing photo and chain hash, and no price", async () => {
-    const page = await openCompliance(scenario.admin);
-    await chooseOption(page, "Status", "Defect");
+    const page = await openCompliance(scenario.admin, "?status=defect");
     const recordPage = (await readPdfPages(await downloadPdf(page))).at(-1);
     const { chain_hash } = await readDocument("pins", defectPin.id);
     expect(recordPage.text).toMatch(
@@ -142,6 +139,12 @@ describe("exports", () => {
     );
     expect(recordPage.imageCount).toBe(2);
     expect(recordPage.text).not.toContain("£");
+  });
+
+  test("a pin's own PDF has no other pin", async () => {
+    const page = await openCompliance(scenario.author, `?pin_id=${defectPin.id}`);
+    const text = await readPdfText(await downloadBytes(page, "Pin PDF"));
+    expect(new Set(text.match(/FD-\d+/g))).toEqual(new Set(["FD-2"]));
   });
 
   test("the PDF has prices when an admin asks for them", async () => {

@@ -39,7 +39,7 @@ function writeOwnDocument(collection, fields) {
 }
 
 async function verifyRecord(pin) {
-  const page = await openDesktop(scenario.admin, "Audit trail");
+  const page = await openDesktop(scenario.admin, "/audit");
   await page
     .getByRole("button", { name: `Verify record of ${pin.asset_ref}` })
     .first()
@@ -127,13 +127,13 @@ describe("sign-in", () => {
 
 describe("defects", () => {
   test("a defect shows its failed check, its age from the first fail and its task", async () => {
-    const page = await openDesktop(scenario.admin, "Defects");
+    const page = await openDesktop(scenario.admin, "/defects");
     const [row] = await readTable(page, "Open defects");
     expect(row.join(" ")).toMatch(/FD-1.*Closes fully: failed.*12 days.*Refit the closer/);
   });
 
   test("a guest can export the no-access attempts", async () => {
-    const page = await openDesktop(await scenario.addMember("guest"), "Defects");
+    const page = await openDesktop(await scenario.addMember("guest"), "/defects");
     await clickButton(page, "No access");
     expect(await downloadCsvRows(page)).toMatchObject([
       { Asset: "FD-2", Reason: "Resident away", "Inspected since": "No" },
@@ -143,7 +143,7 @@ describe("defects", () => {
 
 describe("valuation", () => {
   test("a corrected history counts once, and the rounding difference is shown", async () => {
-    const page = await openDesktop(await scenario.addMember("site_admin"), "Valuation");
+    const page = await openDesktop(await scenario.addMember("site_admin"), "/valuation");
     const text = await page.getByRole("region", { name: "Riverside Estate" }).innerText();
     expect(text.replace(/\s+/g, " ")).toContain(
       "1 m £45.55 Sum of rates £45.55 Rounding difference +£0.01 Site total £45.56",
@@ -151,7 +151,7 @@ describe("valuation", () => {
   });
 
   test("the CSV's amounts add up to the histories' total", async () => {
-    const rows = await downloadCsvRows(await openDesktop(scenario.admin, "Valuation"));
+    const rows = await downloadCsvRows(await openDesktop(scenario.admin, "/valuation"));
     expect(rows.map((row) => [row.Rate, row.Amount])).toEqual([
       ["Replace smoke seal", "45.55"],
       ["Rounding difference", "0.01"],
@@ -159,15 +159,14 @@ describe("valuation", () => {
   });
 
   test("a guest who opens its address is sent to the overview", async () => {
-    const page = await openDesktop(await scenario.addMember("guest"), "Defects");
-    await page.goto(page.url().replace("defects", "valuation"));
+    const page = await openDesktop(await scenario.addMember("guest"), "/valuation");
     await page.getByRole("heading", { name: "Overview" }).waitFor();
     expect(await page.locator("body").innerText()).not.toContain("£");
   });
 });
 
 test("approved hours reach the payroll workbook", async () => {
-  const page = await openDesktop(scenario.admin, "Timesheets");
+  const page = await openDesktop(scenario.admin, "/timesheets");
   await clickButton(page, "Approve all");
   await clickButton(page, "Approve");
   await page.getByRole("dialog").waitFor({ state: "detached" });
@@ -190,7 +189,7 @@ test("approved hours reach the payroll workbook", async () => {
 
 describe("audit trail", () => {
   test("an operative filters and exports their pins' events", async () => {
-    const page = await openDesktop(scenario.author, "Audit trail");
+    const page = await openDesktop(scenario.author, "/audit");
     await chooseOption(page, "Action", "History corrected");
     expect(await downloadCsvRows(page)).toMatchObject([
       { Who: "Zoë Łukasiewicz", Record: "FD-1", "Chain entry": "4" },

@@ -45,7 +45,7 @@ test(
       return media?.upload_state === "uploaded" && media.is_latest;
     });
 
-    const page = await openDesktop(await scenario.addMember("guest"), "Compliance report");
+    const page = await openDesktop(await scenario.addMember("guest"), "/compliance");
     const pages = await readPdfPages(await downloadBytes(page, "Export PDF", "Download PDF"));
 
     const { chain_hash } = await readDocument("pins", pin.id);

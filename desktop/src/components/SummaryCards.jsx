@@ -1,4 +1,4 @@
-import { formatCount, SUMMARY_FIGURES } from "@threadmark/domain";
+import { formatCount, formatShare, SUMMARY_FIGURES } from "@threadmark/domain";
 import { buildSearch } from "../hooks/useFilters.js";
 import MetricCard from "./MetricCard.jsx";
 
@@ -8,7 +8,6 @@ export function getFigureUrl(filters, figureFilters) {
 }
 
 export default function SummaryCards({ summary, filters }) {
-  const formatShare = (count) => `${Math.round((100 * count) / summary.total)}% of pins`;
   const compliantCount = summary.compliant_in_date.toLocaleString("en-GB");
   const cards = {
     compliant_in_date: {
@@ -28,7 +27,7 @@ export default function SummaryCards({ summary, filters }) {
           key={key}
           label={figure.label}
           value={summary[key]}
-          caption={formatShare(summary[key])}
+          caption={`${formatShare(summary[key], summary.total)} of pins`}
           to={getFigureUrl(filters, figure.filters)}
           {...cards[key]}
         />

@@ -1,5 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
-import { formatAuditAction, formatCount, formatDateTime } from "@threadmark/domain";
+import {
+  formatAuditAction,
+  formatCount,
+  formatDateTime,
+  listAuditChanges,
+} from "@threadmark/domain";
 import { sortBy } from "es-toolkit";
 import { Dialog } from "primereact/dialog";
 import { InputText } from "primereact/inputtext";
@@ -34,7 +39,7 @@ function IssuedHashCheck({ events, problems }) {
     }
     return problems.length === 0 ? (
       <Notice tone="success">
-        It matches entry {event.sequence}. Nothing in that report has been altered since.
+        It matches entry {event.sequence}. Nothing up to that entry has been altered.
       </Notice>
     ) : (
       <Notice tone="warning">
@@ -58,7 +63,7 @@ function IssuedHashCheck({ events, problems }) {
   );
 }
 
-function Verification({ pin, events, historyCount, problems }) {
+function Verification({ pin, events, historyCount, problems, catalog }) {
   const { timeZone } = useSession();
   const faultySequences = new Set(problems.map((problem) => problem.sequence));
   return (
@@ -83,7 +88,12 @@ function Verification({ pin, events, historyCount, problems }) {
             <TwoLineCell
               caption={`${event.actor_name} · ${formatDateTime(event.occurred_at, timeZone)}`}
             >
-              {event.sequence}. {formatAuditAction(event.action)}
+              <strong>
+                {event.sequence}. {formatAuditAction(event.action)}
+              </strong>
+              <span className="caption">
+                {listAuditChanges(event, { catalog, timeZone }).join(" · ")}
+              </span>
             </TwoLineCell>
             {faultySequences.has(event.sequence) ? (
               <Badge tone="danger">Does not match</Badge>
@@ -101,7 +111,7 @@ function Verification({ pin, events, historyCount, problems }) {
   );
 }
 
-export default function VerifyRecordDialog({ pinId, onClose }) {
+export default function VerifyRecordDialog({ pinId, catalog, onClose }) {
   const session = useSession();
   const query = useQuery({
     queryKey: ["verification", pinId],
@@ -109,9 +119,15 @@ export default function VerifyRecordDialog({ pinId, onClose }) {
     gcTime: 0,
   });
   return (
-    <Dialog visible header="Verify record" draggable={false} onHide={onClose}>
+    <Dialog
+      visible
+      header="Verify record"
+      className="verify-dialog"
+      draggable={false}
+      onHide={onClose}
+    >
       <QueryResult query={query} skeleton={<Skeleton height="220px" />}>
-        {(verification) => <Verification {...verification} />}
+        {(verification) => <Verification {...verification} catalog={catalog} />}
       </QueryResult>
     </Dialog>
   );

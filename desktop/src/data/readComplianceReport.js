@@ -8,8 +8,7 @@ import {
   hasHistoryFilter,
   summarizePinRows,
 } from "@threadmark/domain";
-import { groupBy, keyBy } from "es-toolkit";
-import { sortRows } from "./sortRows.js";
+import { compact, groupBy, keyBy } from "es-toolkit";
 import {
   attachMedia,
   readPinDocuments,
@@ -17,6 +16,7 @@ import {
   readPinMedia,
 } from "./readPinDocuments.js";
 import { readPinRows } from "./readPinRows.js";
+import { sortRows } from "./sortRows.js";
 
 const listHistories = (historiesByPin) => Object.values(historiesByPin ?? {}).flat();
 
@@ -34,10 +34,11 @@ async function readRowHistories(readList, rows, { needsOnlyLatest }) {
 /**
  * Everything that an export of the filtered pins prints, as plain data for the worker. Each of its
  * `records` is `{ number, row, histories }`, and each history has its `media` and `price`.
+ * `options.pin` narrows the report to that pin.
  */
 export async function readComplianceReport({ readList, session }, filters, options) {
   const { company, membership, timeZone, today } = session;
-  const { format, isLatestOnly = false, withPrices = false } = options;
+  const { format, pin, isLatestOnly = false, withPrices = false } = options;
   const reportDate = filters.as_at ?? today;
   const withHistories = hasHistoryFilter(filters);
   const { catalog, ...scope } = await readPinRows(readList, {
@@ -45,8 +46,9 @@ export async function readComplianceReport({ readList, session }, filters, optio
     withHistories,
     timeZone,
   });
+  const candidateRows = pin ? scope.rows.filter((row) => row.id === pin.id) : scope.rows;
   const rows = sortRows(
-    filterPinRows(scope.rows, filters, { ...scope, reportDate, timeZone }),
+    filterPinRows(candidateRows, filters, { ...scope, reportDate, timeZone }),
     filters.sort,
   );
   const [historiesByPin, mediaItems, prices] = await Promise.all([
@@ -70,12 +72,13 @@ export async function readComplianceReport({ readList, session }, filters, optio
     catalog,
     timeZone,
     reportDate,
-    scopeName: getScopeName(catalog, filters),
+    scopeName: compact([pin?.asset_ref, getScopeName(catalog, filters)]).join(", "),
     companyName: company.name,
     authorName: membership.display_name,
     createdAt: new Date().toISOString(),
     filterLines: [
       ...describeReportFilters(filters, { catalog, personName: personHistory?.created_by_name }),
+      ...(pin ? [{ label: "Asset", text: pin.asset_ref }] : []),
       ...(isLatestOnly ? [{ label: "Histories", text: "Latest only" }] : []),
     ],
     summary: summarizePinRows(rows, reportDate),

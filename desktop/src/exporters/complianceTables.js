@@ -101,6 +101,7 @@ function listHistoryItems({ records, catalog }) {
 const HISTORY_COLUMNS = [
   ...listLocationColumns(({ row }) => row),
   ["Inspected", "instant", ({ history }) => history.effective_at],
+  ["Submitted", "instant", ({ history }) => history.created_at],
   ["Inspector", "text", ({ history }) => history.created_by_name],
   ["Outcome", "text", ({ history }) => OUTCOME_LABELS[history.outcome]],
   ["Counts", "text", ({ isCounted }) => formatBoolean(isCounted)],

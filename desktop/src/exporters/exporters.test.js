@@ -30,9 +30,10 @@ async function writeXlsxBytes(options) {
 }
 
 /** Plans are absent, so that every image on a page is a photo. */
-async function writePdf(options, photoBytes) {
+async function writePdf({ reportFields, ...options }, photoBytes) {
+  const report = { ...buildReportData(options), ...reportFields };
   const photo = new Blob([photoBytes ?? (await renderPhoto()).thumbnailBytes]);
-  const { files } = await writeCompliancePdf(buildReportData(options), "Report", {
+  const { files } = await writeCompliancePdf(report, "Report", {
     fonts: readReportFonts(),
     loadFiles: async (paths) => paths.map((path) => (path.includes("/media/") ? photo : null)),
     reportProgress() {},
@@ -117,6 +118,19 @@ describe("PDF", () => {
     expect(pages.map((page) => page.text.match(/Page \d+ of \d+/)[0])).toEqual(
       pages.map((_, index) => `Page ${index + 2} of ${pages.length + 1}`),
     );
+  });
+
+  test("the record of a pass that is overdue does not say Compliant", async () => {
+    const { bytes } = await writePdf({ reportFields: { reportDate: "2030-01-01" } });
+    expect((await readPdfPages(bytes)).at(-1).text).toMatch(/^Passed, now overdue/);
+  });
+
+  test("a superseded history's badge says so", async () => {
+    const { records, catalog } = buildReportData();
+    const [original] = records[0].histories;
+    records[0].histories.unshift({ ...original, id: "correction", supersedes_id: original.id });
+    const { bytes } = await writePdf({ reportFields: { records, catalog } });
+    expect((await readPdfText(bytes)).match(/Pass, superseded/g)).toHaveLength(1);
   });
 
   test("a photo whose bytes are not an image is stated as missing", async () => {

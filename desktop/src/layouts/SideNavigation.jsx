@@ -11,9 +11,9 @@ export default function SideNavigation({ pages }) {
       <Wordmark />
       <nav aria-label="Reports">
         {pages.map(({ path, title, icon }) => (
-          <NavLink key={path} to={path} end className="navigation-item">
+          <NavLink key={path} to={path} end className="navigation-item" title={title}>
             <Icon name={icon} />
-            {title}
+            <span>{title}</span>
           </NavLink>
         ))}
       </nav>
@@ -23,14 +23,14 @@ export default function SideNavigation({ pages }) {
           {membership.display_name} · {ROLE_LABELS[membership.role]}
         </p>
         {changeCompany && (
-          <button className="navigation-item" onClick={changeCompany}>
+          <button className="navigation-item" title="Change company" onClick={changeCompany}>
             <Icon name="arrow-right-arrow-left" />
-            Change company
+            <span>Change company</span>
           </button>
         )}
-        <button className="navigation-item" onClick={api.signOut}>
+        <button className="navigation-item" title="Logout" onClick={api.signOut}>
           <Icon name="sign-out" />
-          Logout
+          <span>Logout</span>
         </button>
       </div>
     </aside>

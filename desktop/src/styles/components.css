@@ -69,21 +69,23 @@
   flex-direction: column;
   padding: 16px 20px;
   color: inherit;
+  container-type: inline-size;
 }
 a.metric-card:hover {
   border-color: var(--primary);
 }
 .metric-value {
   color: var(--tone, var(--text));
-  font-size: 2.3rem;
+  /* A long amount shrinks to fit, because one that wraps reads as two numbers. */
+  font-size: min(2.3rem, 160cqi / var(--character-count));
   font-weight: 700;
   letter-spacing: -0.02em;
-  line-height: 1.35;
-  overflow-wrap: anywhere;
+  line-height: 44px;
+  white-space: nowrap;
 }
 .filter-bar {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(140px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(120px, 1fr));
   align-items: end;
   gap: 12px;
   padding: 14px;
@@ -94,10 +96,21 @@ a.metric-card:hover {
 .filter-bar .p-button {
   min-height: 40px;
 }
-@media (width >= 1240px) {
+@media (width >= 900px) {
   .filter-bar-with-action {
-    grid-template-columns: repeat(6, minmax(0, 1fr)) 64px;
+    grid-template-columns: repeat(6, minmax(0, 1fr)) 72px;
   }
+}
+.link-button {
+  margin-left: 10px;
+  padding: 0;
+  border: 0;
+  background: none;
+  color: var(--primary-text);
+  font-weight: 600;
+}
+.link-button:hover {
+  text-decoration: underline;
 }
 .list-status {
   padding: 4px 14px 12px;
@@ -127,8 +140,11 @@ a.metric-card:hover {
 .skeleton-row {
   height: 28px;
 }
+.p-dialog.verify-dialog {
+  width: min(680px, 92vw);
+}
 .chain-entries {
-  max-height: 280px;
+  max-height: 44vh;
   overflow-y: auto;
   border: 1px solid var(--border);
   border-radius: 10px;

@@ -135,6 +135,23 @@
 .page-header .caption {
   min-height: 1.45em;
 }
+@media (900px <= width < 1340px) {
+  .reports-layout {
+    grid-template-columns: 68px minmax(0, 1fr);
+  }
+  .side-navigation .wordmark {
+    padding: 0 5px;
+  }
+  .side-navigation :is(.wordmark > span, .navigation-item > span, .account p) {
+    display: none;
+  }
+  .account {
+    padding-top: 8px;
+  }
+  .page {
+    padding: 20px;
+  }
+}
 @media (width < 900px) {
   .entry-layout,
   .reports-layout {

@@ -67,7 +67,7 @@
   padding: 8px 0 8px 16px;
   font-weight: 600;
 }
-@media (width < 1240px) {
+@media (width < 1000px) {
   .chart-cards {
     grid-template-columns: minmax(0, 1fr);
   }

@@ -10,11 +10,26 @@
   flex-direction: column;
   gap: 10px;
   overflow-y: auto;
-  padding: 14px;
+  padding: 14px 14px 0;
   overflow-wrap: anywhere;
+  scroll-padding-bottom: 64px;
 }
 .pin-panel > * {
   flex: none;
+}
+.pin-actions {
+  position: sticky;
+  bottom: 0;
+  display: flex;
+  gap: 8px;
+  margin: auto -14px 0;
+  padding: 10px 14px;
+  border-top: 1px solid var(--border);
+  background: var(--card);
+}
+.pin-actions .p-button {
+  flex: auto;
+  white-space: nowrap;
 }
 .image-button {
   position: relative;
@@ -152,7 +167,12 @@
   stroke: var(--text);
   stroke-width: 6;
 }
-@media (width < 1240px) {
+@media (width < 1100px) {
+  .report-split {
+    grid-template-columns: minmax(0, 1fr) 290px;
+  }
+}
+@media (width < 900px) {
   .report-split {
     flex: none;
     grid-template: 480px auto / minmax(0, 1fr);

@@ -8,6 +8,8 @@ import { DUE_FILTER_LABELS } from "./reportFilters.js";
 
 const FORECAST_MONTH_COUNT = 12;
 
+export const OVERDUE_PASS_LABEL = "Passed, now overdue";
+
 /** The figures of a summary, each with the filters that list exactly its pins. */
 export const SUMMARY_FIGURES = {
   compliant_in_date: { label: "Compliant", filters: { status: "compliant", due: "in_date" } },
@@ -34,6 +36,13 @@ export function summarizePinRows(rows, reportDate) {
   return summarizePinCounts(countPins(rows), reportDate);
 }
 
+/** "3%". A share that is neither none nor all never reads as 0% or 100%. */
+export function formatShare(count, total) {
+  const percent = Math.round((100 * count) / total);
+  if (percent === 0 && count > 0) return "Under 1%";
+  return percent === 100 && count < total ? "Over 99%" : `${percent}%`;
+}
+
 /** `{ id, name, parent_name, filters, summary }` for each "site", "building" or "discipline". */
 export function summarizeGroups(rows, grouping, reportDate) {
   const field = grouping === "discipline" ? grouping : `${grouping}_id`;
@@ -51,7 +60,7 @@ export function listStatusShares(summary) {
   const { compliant, compliant_in_date, remedial_done, defect, not_inspected } = summary;
   return [
     ["Compliant and in date", compliant_in_date, { status: "compliant", due: "in_date" }],
-    ["Passed, now overdue", compliant - compliant_in_date, { status: "compliant", due: "overdue" }],
+    [OVERDUE_PASS_LABEL, compliant - compliant_in_date, { status: "compliant", due: "overdue" }],
     ["Remedial done", remedial_done, { status: "remedial_done" }],
     ["Defect", defect, { status: "defect" }],
     ["Not inspected", not_inspected, { status: "not_inspected" }],

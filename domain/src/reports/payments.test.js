@@ -74,7 +74,9 @@ describe("valuation", () => {
 describe("payroll", () => {
   const SUNDAY_NIGHT_SHIFT = {
     user_id: "sam",
+    person_name: "Sam Okafor",
     site_id: "site",
+    site_name: "Riverside Estate",
     start_at: "2027-01-10T22:00:00.000Z",
     end_at: "2027-01-11T06:00:00.000Z",
     break_min: 0,
@@ -93,6 +95,21 @@ describe("payroll", () => {
 
   test("hours after the end of the period are left for the next", () => {
     expect(buildJanuaryPayroll(SUNDAY_NIGHT_SHIFT, "2027-01-10").totals.worked_min).toBe(120);
+  });
+
+  test("hours that are not approved are not in the approved total", () => {
+    expect(buildJanuaryPayroll(SUNDAY_NIGHT_SHIFT).totals.approved_min).toBe(0);
+  });
+
+  test("a person's hours on two sites are in separate rows", () => {
+    const entries = ["north", "south"].map((site_id) => ({ ...SUNDAY_NIGHT_SHIFT, site_id }));
+    const { rows } = buildPayroll(entries, { from: "2027-01-11", to: "2027-01-11" }, "UTC");
+    expect(rows.map((row) => row.worked_min)).toEqual([360, 360]);
+  });
+
+  test("a deleted shift is neither counted nor listed", () => {
+    const payroll = buildJanuaryPayroll({ ...SUNDAY_NIGHT_SHIFT, archived: true });
+    expect(payroll).toMatchObject({ rows: [], uncounted_entries: [] });
   });
 
   test("a shift with no clock-out is listed and adds no hours", () => {

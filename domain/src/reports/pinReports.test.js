@@ -4,7 +4,13 @@ import { addCalendarDays } from "../calendar/calendarDates.js";
 import { PIN_STATUSES } from "../vocabulary/labels.js";
 import { listAuditChanges } from "./auditEventText.js";
 import { listNoAccessPins, listOpenDefects } from "./defects.js";
-import { listStatusShares, summarizePinRows, SUMMARY_FIGURES } from "./overview.js";
+import {
+  countDueByMonth,
+  formatShare,
+  listStatusShares,
+  summarizePinRows,
+  SUMMARY_FIGURES,
+} from "./overview.js";
 import { buildCatalog, groupHistoriesByPin, listPinRows, rewindPins } from "./pinRows.js";
 import { createHistorySelector, filterPinRows, parseReportFilters } from "./reportFilters.js";
 import { parseTypedDate } from "./reportPeriods.js";
@@ -74,6 +80,21 @@ describe("summaries", () => {
     );
   });
 
+  test.each([
+    [0, "0%"],
+    [1, "Under 1%"],
+    [125, "25%"],
+    [499, "Over 99%"],
+    [500, "100%"],
+  ])("the share of %i in 500 reads %j", (count, expectedText) => {
+    expect(formatShare(count, 500)).toBe(expectedText);
+  });
+
+  test("the forecast leaves out a pin that fell overdue earlier this month", () => {
+    const rows = [{ next_due: "2027-06-09" }, { next_due: today }];
+    expect(countDueByMonth(rows, today)[0]).toEqual({ label: "Jun", count: 1 });
+  });
+
   test.each(["site", "building", "floor", "drawing"])(
     "a pin under an archived %s is left out",
     (id) => {
@@ -131,6 +152,21 @@ describe("filters", () => {
     };
     const filters = { from: "2027-06-01", person_id: "megan" };
     expect(filterPinRows([PIN], filters, { timeZone, historiesByPin })).toEqual([]);
+  });
+
+  test("the inspection dates end at midnight in the company's time zone", () => {
+    const historiesByPin = { pin: [buildHistory("late", "2027-06-01T23:00:00.000Z")] };
+    expect(filterPinRows([PIN], { to: "2027-06-01" }, { timeZone, historiesByPin })).toEqual([]);
+  });
+
+  test("an export keeps the history that sets the status, even outside the dates", () => {
+    const histories = [
+      buildHistory("june", "2027-06-01T09:00:00.000Z"),
+      buildHistory("march", "2027-03-01T09:00:00.000Z"),
+    ];
+    const selectHistories = createHistorySelector({ to: "2027-03-31" }, { timeZone });
+    const row = { last_history_at: histories[0].effective_at };
+    expect(selectHistories(row, histories)).toEqual(histories);
   });
 
   test("latest only keeps a correction together with its original", () => {

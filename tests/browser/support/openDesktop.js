@@ -1,6 +1,5 @@
 import {
   DESKTOP_VIEWPORT,
-  openReport,
   signIn,
   startDownload,
   waitUntilLoaded,
@@ -42,12 +41,11 @@ export async function openPage(url = site.url, options = { viewport: DESKTOP_VIE
   return page;
 }
 
-/** A page signed in as `member`, on the report called `title`. */
-export async function openDesktop(member, title = "Overview") {
-  const page = await openPage();
+/** A page signed in as `member`, on the report at `route`. */
+export async function openDesktop(member, route = "/") {
+  const page = await openPage(`${site.url}#${route}`);
   await signIn(page, member.email, TEST_PASSWORD);
   await waitUntilLoaded(page);
-  await openReport(page, title);
   return page;
 }
 

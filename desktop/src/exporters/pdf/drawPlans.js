@@ -1,11 +1,6 @@
-import {
-  formatDueDate,
-  formatPinLocation,
-  isPinOverdue,
-  PIN_STATUS_LABELS,
-} from "@threadmark/domain";
+import { formatPinLocation } from "@threadmark/domain";
 import { getPlanCrop } from "../../components/getPlanCrop.js";
-import { COLORS, STATUS_TONES } from "../../styles/colors.js";
+import { COLORS } from "../../styles/colors.js";
 import {
   applyTextStyle,
   CONTENT_WIDTH,
@@ -15,33 +10,29 @@ import {
   LEFT,
   TEXT_STYLES,
 } from "./pageLayout.js";
+import { buildDueCell, buildStatusCell, describePinStatus } from "./pinStatusText.js";
 
+const CROWDED_PLAN_PIN_COUNT = 120;
 const MISSING_PLAN_TEXT = "Plan missing: its image could not be read from storage";
 const KEY_COLUMNS = [
   { header: "No.", width: 42 },
   { header: "Asset", width: 110 },
-  { header: "Description", width: CONTENT_WIDTH - 332 },
-  { header: "Status", width: 82 },
+  { header: "Description", width: CONTENT_WIDTH - 358 },
+  { header: "Status", width: 108 },
   { header: "Next due", width: 98 },
 ];
 
 export const getRecordAnchor = (record) => `record-${record.number}`;
 
-export function buildDueCell(row, reportDate) {
-  return {
-    text: row.next_due ? formatDueDate(row.next_due, reportDate) : "Not set",
-    style: isPinOverdue(row, reportDate) ? TEXT_STYLES.finding : TEXT_STYLES.body,
-  };
-}
-
-function drawMarker(document, { number, row }, planBox, radius) {
+function drawMarker(document, { number, row }, { planBox, radius, reportDate }) {
+  const { tone } = describePinStatus(row, reportDate);
   const x = planBox.x + row.x * planBox.width;
   const y = planBox.y + row.y * planBox.height;
   const style = { font: "bold", size: radius * 1.1, color: COLORS.card };
   const textWidth = applyTextStyle(document, style).widthOfString(String(number));
   const halfWidth = Math.max(radius, textWidth / 2 + radius / 3);
   document.roundedRect(x - halfWidth, y - radius, 2 * halfWidth, 2 * radius, radius);
-  document.lineWidth(radius / 8).fillAndStroke(COLORS[STATUS_TONES[row.status]], COLORS.card);
+  document.lineWidth(radius / 8).fillAndStroke(COLORS[tone], COLORS.card);
   applyTextStyle(document, style).text(String(number), x - textWidth / 2, y - style.size * 0.61, {
     lineBreak: false,
   });
@@ -72,7 +63,8 @@ export function drawPlan(document, { drawing, image, records, reportDate }) {
   if (!image) drawImageNotice(document, MISSING_PLAN_TEXT, box);
   drawPlanImage(document, image, box);
   drawFrame(document, box);
-  for (const record of records) drawMarker(document, record, box, records.length > 120 ? 4.5 : 7);
+  const radius = records.length > CROWDED_PLAN_PIN_COUNT ? 4.5 : 7;
+  for (const record of records) drawMarker(document, record, { planBox: box, radius, reportDate });
 
   document.addPage();
   drawText(document, `Key to ${title}`, TEXT_STYLES.subheading, { paragraphGap: 6 });
@@ -80,14 +72,14 @@ export function drawPlan(document, { drawing, image, records, reportDate }) {
     String(record.number),
     { text: record.row.asset_ref, style: TEXT_STYLES.strong, goTo: getRecordAnchor(record) },
     record.row.description,
-    PIN_STATUS_LABELS[record.row.status],
+    buildStatusCell(record.row, reportDate),
     buildDueCell(record.row, reportDate),
   ]);
   drawTable(document, KEY_COLUMNS, keyRows);
 }
 
 /** The part of the plan around a record's pin, in `box`. */
-export function drawPlanCrop(document, { drawing, image, record }, box) {
+export function drawPlanCrop(document, { drawing, image, record, reportDate }, box) {
   if (!image) {
     drawImageNotice(document, MISSING_PLAN_TEXT, box);
     return;
@@ -98,5 +90,5 @@ export function drawPlanCrop(document, { drawing, image, record }, box) {
   drawPlanImage(document, image, planBox);
   document.restore();
   drawFrame(document, box);
-  drawMarker(document, record, planBox, 9);
+  drawMarker(document, record, { planBox, radius: 9, reportDate });
 }

@@ -5,13 +5,12 @@ import {
   formatPinLocation,
   listAnswerLines,
   listHistoryNotes,
-  OUTCOME_LABELS,
-  PIN_STATUS_LABELS,
   SIGNATURE_BOX,
 } from "@threadmark/domain";
-import { COLORS, OUTCOME_TONES, STATUS_TONES } from "../../styles/colors.js";
+import { describeOutcome } from "../../components/describeOutcome.js";
+import { COLORS } from "../../styles/colors.js";
 import { drawMediaGrid } from "./drawMediaGrid.js";
-import { buildDueCell, drawPlanCrop, getRecordAnchor } from "./drawPlans.js";
+import { drawPlanCrop, getRecordAnchor } from "./drawPlans.js";
 import {
   CONTENT_WIDTH,
   drawBadge,
@@ -23,17 +22,19 @@ import {
   reserveHeight,
   TEXT_STYLES,
 } from "./pageLayout.js";
+import { buildDueCell, describePinStatus } from "./pinStatusText.js";
 
 const CROP_SIZE = { width: 210, height: 124 };
 const QUESTION_WIDTH = 230;
 const SIGNATURE_SCALE = 0.22;
-const TITLE_WIDTH = CONTENT_WIDTH - 100;
+const TITLE_WIDTH = CONTENT_WIDTH - 125;
 
 function drawRecordHead(document, record, { report, images }) {
   const { row } = record;
-  const drawing = report.catalog.byId.drawings[row.drawing_id];
+  const { catalog, reportDate } = report;
+  const drawing = catalog.byId.drawings[row.drawing_id];
   const titleTop = document.y;
-  drawBadge(document, PIN_STATUS_LABELS[row.status], STATUS_TONES[row.status], titleTop);
+  drawBadge(document, describePinStatus(row, reportDate), titleTop);
   drawText(document, `${record.number}. ${row.asset_ref}`, TEXT_STYLES.heading, {
     y: titleTop,
     width: TITLE_WIDTH,
@@ -42,10 +43,11 @@ function drawRecordHead(document, record, { report, images }) {
 
   const top = document.y + 10;
   const cropBox = { x: LEFT + CONTENT_WIDTH - CROP_SIZE.width, y: top, ...CROP_SIZE };
-  drawPlanCrop(document, { drawing, image: images.get(drawing.file_path), record }, cropBox);
+  const image = images.get(drawing.file_path);
+  drawPlanCrop(document, { drawing, image, record, reportDate }, cropBox);
   document.y = top;
   const layout = { labelWidth: 72, width: CONTENT_WIDTH - CROP_SIZE.width - 14 };
-  const { text: dueText, style: dueStyle } = buildDueCell(row, report.reportDate);
+  const { text: dueText, style: dueStyle } = buildDueCell(row, reportDate);
   drawLabelledRow(document, "Location", formatPinLocation(row), layout);
   drawLabelledRow(document, "Drawing", row.drawing_name, layout);
   drawLabelledRow(document, "Discipline", DISCIPLINE_LABELS[row.discipline], layout);
@@ -105,7 +107,7 @@ function drawHistory(document, history, record, context) {
   document.y += 18;
   reserveHeight(document, 110);
   const top = document.y;
-  drawBadge(document, OUTCOME_LABELS[history.outcome], OUTCOME_TONES[history.outcome], top);
+  drawBadge(document, describeOutcome(history, record.histories), top);
   const title = `${formatTime(history.effective_at)} · ${history.created_by_name}`;
   drawText(document, title, TEXT_STYLES.subheading, { y: top, width: TITLE_WIDTH });
   const provenance = [

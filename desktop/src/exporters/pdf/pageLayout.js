@@ -100,12 +100,12 @@ export function drawTable(document, columns, rows) {
 }
 
 /** A tinted label whose right edge is the right margin. */
-export function drawBadge(document, text, tone, y) {
+export function drawBadge(document, { label, tone }, y) {
   const style = { ...TEXT_STYLES.strong, color: COLORS[`${tone}Text`] };
-  const width = applyTextStyle(document, style).widthOfString(text) + 20;
+  const width = applyTextStyle(document, style).widthOfString(label) + 20;
   const x = LEFT + CONTENT_WIDTH - width;
   document.roundedRect(x, y, width, 19, 9.5).fill(COLORS[`${tone}Tint`]);
-  applyTextStyle(document, style).text(text, x + 10, y + 4, { lineBreak: false });
+  applyTextStyle(document, style).text(label, x + 10, y + 4, { lineBreak: false });
 }
 
 /** Stands in `box` for an image that is not there, and says why. */

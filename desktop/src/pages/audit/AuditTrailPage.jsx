@@ -79,7 +79,11 @@ export default function AuditTrailPage() {
         }
       </QueryResult>
       {verifiedPinId && (
-        <VerifyRecordDialog pinId={verifiedPinId} onClose={() => setVerifiedPinId(null)} />
+        <VerifyRecordDialog
+          pinId={verifiedPinId}
+          catalog={catalog}
+          onClose={() => setVerifiedPinId(null)}
+        />
       )}
     </>
   );

@@ -1,13 +1,13 @@
 import { Button } from "primereact/button";
 import { useState } from "react";
 import ExportProgressDialog from "../../components/ExportProgressDialog.jsx";
-import { readComplianceReport } from "../../data/readComplianceReport.js";
 import { readHandover } from "../../data/readHandover.js";
 import { useExport } from "../../hooks/useExport.js";
 import { useCatalog } from "../../hooks/useReportQuery.js";
 import { HandoverDialog, PdfOptionsDialog } from "./exportDialogs.jsx";
+import { prepareReportJob } from "./prepareReportJob.js";
 
-export default function ComplianceExports({ filters, rowCount }) {
+export default function ComplianceExports({ filters, rowCount, selectedRow }) {
   const catalog = useCatalog();
   const { startExport, exportState } = useExport();
   const [dialogName, setDialogName] = useState(null);
@@ -16,11 +16,9 @@ export default function ComplianceExports({ filters, rowCount }) {
 
   function exportReport(format, options) {
     closeDialog();
-    startExport(`Exporting ${format.toUpperCase()}`, async (context) => {
-      const report = await readComplianceReport(context, filters, { format, ...options });
-      const name = `Compliance report ${report.reportDate} ${report.scopeName}`;
-      return { kind: format, name, data: report };
-    });
+    startExport(`Exporting ${format.toUpperCase()}`, (context) =>
+      prepareReportJob(context, filters, { format, ...options }),
+    );
   }
 
   function exportHandover(building, options) {
@@ -58,7 +56,7 @@ export default function ComplianceExports({ filters, rowCount }) {
       {dialogName === "handover" && (
         <HandoverDialog
           catalog={catalog}
-          initialBuildingId={filters.building_id}
+          initialBuildingId={filters.building_id ?? selectedRow?.building_id}
           onExport={exportHandover}
           onClose={closeDialog}
         />

@@ -44,10 +44,11 @@ function InspectorFilter({ filters, onChange }) {
 }
 
 export default function ComplianceFilters({ scopeRows }) {
-  const { filters, setFilters, clearFilters, bindFilter } = useFilters();
+  const { filters, setFilters, bindFilter } = useFilters();
   const { today } = useSession();
   const [isExpanded, setIsExpanded] = useState(false);
-  const showsFurtherFilters = isExpanded || FURTHER_FILTERS.some((name) => filters[name]);
+  const hasFurtherFilter = FURTHER_FILTERS.some((name) => filters[name]);
+  const showsFurtherFilters = isExpanded || hasFurtherFilter;
   const { floor_id, discipline } = filters;
   const options = useMemo(() => {
     const floorRows = (scopeRows ?? []).filter((row) => !floor_id || row.floor_id === floor_id);
@@ -66,11 +67,6 @@ export default function ComplianceFilters({ scopeRows }) {
     };
   }, [scopeRows, floor_id, discipline]);
 
-  function handleClear() {
-    setIsExpanded(false);
-    clearFilters();
-  }
-
   return (
     <search className="card filter-bar filter-bar-with-action" aria-label="Filters">
       <LocationFilters levelCount={3} filters={filters} onChange={setFilters} />
@@ -88,9 +84,10 @@ export default function ComplianceFilters({ scopeRows }) {
       <Button
         text
         size="small"
-        label={showsFurtherFilters ? "Clear" : "More"}
-        aria-label={showsFurtherFilters ? "Clear all filters" : "More filters"}
-        onClick={showsFurtherFilters ? handleClear : () => setIsExpanded(true)}
+        label={showsFurtherFilters ? "Fewer" : "More"}
+        aria-label={showsFurtherFilters ? "Fewer filters" : "More filters"}
+        disabled={hasFurtherFilter}
+        onClick={() => setIsExpanded(!isExpanded)}
       />
       {showsFurtherFilters && (
         <div className="filter-row" onFocus={() => setIsExpanded(true)}>

@@ -1,6 +1,8 @@
 import { formatCount, formatDate } from "@threadmark/domain";
+import { omit } from "es-toolkit";
 import { Button } from "primereact/button";
 import EmptyState from "../../components/EmptyState.jsx";
+import NoPinsState from "../../components/NoPinsState.jsx";
 import Notice from "../../components/Notice.jsx";
 import PageHeader from "../../components/PageHeader.jsx";
 import QueryResult from "../../components/QueryResult.jsx";
@@ -18,10 +20,20 @@ export default function CompliancePage() {
   const { query, report, reportDate } = useComplianceReport(filters);
   const rows = report?.rows ?? [];
   const selectedRow = rows.find((row) => row.id === filters.pin_id) ?? rows[0];
-  const subtitle =
-    report && `${formatCount(rows.length, "pin matches", "pins match")} these filters`;
+  const isFiltered = Object.values(omit(filters, ["pin_id", "sort"])).some(Boolean);
+  const subtitle = report && (
+    <>
+      {formatCount(rows.length, "pin matches", "pins match")} these filters
+      {isFiltered && (
+        <button className="link-button" onClick={clearFilters}>
+          Clear all
+        </button>
+      )}
+    </>
+  );
 
   function renderReport({ catalog }) {
+    if (rows.length === 0 && !isFiltered) return <NoPinsState />;
     if (rows.length === 0) {
       return (
         <EmptyState
@@ -53,7 +65,7 @@ export default function CompliancePage() {
   return (
     <>
       <PageHeader title="Compliance report" subtitle={subtitle}>
-        <ComplianceExports filters={filters} rowCount={rows.length} />
+        <ComplianceExports filters={filters} rowCount={rows.length} selectedRow={selectedRow} />
       </PageHeader>
       <ComplianceFilters scopeRows={query.data?.rows} />
       {filters.as_at && (

@@ -2,15 +2,14 @@ import {
   formatDateTime,
   listAnswerLines,
   listHistoryNotes,
-  OUTCOME_LABELS,
   SIGNATURE_BOX,
 } from "@threadmark/domain";
 import { useState } from "react";
 import Badge from "../../components/Badge.jsx";
+import { describeOutcome } from "../../components/describeOutcome.js";
 import Icon from "../../components/Icon.jsx";
 import TwoLineCell from "../../components/TwoLineCell.jsx";
 import { useSession } from "../../hooks/useSession.js";
-import { OUTCOME_TONES } from "../../styles/colors.js";
 import MediaTile from "./MediaTile.jsx";
 
 function AnswerLine({ line }) {
@@ -39,6 +38,7 @@ function AnswerLine({ line }) {
 export default function HistoryCard({ history, pinHistories, template, isFirst }) {
   const { timeZone } = useSession();
   const [isOpen, setIsOpen] = useState(isFirst);
+  const { label, ...badge } = describeOutcome(history, pinHistories);
   return (
     <details
       className="history-card"
@@ -49,7 +49,7 @@ export default function HistoryCard({ history, pinHistories, template, isFirst }
         <TwoLineCell caption={history.created_by_name}>
           <strong>{formatDateTime(history.effective_at, timeZone)}</strong>
         </TwoLineCell>
-        <Badge tone={OUTCOME_TONES[history.outcome]}>{OUTCOME_LABELS[history.outcome]}</Badge>
+        <Badge {...badge}>{label}</Badge>
         <Icon name={isOpen ? "chevron-up" : "chevron-down"} />
         {listHistoryNotes(history, pinHistories, template).map((note) => (
           <span key={note} className="history-note">
@@ -68,7 +68,8 @@ export default function HistoryCard({ history, pinHistories, template, isFirst }
             <AnswerLine key={line.key} line={line} />
           ))}
           <p className="caption">
-            {history.template_name}, version {history.template_version}
+            {history.template_name}, version {history.template_version} · Submitted{" "}
+            {formatDateTime(history.created_at, timeZone)}
           </p>
         </>
       )}

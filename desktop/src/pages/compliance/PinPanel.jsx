@@ -1,14 +1,12 @@
 import { formatPinLocation, groupHistoriesByPin } from "@threadmark/domain";
-import { Button } from "primereact/button";
+import { pick } from "es-toolkit";
 import { Skeleton } from "primereact/skeleton";
-import { useState } from "react";
 import QueryResult from "../../components/QueryResult.jsx";
 import StatusBadge from "../../components/StatusBadge.jsx";
-import VerifyRecordDialog from "../../components/VerifyRecordDialog.jsx";
 import { attachMedia, readPinHistories, readPinMedia } from "../../data/readPinDocuments.js";
 import { useReportQuery } from "../../hooks/useReportQuery.js";
-import { pick } from "es-toolkit";
 import HistoryCard from "./HistoryCard.jsx";
+import PinActions from "./PinActions.jsx";
 import PlanCrop from "./PlanCrop.jsx";
 
 async function readPanelHistories(readList, { pin, asAt, timeZone }) {
@@ -20,7 +18,6 @@ async function readPanelHistories(readList, { pin, asAt, timeZone }) {
 }
 
 export default function PinPanel({ row, catalog, asAt }) {
-  const [isVerifying, setIsVerifying] = useState(false);
   const pin = pick(row, ["id", "site_id", "building_id", "drawing_id"]);
   const query = useReportQuery("pinPanel", readPanelHistories, { pin, asAt });
 
@@ -51,14 +48,7 @@ export default function PinPanel({ row, catalog, asAt }) {
       <QueryResult query={query} skeleton={<Skeleton height="140px" />}>
         {renderHistories}
       </QueryResult>
-      <Button
-        outlined
-        size="small"
-        icon="pi pi-shield"
-        label="Verify record"
-        onClick={() => setIsVerifying(true)}
-      />
-      {isVerifying && <VerifyRecordDialog pinId={row.id} onClose={() => setIsVerifying(false)} />}
+      <PinActions row={row} catalog={catalog} asAt={asAt} />
     </aside>
   );
 }

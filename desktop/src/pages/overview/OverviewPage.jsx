@@ -1,5 +1,5 @@
 import { formatDate } from "@threadmark/domain";
-import EmptyState from "../../components/EmptyState.jsx";
+import NoPinsState from "../../components/NoPinsState.jsx";
 import PageHeader from "../../components/PageHeader.jsx";
 import QueryResult from "../../components/QueryResult.jsx";
 import ReportSkeleton from "../../components/ReportSkeleton.jsx";
@@ -13,13 +13,7 @@ import StatusChart from "./StatusChart.jsx";
 
 function Overview({ summary, dueMonths, groups }) {
   if (summary.total === 0) {
-    return (
-      <EmptyState
-        icon="map-marker"
-        title="No pins yet"
-        message="Figures appear here once pins are dropped, in the phone app, on a drawing that you can see."
-      />
-    );
+    return <NoPinsState />;
   }
   return (
     <>
