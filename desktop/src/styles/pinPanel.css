@@ -1,6 +1,6 @@
 .report-split {
   display: grid;
-  flex: 1 0 400px;
+  flex: 1 0 360px;
   grid-template: minmax(0, 1fr) / minmax(0, 1fr) 328px;
   gap: 16px;
   min-height: 0;
@@ -8,24 +8,29 @@
 .pin-panel {
   display: flex;
   flex-direction: column;
+  overflow: hidden;
+  padding: 0;
+  overflow-wrap: anywhere;
+}
+.pin-panel > header {
+  padding: 14px 14px 6px;
+}
+.pin-record {
+  display: flex;
+  flex: auto;
+  flex-direction: column;
   gap: 10px;
   overflow-y: auto;
-  padding: 14px 14px 0;
-  overflow-wrap: anywhere;
-  scroll-padding-bottom: 64px;
+  padding: 4px 14px 14px;
 }
-.pin-panel > * {
+.pin-record > * {
   flex: none;
 }
 .pin-actions {
-  position: sticky;
-  bottom: 0;
   display: flex;
   gap: 8px;
-  margin: auto -14px 0;
   padding: 10px 14px;
   border-top: 1px solid var(--border);
-  background: var(--card);
 }
 .pin-actions .p-button {
   flex: auto;
@@ -171,13 +176,16 @@
   .report-split {
     grid-template-columns: minmax(0, 1fr) 290px;
   }
+  .optional-column {
+    display: none;
+  }
 }
 @media (width < 900px) {
   .report-split {
     flex: none;
     grid-template: 480px auto / minmax(0, 1fr);
   }
-  .pin-panel > .image-button,
+  .pin-record > .image-button,
   .media-grid {
     max-width: 480px;
   }

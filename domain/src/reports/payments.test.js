@@ -3,16 +3,17 @@ import { calculatePriceTotal, sumMoney } from "../pricing/index.js";
 import { buildPayroll } from "./payroll.js";
 import { buildValuation } from "./valuation.js";
 
-/** Each of `works` is `{ lines, site_id }` and any fields of its history. */
+/** Each of `works` is `{ lines, site_id, price_error }` and any fields of its history. */
 function valueWork(works) {
   const items = works.map((work, index) => ({ id: `history-${index}`, site_id: "site", ...work }));
   return buildValuation({
     histories: items,
     pinRows: items.map(({ id, site_id }) => ({ id, site_id, site_name: site_id })),
-    prices: items.map(({ id, site_id, lines }) => ({
+    prices: items.map(({ id, site_id, lines, price_error }) => ({
       id,
       site_id,
       pin_id: id,
+      validation_error: price_error,
       priced_lines: lines,
       price_total: calculatePriceTotal(lines),
     })),
@@ -58,6 +59,13 @@ describe("valuation", () => {
   test("a history that the server rejected is listed and not valued", () => {
     const valuation = valueWork([
       { lines: [buildLine("1", "10")], validation_error: { code: "missing_answers" } },
+    ]);
+    expect(valuation).toMatchObject({ total: "0.00", rejected_items: [{ id: "history-0" }] });
+  });
+
+  test("a history whose rate lines the server rejected is listed and not valued", () => {
+    const valuation = valueWork([
+      { lines: [buildLine("1", "10")], price_error: { code: "unknown_rate" } },
     ]);
     expect(valuation).toMatchObject({ total: "0.00", rejected_items: [{ id: "history-0" }] });
   });

@@ -12,7 +12,12 @@ import {
   SUMMARY_FIGURES,
 } from "./overview.js";
 import { buildCatalog, groupHistoriesByPin, listPinRows, rewindPins } from "./pinRows.js";
-import { createHistorySelector, filterPinRows, parseReportFilters } from "./reportFilters.js";
+import {
+  createHistorySelector,
+  filterPinRows,
+  getScopeName,
+  parseReportFilters,
+} from "./reportFilters.js";
 import { parseTypedDate } from "./reportPeriods.js";
 
 const timeZone = "Europe/London";
@@ -124,6 +129,11 @@ describe("as at", () => {
     expect(rewind(PIN, "2026-12-31", {})).toEqual([]);
   });
 
+  test("a pin that already had a history is present, whatever its own date", () => {
+    const histories = [buildHistory("first", "2026-12-30T09:00:00.000Z")];
+    expect(rewind(PIN, "2026-12-31", { histories })).toHaveLength(1);
+  });
+
   test("later renames and archiving are undone", () => {
     const laterEvents = [
       { pin_id: "pin", sequence: 2, before: { asset_ref: "First" } },
@@ -159,6 +169,12 @@ describe("filters", () => {
     expect(filterPinRows([PIN], { to: "2027-06-01" }, { timeZone, historiesByPin })).toEqual([]);
   });
 
+  test("the inspection dates start at midnight in the company's time zone", () => {
+    const historiesByPin = { pin: [buildHistory("early", "2027-06-01T23:00:00.000Z")] };
+    const filters = { from: "2027-06-02" };
+    expect(filterPinRows([PIN], filters, { timeZone, historiesByPin })).toEqual([PIN]);
+  });
+
   test("an export keeps the history that sets the status, even outside the dates", () => {
     const histories = [
       buildHistory("june", "2027-06-01T09:00:00.000Z"),
@@ -167,6 +183,10 @@ describe("filters", () => {
     const selectHistories = createHistorySelector({ to: "2027-03-31" }, { timeZone });
     const row = { last_history_at: histories[0].effective_at };
     expect(selectHistories(row, histories)).toEqual(histories);
+  });
+
+  test("a report with no site filter is named after the only site that the member sees", () => {
+    expect(getScopeName(createCatalog(), {})).toBe("site");
   });
 
   test("latest only keeps a correction together with its original", () => {
@@ -196,15 +216,31 @@ describe("filters", () => {
 describe("defects", () => {
   const historiesByPin = groupHistoriesByPin(
     ["fail", "pass", "fail", "no_access", "fail", "no_access"].map((outcome, index) =>
-      buildHistory(`history-${index}`, `2027-06-0${index + 1}T09:00:00.000Z`, { outcome }),
+      buildHistory(`history-${index}`, `2027-06-0${index + 1}T09:00:00.000Z`, {
+        outcome,
+        outcome_reason: `Reason ${index}`,
+      }),
     ),
   );
+  const context = { historiesByPin, tasksByPin: {}, catalog: createCatalog(), today, timeZone };
 
   test("a defect's age counts from the first fail since the last pass", () => {
-    const context = { historiesByPin, tasksByPin: {}, catalog: createCatalog(), today, timeZone };
     expect(listOpenDefects([PIN], context)).toMatchObject([
       { opened_on: "2027-06-03", age_days: 7 },
     ]);
+  });
+
+  test("a defect's findings are those of its latest fail", () => {
+    expect(listOpenDefects([PIN], context)).toMatchObject([{ findings: ["Reason 4"] }]);
+  });
+
+  test("the oldest defect is listed first", () => {
+    const recent = [buildHistory("fail", "2027-06-09T09:00:00.000Z", { outcome: "fail" })];
+    const defects = listOpenDefects([{ id: "recent" }, PIN], {
+      ...context,
+      historiesByPin: { ...historiesByPin, recent },
+    });
+    expect(defects.map((defect) => defect.id)).toEqual(["pin", "recent"]);
   });
 
   test("access is outstanding while the latest history is a no-access attempt", () => {

@@ -3,7 +3,7 @@ import { addCalendarDays } from "../calendar/calendarDates.js";
 import { formatDate } from "../calendar/dateFormatting.js";
 import { idSchema } from "../errors/parseInput.js";
 import { DUE_SOON_DAYS, isPinOverdue } from "../pins/pinState.js";
-import { matchesSearch } from "../vocabulary/formatting.js";
+import { formatCount, matchesSearch } from "../vocabulary/formatting.js";
 import {
   DISCIPLINE_LABELS,
   DISCIPLINES,
@@ -107,17 +107,24 @@ export function createHistorySelector(filters, { timeZone, isLatestOnly }) {
   };
 }
 
-/** "Floor 4, Alder House, Riverside Estate", or "All sites". */
-export function getScopeName({ byId }, { site_id, building_id, floor_id }) {
+/** Never "All sites", which would be untrue of a member who is given only some. */
+function describeVisibleSites(sites) {
+  return sites.length === 1 ? sites[0].name : formatCount(sites.length, "site");
+}
+
+/** "Floor 4, Alder House, Riverside Estate", or "3 sites". */
+export function getScopeName({ byId, sites }, { site_id, building_id, floor_id }) {
   const locations = [byId.floors[floor_id], byId.buildings[building_id], byId.sites[site_id]];
-  return locations.flatMap((location) => location?.name ?? []).join(", ") || "All sites";
+  return (
+    locations.flatMap((location) => location?.name ?? []).join(", ") || describeVisibleSites(sites)
+  );
 }
 
 /** The filters in force as `{ label, text }`, for the head of an export. */
 export function describeReportFilters(filters, { catalog, personName }) {
   const getName = (documents, id) => id && documents[id]?.name;
   return [
-    ["Site", getName(catalog.byId.sites, filters.site_id) ?? "All sites"],
+    ["Site", getName(catalog.byId.sites, filters.site_id) ?? describeVisibleSites(catalog.sites)],
     ["Building", getName(catalog.byId.buildings, filters.building_id)],
     ["Floor", getName(catalog.byId.floors, filters.floor_id)],
     ["Discipline", DISCIPLINE_LABELS[filters.discipline]],

@@ -22,6 +22,7 @@ const LOGO_PIN_PATH =
 const LOGO_THREAD_PATH = "M2 40c8-8 14 2 22-1s13-7 22-4";
 const READING_NOTES = [
   "A pin is compliant when its latest history is a pass and its next inspection is not overdue. Overdue and due soon overlap the other figures.",
+  "This report holds the pins that match its filters, on the drawings that the person who exported it can see. Archived pins are left out.",
   "A submitted history is never changed. A correction is a further history, and both are printed.",
   "Each record ends with its pin's chain hash, which covers every change and history up to this export. Choose the pin in Compliance report, then Verify record, and enter the hash to confirm that none has been altered since.",
 ];

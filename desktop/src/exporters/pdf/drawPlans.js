@@ -8,12 +8,15 @@ import {
   drawTable,
   drawText,
   LEFT,
+  reserveHeight,
   TEXT_STYLES,
 } from "./pageLayout.js";
 import { buildDueCell, buildStatusCell, describePinStatus } from "./pinStatusText.js";
 
 const CROWDED_PLAN_PIN_COUNT = 120;
 const MISSING_PLAN_TEXT = "Plan missing: its image could not be read from storage";
+const KEY_HEAD_HEIGHT = 62;
+const KEY_ROW_HEIGHT = 19;
 const KEY_COLUMNS = [
   { header: "No.", width: 42 },
   { header: "Asset", width: 110 },
@@ -66,7 +69,10 @@ export function drawPlan(document, { drawing, image, records, reportDate }) {
   const radius = records.length > CROWDED_PLAN_PIN_COUNT ? 4.5 : 7;
   for (const record of records) drawMarker(document, record, { planBox: box, radius, reportDate });
 
-  document.addPage();
+  // The key shares the page only if it is upright and has room for all of it.
+  document.y = box.y + box.height + 14;
+  if (layout === "landscape") document.addPage();
+  else reserveHeight(document, KEY_HEAD_HEIGHT + KEY_ROW_HEIGHT * records.length);
   drawText(document, `Key to ${title}`, TEXT_STYLES.subheading, { paragraphGap: 6 });
   const keyRows = records.map((record) => [
     String(record.number),

@@ -35,7 +35,7 @@ export default function PinPanel({ row, catalog, asAt }) {
   }
 
   return (
-    <aside className="card pin-panel" aria-label={`Pin ${row.asset_ref}`} tabIndex={0}>
+    <aside className="card pin-panel" aria-label={`Pin ${row.asset_ref}`}>
       <header>
         <div className="row">
           <h2>{row.asset_ref}</h2>
@@ -43,11 +43,13 @@ export default function PinPanel({ row, catalog, asAt }) {
         </div>
         <p className="caption">{row.description}</p>
       </header>
-      <PlanCrop row={row} drawing={catalog.byId.drawings[row.drawing_id]} />
-      <p className="caption">{formatPinLocation(row)}</p>
-      <QueryResult query={query} skeleton={<Skeleton height="140px" />}>
-        {renderHistories}
-      </QueryResult>
+      <div className="pin-record">
+        <PlanCrop row={row} drawing={catalog.byId.drawings[row.drawing_id]} />
+        <p className="caption">{formatPinLocation(row)}</p>
+        <QueryResult query={query} skeleton={<Skeleton height="140px" />}>
+          {renderHistories}
+        </QueryResult>
+      </div>
       <PinActions row={row} catalog={catalog} asAt={asAt} />
     </aside>
   );

@@ -16,6 +16,7 @@ export default function PinTable({ rows, selectedRow, reportDate, filters, onCha
     {
       header: "Asset",
       field: "asset_ref",
+      className: "no-wrap",
       body: (row) => <span className="asset-link">{row.asset_ref}</span>,
     },
     {
@@ -27,7 +28,12 @@ export default function PinTable({ rows, selectedRow, reportDate, filters, onCha
         </TwoLineCell>
       ),
     },
-    { header: "Discipline", field: "discipline", body: (row) => DISCIPLINE_LABELS[row.discipline] },
+    {
+      header: "Discipline",
+      field: "discipline",
+      className: "optional-column",
+      body: (row) => DISCIPLINE_LABELS[row.discipline],
+    },
     { header: "Status", field: "status", body: (row) => <StatusBadge status={row.status} /> },
     {
       header: "Last history",
