@@ -1,10 +1,10 @@
-import { formatCount, formatShare, SUMMARY_FIGURES } from "@threadmark/domain";
+import { formatCount, formatShare, narrowFilters, SUMMARY_FIGURES } from "@threadmark/domain";
 import { buildSearch } from "../hooks/useFilters.js";
 import MetricCard from "./MetricCard.jsx";
 
 /** The compliance report of the pins behind a figure, within `filters`. */
 export function getFigureUrl(filters, figureFilters) {
-  return `/compliance${buildSearch({ ...filters, ...figureFilters })}`;
+  return `/compliance${buildSearch(narrowFilters(filters, figureFilters))}`;
 }
 
 export default function SummaryCards({ summary, filters }) {
@@ -28,7 +28,7 @@ export default function SummaryCards({ summary, filters }) {
           label={figure.label}
           value={summary[key]}
           caption={`${formatShare(summary[key], summary.total)} of pins`}
-          to={getFigureUrl(filters, figure.filters)}
+          to={summary[key] > 0 ? getFigureUrl(filters, figure.filters) : undefined}
           {...cards[key]}
         />
       ))}

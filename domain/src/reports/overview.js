@@ -32,6 +32,13 @@ const GROUPINGS = {
   }),
 };
 
+/** The filters that list a figure's pins within `filters`. The figure must count at least one. */
+export function narrowFilters(filters, figureFilters) {
+  // Due soon is a subset of in date, so the figure must not replace it.
+  const keepsDueFilter = filters.due === "due_soon";
+  return { ...filters, ...figureFilters, ...(keepsDueFilter && { due: filters.due }) };
+}
+
 export function summarizePinRows(rows, reportDate) {
   return summarizePinCounts(countPins(rows), reportDate);
 }

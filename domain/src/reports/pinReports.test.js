@@ -8,6 +8,7 @@ import {
   countDueByMonth,
   formatShare,
   listStatusShares,
+  narrowFilters,
   summarizePinRows,
   SUMMARY_FIGURES,
 } from "./overview.js";
@@ -72,6 +73,26 @@ describe("summaries", () => {
         }
       }),
       { seed: 8 },
+    );
+  });
+
+  test("a figure of a filtered report lists exactly that many pins", () => {
+    const filtersArbitrary = fc.record({
+      status: fc.constantFrom(null, ...PIN_STATUSES),
+      due: fc.constantFrom(null, "overdue", "due_soon", "in_date"),
+    });
+    const filterRows = (rows, filters) => filterPinRows(rows, filters, { reportDate: today });
+    fc.assert(
+      fc.property(rowsArbitrary, filtersArbitrary, (rows, filters) => {
+        const summary = summarizePinRows(filterRows(rows, filters), today);
+        const figures = Object.entries(SUMMARY_FIGURES).filter(([key]) => summary[key] > 0);
+        for (const [key, figure] of figures) {
+          expect(filterRows(rows, narrowFilters(filters, figure.filters))).toHaveLength(
+            summary[key],
+          );
+        }
+      }),
+      { seed: 8, numRuns: 300 },
     );
   });
 
