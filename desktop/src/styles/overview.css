@@ -67,8 +67,11 @@
   padding: 8px 0 8px 16px;
   font-weight: 600;
 }
-@media (width < 1000px) {
+@media (width < 1100px) {
   .chart-cards {
     grid-template-columns: minmax(0, 1fr);
+  }
+  .share-bar {
+    min-width: 110px;
   }
 }

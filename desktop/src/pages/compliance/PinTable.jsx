@@ -32,6 +32,7 @@ export default function PinTable({ rows, selectedRow, reportDate, filters, onCha
       header: "Discipline",
       field: "discipline",
       className: "optional-column",
+      headerClassName: "optional-column",
       body: (row) => DISCIPLINE_LABELS[row.discipline],
     },
     { header: "Status", field: "status", body: (row) => <StatusBadge status={row.status} /> },

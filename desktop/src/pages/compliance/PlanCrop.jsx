@@ -5,7 +5,7 @@ import { getPlanCrop } from "../../components/getPlanCrop.js";
 import { STATUS_TONES } from "../../styles/colors.js";
 import StoredImage from "./StoredImage.jsx";
 
-const VIEWPORT = { width: 100, height: 54 };
+const VIEWPORT = { width: 100, height: 50 };
 
 function MarkedPlan({ row, drawing, style }) {
   const tone = STATUS_TONES[row.status];
