@@ -1,8 +1,8 @@
 import { templatesQuery } from "@threadmark/api";
 import { canEditPins, isDrawingExpired, isDrawingInUse } from "@threadmark/domain";
 import { useNow } from "./useClock.js";
-import { useDrawingPins } from "./useDrawingPins.js";
 import { combineLists, useList } from "./useList.js";
+import { usePin } from "./usePin.js";
 import { usePinHistories } from "./usePinHistories.js";
 import { useSession } from "./useSession.js";
 import { useSiteHierarchy } from "./useSiteHierarchy.js";
@@ -22,14 +22,13 @@ function getRestrictionCode({ session, pin, drawing, now }) {
 export function useHistoryContext({ site_id, drawing_id, pin_id }) {
   const session = useSession();
   const now = useNow();
-  const pins = useDrawingPins({ site_id, drawing_id });
+  const { pin, list: pinList } = usePin({ site_id, drawing_id, pin_id });
   const templates = useList(templatesQuery);
   const histories = usePinHistories({ site_id, drawing_id, pin_id });
   const { building, floor, drawing } = useSiteHierarchy({ site_id, drawing_id });
-  const pin = pins.rows.find((row) => row.id === pin_id);
 
   return {
-    list: combineLists(pins, templates),
+    list: combineLists(pinList, templates),
     pin,
     drawing,
     locationText: [building?.name, floor?.name].filter(Boolean).join(" · "),

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { drawingTagsQuery, templatesQuery } from "@threadmark/api";
+import { templatesQuery } from "@threadmark/api";
 import { isStaff } from "@threadmark/domain";
 import ActionFooter from "../../components/ui/ActionFooter.jsx";
 import Banner from "../../components/ui/Banner.jsx";
@@ -11,6 +11,7 @@ import { useDrafts } from "../../hooks/useDrafts.js";
 import { combineLists, useList } from "../../hooks/useList.js";
 import { usePinPermissions } from "../../hooks/usePinActions.js";
 import { usePinHistories } from "../../hooks/usePinHistories.js";
+import { usePinTags } from "../../hooks/usePinTags.js";
 import { useSession } from "../../hooks/useSession.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import UploadRetryBanner from "../capture/UploadRetryBanner.jsx";
@@ -32,8 +33,8 @@ export default function PinDetail({ pin, pinList, hierarchy }) {
   const histories = usePinHistories({ ...scope, pin_id: pin.id });
   const drafts = useDrafts(pin.id);
   const templates = useList(templatesQuery);
-  const tags = useList(drawingTagsQuery, scope);
-  const { menuItems, dialogs, restorePin } = usePinMenu({ pin, pins: pinList.rows, canChange });
+  const tags = usePinTags({ ...scope, pin_id: pin.id });
+  const { menuItems, dialogs, restorePin } = usePinMenu({ pin, canChange });
 
   const openRoute = (routeName, params) =>
     navigation.navigate(routeName, { ...scope, pin_id: pin.id, ...params });
@@ -93,7 +94,7 @@ export default function PinDetail({ pin, pinList, hierarchy }) {
             <PinSummaryCard
               pin={pin}
               today={today}
-              tags={{ status: tags.status, rows: tags.rows.filter((tag) => tag.pin_id === pin.id) }}
+              tags={tags}
               onAttachTag={canChange && !pin.archived ? () => openRoute(ROUTES.ScanTag) : null}
               onAddTask={canAddTask ? () => openRoute(ROUTES.TaskForm) : null}
             />

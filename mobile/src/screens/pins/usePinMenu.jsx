@@ -4,18 +4,21 @@ import { useState } from "react";
 import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
 import { useToast } from "../../components/ui/useToast.js";
 import { useAction } from "../../hooks/useAction.js";
+import { useDrawingPins } from "../../hooks/useDrawingPins.js";
 import { usePinActions } from "../../hooks/usePinActions.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import PinDetailsDialog from "./PinDetailsDialog.jsx";
 
 /** Pin detail's `menuItems`, the `dialogs` that they open, and `restorePin`. */
-export function usePinMenu({ pin, pins, canChange }) {
+export function usePinMenu({ pin, canChange }) {
   const navigation = useNavigation();
   const showToast = useToast();
   const { updatePin, setPinArchived } = usePinActions();
   const [openDialog, setOpenDialog] = useState(null);
   const closeDialog = () => setOpenDialog(null);
   const scope = { site_id: pin.site_id, drawing_id: pin.drawing_id };
+  // Only the edit dialog needs the other pins, to warn of a repeated reference.
+  const pins = useDrawingPins(openDialog === "edit" ? scope : null).rows;
   const canEdit = canChange && !pin.archived;
 
   const archiving = useAction(async () => {

@@ -1,13 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { drawingTagsQuery } from "@threadmark/api";
 import { canEditPins, formatCount, getErrorMessage } from "@threadmark/domain";
 import { useState } from "react";
 import Button from "../../components/ui/Button.jsx";
 import ListStateView from "../../components/ui/ListStateView.jsx";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
 import { useToast } from "../../components/ui/useToast.js";
-import { useDrawingPins } from "../../hooks/useDrawingPins.js";
-import { useList } from "../../hooks/useList.js";
+import { usePin } from "../../hooks/usePin.js";
+import { usePinTags } from "../../hooks/usePinTags.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useTags } from "../../hooks/useTags.js";
 import { ROUTES } from "../../navigation/routeNames.js";
@@ -30,12 +29,9 @@ export default function AttachTagScanner({ site_id, drawing_id, pin_id }) {
   const showToast = useToast();
   const session = useSession();
   const { findTag, findAssetRef, attachTag } = useTags();
-  const pins = useDrawingPins({ site_id, drawing_id });
-  const pinTags = useList(drawingTagsQuery, { site_id, drawing_id }).rows.filter(
-    (tag) => tag.pin_id === pin_id,
-  );
+  const { pin, list: pinList } = usePin({ site_id, drawing_id, pin_id });
+  const pinTags = usePinTags({ site_id, drawing_id, pin_id }).rows;
   const [isShowingTags, setIsShowingTags] = useState(false);
-  const pin = pins.rows.find(({ id }) => id === pin_id);
   const refusalCode = getRefusalCode({ pin, ...session });
 
   function finishWith(message) {
@@ -72,7 +68,7 @@ export default function AttachTagScanner({ site_id, drawing_id, pin_id }) {
     return (
       <AppScreen title={TITLE}>
         <ScrollBody>
-          <ListStateView list={pins} isEmpty empty={empty} />
+          <ListStateView list={pinList} isEmpty empty={empty} />
         </ScrollBody>
       </AppScreen>
     );
