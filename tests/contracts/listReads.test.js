@@ -4,9 +4,10 @@ import {
   siteFloorsQuery,
   sitesQuery,
 } from "@threadmark/api";
-import { range } from "es-toolkit";
+import { CURSOR_LAG_MS } from "@threadmark/api/firestore/buildListResult.js";
+import { delay, range } from "es-toolkit";
 import { buildFloor, buildSite } from "../support/documentBuilders.js";
-import { writeDocuments } from "../support/emulatorClient.js";
+import { readDocument, writeDocuments } from "../support/emulatorClient.js";
 import { createScenario } from "../support/fixtures.js";
 import { openApi } from "../support/openApi.js";
 import { openTestWorkspace } from "../support/openTestWorkspace.js";
@@ -36,6 +37,7 @@ test.each([
 test("a read past a cursor brings only what changed", async () => {
   const { api, admin, site, floors } = await createFloors(20);
   const request = { query: siteFloorsQuery, params: site, membership: admin };
+  await delay(CURSOR_LAG_MS);
   const { cursor } = await api.readList(request);
   await writeDocuments("floors", [{ id: floors[0].id, name: "Roof" }]);
 
@@ -71,10 +73,24 @@ test("a member with more sites than one query holds has a cursor for each part",
   });
   const api = await openApi(guest);
   const request = { query: sitesQuery, params: {}, membership: guest };
+  await delay(CURSOR_LAG_MS);
   const { cursor } = await api.readList(request);
   await writeDocuments("sites", [sites[0], sites[69]]);
 
   const { rows } = await api.readList(request, cursor);
 
   expect(rows.map(({ id }) => id)).toEqual([sites[0].id, sites[69].id]);
+});
+
+test("a cursor stays behind writes that had only just committed", async () => {
+  const { api, admin, site, floors } = await createFloors(2);
+  const request = { query: siteFloorsQuery, params: site, membership: admin };
+  await writeDocuments("floors", [{ id: floors[0].id, name: "Roof" }]);
+  const { updated_at } = await readDocument("floors", floors[0].id);
+  const clock = jest.spyOn(Date, "now").mockReturnValue(Date.parse(updated_at) + 100);
+  const { cursor } = await api.readList(request).finally(() => clock.mockRestore());
+
+  const { rows } = await api.readList(request, cursor);
+
+  expect(rows.map(({ name }) => name)).toContain("Roof");
 });

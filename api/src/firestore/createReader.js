@@ -37,10 +37,11 @@ export function createReader(database) {
     /** `{ rows, cursor }`. Given an incremental query's `cursor`, only the rows changed since. */
     async readList(request, cursor = null) {
       const plans = planQueries(request, { isDelta: cursor !== null });
+      const readAtMs = Date.now();
       const snapshotLists = await Promise.all(
         plans.map((plan, planIndex) => readPlan(plan, cursor?.[planIndex])),
       );
-      return buildListResult(request.query, snapshotLists, cursor);
+      return buildListResult(request.query, snapshotLists, { cursor, readAtMs });
     },
 
     async readMemberships(userId) {

@@ -36,8 +36,8 @@ export function createWatcher(database) {
 
       function handleSnapshot(planIndex, { docs }) {
         snapshotLists[planIndex] = docs;
-        if (!snapshotLists.includes(null))
-          onResult(buildListResult(request.query, snapshotLists, cursor));
+        if (snapshotLists.includes(null)) return;
+        onResult(buildListResult(request.query, snapshotLists, { cursor, readAtMs: Date.now() }));
       }
 
       const stopFunctions = plans.map((plan, planIndex) =>

@@ -1,6 +1,6 @@
 import { createListMatcher } from "@threadmark/api";
 import { canReadDocument, serializeError } from "@threadmark/domain";
-import { debounce } from "es-toolkit";
+import { debounce, isEqual } from "es-toolkit";
 import { getAccessSignature } from "./listKeys.js";
 import { mergeChangedRows, replaceRows } from "./mergeRows.js";
 
@@ -71,7 +71,11 @@ export function createCachedList({ key, getRequest, api, repository, onChange })
       ? mergeChangedRows(currentRows, result.rows, createListMatcher(request))
       : replaceRows(currentRows, result.rows);
     const signature = getAccessSignature(request);
-    if (rows !== list?.rows || signature !== list.access_signature) isSaved = false;
+    const isUnchanged =
+      rows === list?.rows &&
+      signature === list.access_signature &&
+      isEqual(result.cursor, list.cursor);
+    if (!isUnchanged) isSaved = false;
     list = {
       key,
       query_name: request.query.name,
