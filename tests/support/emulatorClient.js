@@ -6,15 +6,22 @@ import { chunk, mapValues, omit } from "es-toolkit";
 // not load under the React Native test preset, and this works under every preset.
 const DOCUMENTS_NAME = `projects/${PROJECT_ID}/databases/(default)/documents`;
 const MAX_WRITES_PER_COMMIT = 500;
+const CANCELLED_STATUS = 499;
+const MAX_RETRY_COUNT = 3;
 
 export const TEST_PASSWORD = "correct-horse-battery";
 
-async function postJson(url, body) {
+async function postJson(url, body, retryCount = 0) {
   const response = await fetch(url, {
     method: "POST",
     headers: { Authorization: "Bearer owner", "Content-Type": "application/json" },
     body: JSON.stringify(body),
   });
+  // The emulator reports a commit as cancelled when any client's listener closes while it is being
+  // notified. These requests are idempotent.
+  if (response.status === CANCELLED_STATUS && retryCount < MAX_RETRY_COUNT) {
+    return postJson(url, body, retryCount + 1);
+  }
   if (!response.ok)
     throw new Error(`POST ${url} gave ${response.status}: ${await response.text()}`);
   return response.json();
