@@ -2,7 +2,7 @@ import { templatesQuery } from "@threadmark/api";
 import { canEditPins, isDrawingExpired, isDrawingInUse } from "@threadmark/domain";
 import { useNow } from "./useClock.js";
 import { combineLists, useList } from "./useList.js";
-import { usePin } from "./usePin.js";
+import { usePinRecord } from "./usePinRecord.js";
 import { usePinHistories } from "./usePinHistories.js";
 import { useSession } from "./useSession.js";
 import { useSiteHierarchy } from "./useSiteHierarchy.js";
@@ -22,7 +22,7 @@ function getRestrictionCode({ session, pin, drawing, now }) {
 export function useHistoryContext({ site_id, drawing_id, pin_id }) {
   const session = useSession();
   const now = useNow();
-  const { pin, list: pinList } = usePin({ site_id, drawing_id, pin_id });
+  const { pin, list: pinList } = usePinRecord({ site_id, drawing_id, pin_id });
   const templates = useList(templatesQuery);
   const histories = usePinHistories({ site_id, drawing_id, pin_id });
   const { building, floor, drawing } = useSiteHierarchy({ site_id, drawing_id });

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ListStateView from "../../components/ui/ListStateView.jsx";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
-import { usePin } from "../../hooks/usePin.js";
+import { usePinRecord } from "../../hooks/usePinRecord.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSiteOptions } from "../../hooks/useSiteOptions.js";
 import { useThreadMessages } from "../../hooks/useThreadMessages.js";
@@ -32,7 +32,7 @@ export default function ThreadScreen({ navigation, route }) {
   const { site_id, drawing_id, pin_id } = route.params;
   const { isReadOnly } = useSession();
   const siteName = useSiteOptions().getSiteName(site_id);
-  const { pin } = usePin(route.params);
+  const { pin } = usePinRecord(route.params);
   const messages = useThreadMessages(route.params);
   const keyboardPaddingStyle = useKeyboardPaddingStyle();
   useThreadReadMarker(route.params, useIsFocused() && messages.isComplete);

@@ -1,7 +1,7 @@
 import ListStateView from "../../components/ui/ListStateView.jsx";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
 import { combineLists } from "../../hooks/useList.js";
-import { usePin } from "../../hooks/usePin.js";
+import { usePinRecord } from "../../hooks/usePinRecord.js";
 import { useSiteHierarchy } from "../../hooks/useSiteHierarchy.js";
 import AppScreen from "../shared/AppScreen.jsx";
 import PinDetail from "./PinDetail.jsx";
@@ -9,7 +9,7 @@ import PinDetail from "./PinDetail.jsx";
 export default function PinDetailScreen({ route }) {
   const { site_id, drawing_id, pin_id } = route.params;
   const hierarchy = useSiteHierarchy({ site_id, drawing_id });
-  const { pin, list: pinList } = usePin({ site_id, drawing_id, pin_id });
+  const { pin, list: pinList } = usePinRecord({ site_id, drawing_id, pin_id });
 
   if (pin && hierarchy.drawing)
     return <PinDetail key={pin.id} pin={pin} pinList={pinList} hierarchy={hierarchy} />;

@@ -24,8 +24,15 @@ export default function UploadFooter({ label, submission, disabled, onPress, onS
 
   return (
     <>
-      <ActionFooter summary={<TransferStatus label="Uploading" progress={progress} error={error} />}>
-        <Button label={label} loading={isRunning} disabled={disabled || isSaved} onPress={() => onPress()} />
+      <ActionFooter
+        summary={<TransferStatus label="Uploading" progress={progress} error={error} />}
+      >
+        <Button
+          label={label}
+          loading={isRunning}
+          disabled={disabled || isSaved}
+          onPress={() => onPress()}
+        />
       </ActionFooter>
       {discardPrompt}
     </>

@@ -5,7 +5,7 @@ import Button from "../../components/ui/Button.jsx";
 import ListStateView from "../../components/ui/ListStateView.jsx";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
 import { useToast } from "../../components/ui/useToast.js";
-import { usePin } from "../../hooks/usePin.js";
+import { usePinRecord } from "../../hooks/usePinRecord.js";
 import { usePinTags } from "../../hooks/usePinTags.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useTags } from "../../hooks/useTags.js";
@@ -29,7 +29,7 @@ export default function AttachTagScanner({ site_id, drawing_id, pin_id }) {
   const showToast = useToast();
   const session = useSession();
   const { findTag, findAssetRef, attachTag } = useTags();
-  const { pin, list: pinList } = usePin({ site_id, drawing_id, pin_id });
+  const { pin, list: pinList } = usePinRecord({ site_id, drawing_id, pin_id });
   const pinTags = usePinTags({ site_id, drawing_id, pin_id }).rows;
   const [isShowingTags, setIsShowingTags] = useState(false);
   const refusalCode = getRefusalCode({ pin, ...session });

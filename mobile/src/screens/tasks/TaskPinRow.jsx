@@ -1,13 +1,13 @@
 import { canReadDrawing } from "@threadmark/domain";
 import ListRow from "../../components/ui/ListRow.jsx";
 import StatusBadge from "../../components/ui/StatusBadge.jsx";
-import { usePin } from "../../hooks/usePin.js";
+import { usePinRecord } from "../../hooks/usePinRecord.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSiteHierarchy } from "../../hooks/useSiteHierarchy.js";
 
 function ReadablePinRow({ site_id, drawing_id, pin_id, onPress }) {
   const { building, floor } = useSiteHierarchy({ site_id, drawing_id });
-  const { pin } = usePin({ site_id, drawing_id, pin_id });
+  const { pin } = usePinRecord({ site_id, drawing_id, pin_id });
   return (
     <ListRow
       icon="map-marker-outline"

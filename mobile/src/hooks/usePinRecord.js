@@ -29,7 +29,7 @@ function useIsDrawingOnPhone({ site_id, drawing_id }) {
  * One `pin` as `useDrawingPins` gives it, and its `list` state. It comes from its drawing's pins when
  * those are on this phone, and is otherwise read alone. A null `pin_id` reads nothing.
  */
-export function usePin({ site_id, drawing_id, pin_id }) {
+export function usePinRecord({ site_id, drawing_id, pin_id }) {
   const isDrawingOnPhone = useIsDrawingOnPhone({ site_id, drawing_id });
   const isPending = Boolean(pin_id) && isDrawingOnPhone === undefined;
   const { rows, ...list } = useDrawingPins(
