@@ -13,6 +13,8 @@ export default {
     await phone.capture("thread offline");
     await phone.tapEach("Back", "Back", "View");
     await phone.capture("sync queue");
+    await phone.goOnline();
+    await phone.waitFor("Everything is synced");
   },
 
   async "no messages"(phone) {

@@ -22,5 +22,4 @@ export const GENERAL_ERROR_MESSAGES = {
   storage_write_failed: "This phone could not save that. Free up some space and try again.",
   storage_read_failed: "This phone could not read its saved work. Nothing was deleted. Try again.",
   already_sent: "This is already on its way, so it can no longer be discarded.",
-  not_downloaded: "This is not on your phone yet. Connect to load it.",
 };

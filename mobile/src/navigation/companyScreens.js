@@ -1,4 +1,3 @@
-import { CAPTURE_SCREENS } from "../screens/capture/routes.js";
 import { CREDITS_SCREENS } from "../screens/credits/routes.js";
 import { DOCUMENTS_SCREENS } from "../screens/documents/routes.js";
 import { DOWNLOADS_SCREENS } from "../screens/downloads/routes.js";
@@ -21,7 +20,6 @@ import { VIEWER_SCREENS } from "../screens/viewer/routes.js";
 /** The screens of an open company, by route name. Home is first, which makes it the start. */
 export const COMPANY_SCREENS = {
   ...HOME_SCREENS,
-  ...CAPTURE_SCREENS,
   ...CREDITS_SCREENS,
   ...DOCUMENTS_SCREENS,
   ...DOWNLOADS_SCREENS,

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import ConfirmDialog from "./ConfirmDialog.jsx";
+import DiscardDialog from "./DiscardDialog.jsx";
 import DialogFrame from "./DialogFrame.jsx";
 
 function OpenFormDialog({
@@ -34,12 +34,8 @@ function OpenFormDialog({
   return (
     <>
       <DialogFrame buttons={buttons} onDismiss={handleDismiss} {...frameProps} />
-      <ConfirmDialog
+      <DiscardDialog
         visible={isConfirmingDiscard}
-        destructive
-        title="Discard your changes?"
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
         onConfirm={onDismiss}
         onDismiss={() => setIsConfirmingDiscard(false)}
       />

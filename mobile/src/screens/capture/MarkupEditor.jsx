@@ -2,7 +2,7 @@ import { getErrorMessage, MARKUP_COLORS, MAX_MARKUP_SHAPES } from "@threadmark/d
 import { capitalize, isEqual } from "es-toolkit";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
+import DiscardDialog from "../../components/dialogs/DiscardDialog.jsx";
 import FittedFrame from "../../components/media/FittedFrame.jsx";
 import MarkupCanvas from "../../components/media/MarkupCanvas.jsx";
 import OverlayHeader from "../../components/media/OverlayHeader.jsx";
@@ -106,12 +106,8 @@ export default function MarkupEditor({ media, uri, onSave, onClose }) {
         </View>
         <Button label="Save markup" loading={save.isRunning} onPress={() => save.run()} />
       </View>
-      <ConfirmDialog
+      <DiscardDialog
         visible={isConfirmingDiscard}
-        destructive
-        title="Discard your changes?"
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
         onConfirm={onClose}
         onDismiss={() => setIsConfirmingDiscard(false)}
       />

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef, useState } from "react";
-import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
+import DiscardDialog from "../../components/dialogs/DiscardDialog.jsx";
 
 /**
  * Asks before a screen closes while `isDirty`. Render `discardPrompt`, and call `allowExit()` before
@@ -26,12 +26,8 @@ export function useDiscardPrompt(isDirty) {
       isExitAllowed.current = true;
     },
     discardPrompt: (
-      <ConfirmDialog
+      <DiscardDialog
         visible={heldAction !== null}
-        destructive
-        title="Discard your changes?"
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
         onConfirm={handleDiscard}
         onDismiss={() => setHeldAction(null)}
       />

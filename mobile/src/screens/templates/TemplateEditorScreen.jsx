@@ -1,5 +1,5 @@
 import { useMemo, useState } from "react";
-import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
+import DiscardDialog from "../../components/dialogs/DiscardDialog.jsx";
 import FieldError from "../../components/inputs/FieldError.jsx";
 import ActionFooter from "../../components/ui/ActionFooter.jsx";
 import Banner from "../../components/ui/Banner.jsx";
@@ -99,13 +99,10 @@ function TemplateEditor({ navigation, draft, onEdit, onClose }) {
           onDismiss={() => setDialogName(null)}
         />
       )}
-      <ConfirmDialog
+      <DiscardDialog
         visible={dialogName === "discard"}
-        destructive
-        title="Discard your changes?"
         message="Published versions are not affected."
         confirmLabel="Discard changes"
-        cancelLabel="Keep editing"
         onConfirm={onClose}
         onDismiss={() => setDialogName(null)}
       />

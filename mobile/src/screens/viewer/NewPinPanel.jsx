@@ -8,7 +8,7 @@ import {
 } from "@threadmark/domain";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
+import DiscardDialog from "../../components/dialogs/DiscardDialog.jsx";
 import FieldError from "../../components/inputs/FieldError.jsx";
 import SelectField from "../../components/inputs/SelectField.jsx";
 import AppText from "../../components/ui/AppText.jsx";
@@ -118,12 +118,9 @@ export default function NewPinPanel({ drawing, floor, pins, position, onCreated,
           onDismiss={() => setOpenDialog(null)}
         />
       )}
-      <ConfirmDialog
+      <DiscardDialog
         visible={openDialog === "discard"}
-        destructive
         title="Discard this pin?"
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
         onConfirm={onClose}
         onDismiss={() => setOpenDialog(null)}
       />

@@ -1,1 +1,0 @@
-export const CAPTURE_SCREENS = {};
