@@ -179,7 +179,17 @@ describe("reminders", () => {
       return task;
     });
     await writeDocuments("tasks", tasks);
-    await renderAppAs(operative, { device });
+    // The server's clock must move with the phone's, or the app corrects the jump as a wrong clock.
+    const getServices = ({ api }) => ({
+      api: {
+        ...api,
+        runCommand: async (name, ...request) =>
+          name === "readServerTime"
+            ? { now: new Date(Date.now()).toISOString() }
+            : api.runCommand(name, ...request),
+      },
+    });
+    await renderAppAs(operative, { device, getServices });
     await expectScheduledCount(64);
     controls.showNotification(controls.listScheduledRequests()[0].identifier);
     const getRealTime = Date.now;
@@ -187,8 +197,11 @@ describe("reminders", () => {
 
     act(() => [false, true].forEach(device.controls.setForeground));
 
-    await expectScheduledCount(64).finally(() => clock.mockRestore());
-    expect(controls.listScheduledRequests().at(-1).content.title).toBe("Task 64");
+    const listTitles = () => controls.listScheduledRequests().map(({ content }) => content.title);
+    const expectedTitles = range(1, 65).map((index) => `Task ${index}`);
+    await waitFor(() => expect(listTitles()).toEqual(expectedTitles)).finally(() =>
+      clock.mockRestore(),
+    );
   });
 
   test("allowing notifications schedules the waiting reminders", async () => {
