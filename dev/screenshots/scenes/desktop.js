@@ -70,6 +70,8 @@ async function captureComplianceStates({ page, capture, outputDirectory }) {
 }
 
 async function captureDetails({ page, capture }) {
+  await clickButton(page, "Discipline");
+  await capture("overview by discipline");
   await openReport(page, "Defects");
   await clickButton(page, "No access");
   await capture("defects no access");

@@ -32,7 +32,7 @@ export default {
 
   async "an admin's approval"(phone) {
     await openTimesheets(phone, "companyAdmin");
-    await phone.tapEach("Team hours", "Megan Price");
+    await phone.tapEach("Team hours", "Previous week", "Megan Price");
     await phone.capture("team hours");
   },
 };

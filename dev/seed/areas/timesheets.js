@@ -38,8 +38,8 @@ function buildEntry(seed, member, dayOffset, { site, start, end, ...details }) {
 }
 
 /**
- * Two weeks of weekday shifts for both operatives, approved up to the start of this week. The second
- * operative forgot to clock out of her last one.
+ * Two weeks of weekday shifts for both operatives. The first's are approved up to the start of this
+ * week. The second's await approval, and she forgot to clock out of her last one.
  */
 export default async function seedTimesheets(seed) {
   const { operative, secondOperative, companyAdmin } = seed.members;
@@ -62,7 +62,7 @@ export default async function seedTimesheets(seed) {
     });
   }
   const earlierEntries = entries.filter(
-    (entry) => entry.end_at && entry.end_at < getWeekStart(seed.today),
+    (entry) => entry.user_id === operative.user_id && entry.end_at < getWeekStart(seed.today),
   );
   await seed.runCommand(companyAdmin, "approveTimesheets", {
     timesheet_ids: earlierEntries.map((entry) => entry.id),
