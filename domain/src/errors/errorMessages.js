@@ -20,6 +20,7 @@ export const GENERAL_ERROR_MESSAGES = {
   name_in_use: ({ name }) => `There is already one called "${name}" here.`,
   invalid_input: ({ reason }) => `Check what you entered. ${reason ?? ""}`.trim(),
   storage_write_failed: "This phone could not save that. Free up some space and try again.",
+  not_downloaded: "This is not on your phone yet. Connect to load it.",
   storage_read_failed: "This phone could not read its saved work. Nothing was deleted. Try again.",
   already_sent: "This is already on its way, so it can no longer be discarded.",
 };
