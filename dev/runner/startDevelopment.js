@@ -31,7 +31,7 @@ function printSummary(ports, publicHost, logPath) {
   console.log(`
 Threadmark is running. Ctrl-C stops it and keeps its data.
 
-  Phone app, in a browser         http://${publicHost}:${ports.expo}
+  Phone app, in a browser         http://${publicHost}:${ports.expo} (once Expo has started, below)
   Desktop area                    http://${publicHost}:${ports.desktop}
   Server log                      ${path.relative(".", logPath)}
 
