@@ -89,6 +89,17 @@ describe("a thread", () => {
     expect((await waitUntil(() => readObject(attachment_path))).length).toBeGreaterThan(0);
   });
 
+  test("loads although its listener never answers", async () => {
+    const { site, admin } = await createScenario();
+    await writeDocument("messages", buildMessage({ site, author: admin }));
+    const getServices = ({ api }) => ({ api: { ...api, watchList: () => () => {} } });
+    const phone = await renderAppAs(admin, { getServices });
+
+    phone.navigate(ROUTES.Thread, { site_id: site.id });
+
+    expect(await screen.findByText("The closer is on order.")).toBeOnTheScreen();
+  });
+
   test("keeps unsent text over a restart", async () => {
     const scenario = await createScenario();
     const phone = await openSiteThread(scenario);

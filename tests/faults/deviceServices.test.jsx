@@ -20,6 +20,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 jest.mock("expo-video", () => ({}));
 jest.mock("expo-crypto/build/ExpoCrypto", () => ({ randomUUID: () => "native-uuid" }));
 

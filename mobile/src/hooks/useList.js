@@ -2,6 +2,7 @@ import { createListMatcher } from "@threadmark/api";
 import { isNetworkError } from "@threadmark/domain";
 import { useEffect, useMemo } from "react";
 import { shallowEqual, useDispatch, useSelector } from "react-redux";
+import { logBackgroundError } from "../context/store/logBackgroundError.js";
 import { selectPendingChanges } from "../context/store/workspaceSlice.js";
 import { checkConnection } from "../context/store/workspaceThunks.js";
 import { getListKey } from "../sync/lists/listKeys.js";
@@ -56,12 +57,18 @@ export function useList(query, params = {}) {
 
   const status = request ? getStatus({ state, rows, isOnline }) : "ready";
 
-  // A listener on a dead link reports nothing, so a slow load is the only sign of one.
+  // A listener whose link or stream has died reports nothing, so a slow load is the only sign. An
+  // incremental list is already being read without its listener.
   useEffect(() => {
     if (status !== "loading") return undefined;
-    const timer = setTimeout(() => dispatch(checkConnection()), SLOW_LOAD_MS);
+    async function loadWithoutListener() {
+      const isReachable = await dispatch(checkConnection());
+      if (isReachable && !request.query.isIncremental)
+        await lists.refresh(request.query, request.params);
+    }
+    const timer = setTimeout(() => loadWithoutListener().catch(logBackgroundError), SLOW_LOAD_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, status]);
+  }, [dispatch, lists, request, status]);
 
   const { run, isRunning } = useAction(async () => {
     // The connection check reads the membership, which decides what the list may hold.
