@@ -2,7 +2,7 @@ import { formatCount } from "@threadmark/domain";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../styles/index.js";
 import AppText from "./AppText.jsx";
-import Badge from "./Badge.jsx";
+import AttentionBadges from "./AttentionBadges.jsx";
 import Card from "./Card.jsx";
 import StatusBadge from "./StatusBadge.jsx";
 import StatusSummaryBar from "./StatusSummaryBar.jsx";
@@ -25,17 +25,7 @@ export default function StatusSummaryCard({ summary, children }) {
       <StatusSummaryBar summary={summary} />
       {hasBadges && (
         <View style={styles.badges}>
-          {summary.defect > 0 && (
-            <StatusBadge status="defect" label={formatCount(summary.defect, "defect")} />
-          )}
-          {summary.overdue > 0 && (
-            <Badge
-              outlined
-              tone="danger"
-              icon="clock-alert-outline"
-              label={formatTotal(summary.overdue, "overdue")}
-            />
-          )}
+          <AttentionBadges summary={summary} />
           {summary.remedial_done > 0 && (
             <StatusBadge
               status="remedial_done"

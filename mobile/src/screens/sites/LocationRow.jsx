@@ -1,9 +1,8 @@
 import { formatCount } from "@threadmark/domain";
 import { StyleSheet, View } from "react-native";
-import Badge from "../../components/ui/Badge.jsx";
+import AttentionBadges from "../../components/ui/AttentionBadges.jsx";
 import IconButton from "../../components/ui/IconButton.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
-import StatusBadge from "../../components/ui/StatusBadge.jsx";
 import StatusSummaryBar from "../../components/ui/StatusSummaryBar.jsx";
 import { SPACING } from "../../styles/index.js";
 
@@ -40,17 +39,7 @@ export default function LocationRow({
       {summary.total > 0 && <StatusSummaryBar summary={summary} />}
       {hasBadges && (
         <View style={styles.badges}>
-          {summary.defect > 0 && (
-            <StatusBadge status="defect" label={formatCount(summary.defect, "defect")} />
-          )}
-          {summary.overdue > 0 && (
-            <Badge
-              outlined
-              tone="danger"
-              icon="clock-alert-outline"
-              label={formatCount(summary.overdue, "overdue", "overdue")}
-            />
-          )}
+          <AttentionBadges summary={summary} />
           {badge}
         </View>
       )}
