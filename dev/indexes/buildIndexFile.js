@@ -19,7 +19,7 @@ const UNINDEXED_FIELDS = {
 };
 
 // Firestore deletes each of these documents some time after the field's instant.
-const EXPIRY_FIELDS = { invitationAttempts: "expires_at" };
+const EXPIRY_FIELDS = { commandReceipts: "expires_at", invitationAttempts: "expires_at" };
 
 /**
  * The composite index that `plan` needs: its equality fields, then its order, then its other range

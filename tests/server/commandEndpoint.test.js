@@ -1,4 +1,5 @@
 import { getInstantInDays } from "../support/documentBuilders.js";
+import { readDocument } from "../support/emulatorClient.js";
 import { createScenario } from "../support/fixtures.js";
 import { openApi } from "../support/openApi.js";
 import { runCommandAs } from "../support/runCommandAs.js";
@@ -26,4 +27,14 @@ test("an account is not deleted when the sign-in is a day old", async () => {
   const result = runCommandAs(operative, "deleteAccount", {}, { now: getInstantInDays(1) });
 
   await expect(result).rejects.toMatchObject({ code: "signed_out" });
+});
+
+test("a command's receipt expires a year after the command", async () => {
+  const { admin } = await createScenario();
+  const options = { requestId: "first", now: "2027-01-08T09:00:00.000Z" };
+
+  await runCommandAs(admin, "createSite", { name: "Depot", address: "" }, options);
+
+  const receipt = await readDocument("commandReceipts", `${admin.user_id}_createSite_first`);
+  expect(receipt.expires_at).toBe("2028-01-08T09:00:00.000Z");
 });

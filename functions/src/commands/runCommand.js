@@ -1,10 +1,12 @@
-import { AppError, idSchema, MINUTE_MS, parseInput } from "@threadmark/domain";
+import { AppError, DAY_MS, idSchema, MINUTE_MS, parseInput } from "@threadmark/domain";
 import { z } from "zod";
 import { documentReader, runTransaction } from "../platform/documentStore.js";
 import { readMemberContext } from "../platform/readMemberContext.js";
 import * as commands from "./commandRegistry.js";
 
 const RECENT_SIGN_IN_MS = 5 * MINUTE_MS;
+// A phone that lost a command's response repeats the command whenever it next syncs.
+const RECEIPT_LIFETIME_MS = 365 * DAY_MS;
 
 const requestSchema = z.object({
   name: z.enum(Object.keys(commands)),
@@ -61,7 +63,8 @@ export async function runCommand(caller, request, now = new Date().toISOString()
     const receipt = await store.get("commandReceipts", receiptId);
     if (receipt) return receipt.result;
     const result = await runWithStore(store);
-    store.create("commandReceipts", receiptId, { result });
+    const expiresAt = new Date(Date.parse(now) + RECEIPT_LIFETIME_MS).toISOString();
+    store.create("commandReceipts", receiptId, { result, expires_at: expiresAt });
     return result;
   });
 }
