@@ -47,7 +47,12 @@ function assertCanManage(membership, { owner, path }) {
 
 export function assertCanDownload(membership, file) {
   assertOwnerExists(file);
-  assertPermitted(canReadDocument(membership, file.collection, file.owner), `read "${file.path}"`);
+  const { collection, owner, path } = file;
+  assertPermitted(canReadDocument(membership, collection, owner), `read "${path}"`);
+  // Archiving withdraws a library document. An archived drawing's plan stays part of the record.
+  if (collection === "documents" && owner.archived) {
+    assertPermitted(isAdmin(membership), `read the archived "${path}"`);
+  }
 }
 
 export function assertCanUpload(membership, file) {

@@ -86,6 +86,11 @@ beforeAll(async () => {
       file_path: path,
       earlier_versions: [],
     })),
+    "archived document": await addOwnedFile("documents", "1.pdf", (path) => ({
+      file_path: path,
+      earlier_versions: [],
+      archived: true,
+    })),
   };
 });
 
@@ -145,6 +150,7 @@ describe("signFileDownloads", () => {
     ["guest", "plan"],
     ["guest", "photo"],
     ["guest", "document"],
+    ["site admin", "archived document"],
     ["operative", "thumbnail"],
     ["ungranted operative", "attachment"],
   ])("%s may download the %s", async (member, file) => {
@@ -158,6 +164,7 @@ describe("signFileDownloads", () => {
     ["ungranted operative", "plan", "permission_denied"],
     ["ungranted operative", "photo", "permission_denied"],
     ["operative", "document", "permission_denied"],
+    ["guest", "archived document", "permission_denied"],
     ["off-site guest", "attachment", "permission_denied"],
     ["off-site site admin", "document", "permission_denied"],
     ["company admin", "new drawing", "not_found"],
