@@ -11,16 +11,16 @@ import { shareAsync } from "expo-sharing";
 import { getThumbnailAsync } from "expo-video-thumbnails";
 import { Linking, Share } from "react-native";
 import * as nfcLibrary from "react-native-nfc-manager";
-import { appState } from "./appState";
-import { createFiles } from "./createFiles";
-import { createImageProcessor } from "./createImageProcessor";
-import { createNfcReader } from "./createNfcReader";
-import { createSecureStore } from "./createSecureStore";
-import { expoFileSystem } from "./expoFileSystem";
-import { documentPicker, imagePicker } from "./pickers";
-import { printer } from "./printer";
-import { removeTemporaryFiles } from "./removeTemporaryFiles";
-import VideoPlayer from "./VideoPlayer";
+import { appState } from "./appState.js";
+import { createFiles } from "./createFiles.js";
+import { createImageProcessor } from "./createImageProcessor.js";
+import { createNfcReader } from "./createNfcReader.js";
+import { createSecureStore } from "./createSecureStore.js";
+import { expoFileSystem } from "./expoFileSystem.js";
+import { documentPicker, imagePicker } from "./pickers.js";
+import { printer } from "./printer.js";
+import { removeTemporaryFiles } from "./removeTemporaryFiles.js";
+import VideoPlayer from "./VideoPlayer.jsx";
 
 function createNetwork() {
   // The app's own requests decide whether the server is reachable, so no other host is polled.
