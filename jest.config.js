@@ -6,7 +6,7 @@ const firestoreDirectory = path.dirname(require.resolve("@firebase/firestore/pac
 
 // Packages that ship only ES modules, which Jest must compile.
 const MODULE_PACKAGES =
-  "iconv-lite|saxen|p-limit|p-timeout|yocto-queue|supercluster|kdbush|get-port|file-type|strtok3|token-types|uint8array-extras|@tokenizer|@borewit|jose";
+  "@noble|iconv-lite|saxen|p-limit|p-timeout|yocto-queue|supercluster|kdbush|get-port|file-type|strtok3|token-types|uint8array-extras|@tokenizer|@borewit|jose";
 const PHONE_PACKAGES =
   "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|firebase/|@firebase|immer|redux|react-redux|@reduxjs|reselect|es-toolkit|uuid";
 

@@ -1,5 +1,5 @@
-import { sha256 } from "@noble/hashes/sha2";
-import { bytesToHex } from "@noble/hashes/utils";
+import { sha256 } from "@noble/hashes/sha2.js";
+import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 import { pick, sortBy } from "es-toolkit";
 import { stringify } from "safe-stable-stringify";
 
@@ -54,7 +54,7 @@ const MEDIA_FIELDS = [
 
 /** SHA-256, in hex, of the JSON of `value` with its keys sorted. */
 export function calculateHash(value) {
-  return bytesToHex(sha256(stringify(value)));
+  return bytesToHex(sha256(utf8ToBytes(stringify(value))));
 }
 
 export function calculateEventHash(event) {
