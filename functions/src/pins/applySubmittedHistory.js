@@ -20,6 +20,18 @@ function listMedia(store, historyId) {
 }
 
 /**
+ * The applied histories that can decide the pin's state beside `history`. Only a correction can
+ * remove the latest one and expose an earlier one, so any other history needs the latest alone.
+ */
+async function listDecidingHistories(store, history, pin) {
+  if (history.supersedes_id) {
+    const pinHistories = await store.list("histories", { pin_id: pin.id });
+    return pinHistories.filter((candidate) => candidate.effective_at);
+  }
+  return pin.last_history_id ? [await store.get("histories", pin.last_history_id)] : [];
+}
+
+/**
  * A history has one successor at most; the first correction that is applied wins. A correction of
  * a losing one loses too, or it would count beside the winner.
  */
@@ -65,13 +77,12 @@ async function applyHistory(store, historyId) {
   const history = await store.get("histories", historyId);
   if (history.effective_at) return;
 
-  const [context, pin, pinHistories, mediaItems] = await Promise.all([
+  const [context, pin, mediaItems] = await Promise.all([
     readAuthorContext(store, history),
     store.get("pins", history.pin_id),
-    store.list("histories", { pin_id: history.pin_id }),
     listMedia(store, historyId),
   ]);
-  const appliedHistories = pinHistories.filter((candidate) => candidate.effective_at);
+  const appliedHistories = await listDecidingHistories(store, history, pin);
   const serverFields = await deriveServerFields(context, { history, pin, appliedHistories });
   const appliedHistory = { ...history, ...serverFields };
   const pinState = derivePinState([...appliedHistories, appliedHistory], context.company.time_zone);
@@ -97,7 +108,7 @@ async function applyHistory(store, historyId) {
 }
 
 /**
- * Validates and prices a history, and derives its pin's state from all of the pin's histories.
+ * Validates and prices a history, and derives its pin's state.
  * Triggers arrive twice and in any order; the result is the same.
  */
 export async function applySubmittedHistory(historyId) {

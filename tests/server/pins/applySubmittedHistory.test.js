@@ -91,6 +91,20 @@ test("a correction replaces the original at the original's time", async () => {
   expect(await readPin()).toMatchObject({ status: "defect", last_history_at: MONDAY });
 });
 
+test("correcting the latest history to no access restores the status before it", async () => {
+  await submitHistory({ ...FAIL, created_at: MONDAY });
+  const { id } = await submitHistory({ created_at: WEDNESDAY });
+
+  await submitHistory({
+    outcome: "no_access",
+    outcome_reason: "Nobody in",
+    supersedes_id: id,
+    correction_reason: "Wrong door",
+  });
+
+  expect(await readPin()).toMatchObject({ status: "defect", last_history_at: MONDAY });
+});
+
 test("a second correction of one history is flagged and does not count", async () => {
   const original = await submitHistory();
   const correction = { supersedes_id: original.id, correction_reason: "Wrong door" };
