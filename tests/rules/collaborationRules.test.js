@@ -88,6 +88,11 @@ describe("a task", () => {
     { created_by: "someone-else" },
     { pin_id: "another-pin" },
     { state: "done" },
+    { title: "" },
+    { note: 1 },
+    { due_at: null },
+    { remind_at: 1 },
+    { request_id: "" },
   ])("cannot be changed with %j", async (changes) => {
     expect(await canUpdateOwn("tasks", buildOwnTask(), changes)).toBe(false);
   });
@@ -114,6 +119,10 @@ describe("a timesheet entry", () => {
     { user_id: "someone-else" },
     { end_at: "2027-01-08T07:00:00.000Z" },
     { break_min: -30 },
+    { start_at: null },
+    { break_started_at: 1 },
+    { note: 1 },
+    { archived: null },
   ])("is refused with %j", async (overrides) => {
     const { operative } = actors;
 
@@ -130,6 +139,16 @@ describe("a timesheet entry", () => {
     expect(await canCommit(author, buildCreate("timesheets", entry))).toBe(true);
   });
 
+  test.each([{ overtime_min: -1 }, { travel_min: 0.5 }])(
+    "is refused with %j despite extended timesheets",
+    async (overrides) => {
+      const author = extendedFixture.actors.operative;
+      const entry = documents.buildTimesheet(extendedFixture, author, overrides);
+
+      expect(await canCommit(author, buildCreate("timesheets", entry))).toBe(false);
+    },
+  );
+
   test("is locked by its approval", async () => {
     const approval = { approved_at: "2027-01-09T09:00:00.000Z" };
     const entry = documents.buildTimesheet(fixture, actors.operative, approval);
@@ -139,12 +158,26 @@ describe("a timesheet entry", () => {
 });
 
 describe("a user's own documents", () => {
-  test.each([{ role: "company_admin" }, { email: "priya@threadmark.example" }])(
-    "their profile is refused with %j",
-    async (overrides) => {
-      expect(await canCreate("users", documents.buildUser, actors.guest, overrides)).toBe(false);
-    },
-  );
+  test.each([
+    { role: "company_admin" },
+    { email: "priya@threadmark.example" },
+    { display_name: 1 },
+    { preferences: "none" },
+  ])("their profile is refused with %j", async (overrides) => {
+    expect(await canCreate("users", documents.buildUser, actors.guest, overrides)).toBe(false);
+  });
+
+  test.each([
+    { id: "another-id" },
+    { user_id: "someone-else" },
+    { read_count: "1" },
+    { read_at: null },
+    { role: "company_admin" },
+  ])("their thread's read state is refused with %j", async (overrides) => {
+    expect(await canCreate("threadReads", documents.buildThreadRead, actors.guest, overrides)).toBe(
+      false,
+    );
+  });
 
   test("they cannot change their membership", async () => {
     const write = buildUpdate("memberships", actors.operative, { role: "company_admin" });

@@ -38,11 +38,30 @@ describe("a new pin", () => {
     { x: 1.01 },
     { y: "0.5" },
     { asset_ref: "" },
+    { description: null },
+    { discipline: "asbestos" },
+    { created_by: "someone-else" },
+    { request_id: "" },
     { site_id: "another-site" },
     { floor_id: "another-floor" },
     { template_family_id: "another-family" },
   ])("is refused with %j", async (overrides) => {
     expect(await canCreatePin(overrides)).toBe(false);
+  });
+
+  test.each([
+    ["asset_ref", 60],
+    ["description", 200],
+  ])("takes %s of up to %d characters", async (field, maxLength) => {
+    const results = await Promise.all(
+      [maxLength, maxLength + 1].map((length) => canCreatePin({ [field]: "a".repeat(length) })),
+    );
+
+    expect(results).toEqual([true, false]);
+  });
+
+  test("needs a timestamp as its created_at", async () => {
+    expect(await canCreatePin({}, { created_at: "yesterday" })).toBe(false);
   });
 
   test.each(["received_at", "updated_at"])("cannot choose its %s", async (field) => {
@@ -73,6 +92,10 @@ describe("a new history", () => {
     { state: "draft" },
     { outcome: "compliant" },
     { answers: "none" },
+    { outcome_reason: 1 },
+    { used_all_checks_pass: "yes" },
+    { media_ids: "photo" },
+    { correction_reason: "Nothing is corrected" },
     { template_version: 2 },
     { template_name: "Full door survey" },
     { pin_id: "absent" },
@@ -86,6 +109,16 @@ describe("a new history", () => {
 
   test("cannot list more than 20 media items", async () => {
     expect(await canSubmit({ media_ids: range(21).map(String) })).toBe(false);
+  });
+
+  test("cannot hold more than 500 answers", async () => {
+    const answers = Object.fromEntries(range(501).map((index) => [`field_${index}`, "pass"]));
+
+    expect(await canSubmit({ answers })).toBe(false);
+  });
+
+  test("cannot use another company's template", async () => {
+    expect(await canSubmit({ template_id: otherFixture.template.id })).toBe(false);
   });
 
   test("cannot be written a second time", async () => {
@@ -138,15 +171,18 @@ describe("a correction", () => {
 });
 
 describe("a history's price", () => {
-  test.each([{ price_total: "999.00" }, { priced_lines: [] }, { site_id: "another-site" }])(
-    "is refused with %j",
-    async (overrides) => {
-      const history = buildHistory(fixture, operative);
-      const price = buildCreate("historyPrices", buildPrice(history, overrides));
+  test.each([
+    { price_total: "999.00" },
+    { priced_lines: [] },
+    { rate_lines: [] },
+    { rate_lines: "closer" },
+    { site_id: "another-site" },
+  ])("is refused with %j", async (overrides) => {
+    const history = buildHistory(fixture, operative);
+    const price = buildCreate("historyPrices", buildPrice(history, overrides));
 
-      expect(await canCommit(operative, buildCreate("histories", history), price)).toBe(false);
-    },
-  );
+    expect(await canCommit(operative, buildCreate("histories", history), price)).toBe(false);
+  });
 
   test("is refused without a history", async () => {
     const price = buildPrice(buildHistory(fixture, operative));
@@ -168,6 +204,13 @@ describe("a media document", () => {
     { upload_state: "uploaded" },
     { is_latest: true },
     { duration_s: 90 },
+    { field_key: 1 },
+    { width_px: -1 },
+    { height_px: -1 },
+    { size_bytes: "1" },
+    { captured_at: 1 },
+    { source: "scanner" },
+    { markup: "arrow" },
     { pin_id: "another-pin" },
   ])("is refused with %j", async (overrides) => {
     const id = randomUUID();
