@@ -6,6 +6,7 @@ import { createDrawing, createScenario } from "../support/fixtures.js";
 import { getPinParams } from "../support/historyFormActions.js";
 import { storePlan } from "../support/planActions.js";
 import { renderAppAs } from "../support/renderApp.jsx";
+import { runCommandAs } from "../support/runCommandAs.js";
 import { createTag, scanQrCode } from "../support/scanActions.js";
 import { pressButton, pressText, typeInto } from "../support/screenActions.js";
 import { waitUntil } from "../support/waitUntil.js";
@@ -237,6 +238,18 @@ describe("labels", () => {
     await scanQrCode(phone, code);
 
     await expectPinDetail("FD-402");
+  });
+
+  test("a pin whose tag a colleague detaches needs a label again", async () => {
+    const { phone, scenario, taggedPin } = await signInToTaggedDrawing();
+    phone.navigate("PrintLabels", { site_id: taggedPin.site_id, drawing_id: taggedPin.drawing_id });
+    await screen.findByText("2 labels on 1 sheet");
+    fireEvent.press(screen.getByRole("switch", { name: "Only pins with no label yet" }));
+    await screen.findByText("1 label on 1 sheet");
+
+    await runCommandAs(scenario.admin, "detachTag", { code: "TAG-1", pin_id: taggedPin.id });
+
+    expect(await screen.findByText("2 labels on 1 sheet")).toBeOnTheScreen();
   });
 
   test("a blank batch is shared offline, with new codes each time", async () => {

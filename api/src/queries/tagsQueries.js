@@ -1,8 +1,9 @@
-/** Read whole, because a moved or detached tag leaves the drawing. */
+/** Includes tombstones and the tags that they cancel; `listAttachedTags` leaves out both. */
 export const drawingTagsQuery = {
   name: "drawingTags",
   collection: "tags",
   parameters: ["site_id", "drawing_id"],
+  isIncremental: true,
 };
 
 export const pinTagsQuery = {

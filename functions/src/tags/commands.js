@@ -11,7 +11,7 @@ import {
 } from "@threadmark/domain";
 import { uniq } from "es-toolkit";
 import { randomUUID } from "node:crypto";
-import { readEditablePin, recordTagRemoval, writeTag } from "./tagChanges.js";
+import { readEditablePin, recordTagRemoval, writeTag, writeTagTombstone } from "./tagChanges.js";
 
 /** The pin that `tag` is about to leave. Its reference is revealed only to someone who may edit it. */
 async function readPreviousPin({ store, membership }, tag, expectedPinId) {
@@ -43,6 +43,7 @@ export const attachTag = {
     if (existingTag) {
       const previousPin = await readPreviousPin(context, existingTag, input.expected_pin_id);
       await recordTagRemoval(context, previousPin, existingTag, "tag.moved");
+      if (existingTag.drawing_id !== pin.drawing_id) writeTagTombstone(context, existingTag);
     }
     await writeTag(context, pin, { code, kind: existingTag?.kind ?? input.kind });
   },
@@ -58,6 +59,7 @@ export const detachTag = {
     // A colleague may have moved it while this request waited offline; their change stands.
     if (tag?.pin_id !== pin.id) return;
     context.store.delete("tags", tagId);
+    writeTagTombstone(context, tag);
     await recordTagRemoval(context, pin, tag, "tag.detached");
   },
 };

@@ -1,6 +1,7 @@
 import {
   AppError,
   assertPermitted,
+  buildTagTombstone,
   canEditPins,
   formatTag,
   getScope,
@@ -24,6 +25,11 @@ function recordTagEvent(context, pin, tag, event) {
 /** Records on `pin`'s chain that `tag` left it; `action` says whether it moved or was detached. */
 export function recordTagRemoval(context, pin, tag, action) {
   return recordTagEvent(context, pin, tag, { action, before: pick(tag, ["code", "kind"]) });
+}
+
+export function writeTagTombstone({ store }, tag) {
+  const tombstone = buildTagTombstone(tag);
+  store.set("tags", tombstone.id, tombstone);
 }
 
 /** Puts the tag with a normalised `code` on `pin`, and records it on that pin's chain. */

@@ -1,4 +1,5 @@
-import { drawingTagsQuery, pinTagsQuery } from "@threadmark/api";
+import { pinTagsQuery } from "@threadmark/api";
+import { useDrawingTags } from "./useDrawingTags.js";
 import { useList } from "./useList.js";
 import { useNetworkStatus } from "./useNetworkStatus.js";
 
@@ -6,7 +7,7 @@ import { useNetworkStatus } from "./useNetworkStatus.js";
 export function usePinTags({ site_id, drawing_id, pin_id }) {
   const { isOnline } = useNetworkStatus();
   const pinTags = useList(pinTagsQuery, { site_id, drawing_id, pin_id });
-  const drawingTags = useList(drawingTagsQuery, isOnline ? null : { site_id, drawing_id });
+  const drawingTags = useDrawingTags(isOnline ? null : { site_id, drawing_id });
   if (!drawingTags.isComplete) return pinTags;
   return { ...drawingTags, rows: drawingTags.rows.filter((tag) => tag.pin_id === pin_id) };
 }

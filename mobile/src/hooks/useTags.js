@@ -24,9 +24,8 @@ export function useTags() {
 
   return {
     ...createTagLookup({ api, workspace, isOnline }),
-    /** `tag` is `{ code, kind }`. With `expectedPinId`, it is moved from that pin. */
-    attachTag: (pin, tag, expectedPinId = null) =>
-      enqueueTagItem(({ id }) => buildAttachTagItem({ id, pin, tag, expectedPinId })),
+    /** `tag` is `{ code, kind }`. One that has a `pin_id` is moved from that pin. */
+    attachTag: (pin, tag) => enqueueTagItem(({ id }) => buildAttachTagItem({ id, pin, tag })),
     detachTag: (pin, tag) => enqueueTagItem(({ id }) => buildDetachTagItem({ id, pin, tag })),
   };
 }

@@ -1,4 +1,4 @@
-import { getTagId } from "@threadmark/domain";
+import { getTagId, listAttachedTags } from "@threadmark/domain";
 import { sortBy } from "es-toolkit";
 import { listDocuments, readDocument, writeDocument } from "../../support/emulatorClient.js";
 import { createDrawing, createScenario } from "../../support/fixtures.js";
@@ -30,6 +30,10 @@ async function createTaggedPin(overrides) {
 async function listTagActions(pin) {
   const events = await listDocuments("auditEvents", { pin_id: pin.id, entity_collection: "tags" });
   return sortBy(events, ["sequence"]).map((event) => event.action);
+}
+
+async function listDrawingCodes({ drawing_id }) {
+  return listAttachedTags(await listDocuments("tags", { drawing_id })).map(({ code }) => code);
 }
 
 describe("attachTag", () => {
@@ -66,6 +70,19 @@ describe("attachTag", () => {
     expect((await readTag(code)).pin_id).toBe(newPin.id);
     expect(await listTagActions(pin)).toEqual(["tag.attached", "tag.moved"]);
     expect(await listTagActions(newPin)).toEqual(["tag.attached"]);
+  });
+
+  test("leaves a tombstone in the drawing that a tag moves out of", async () => {
+    const { drawing_id } = await createDrawing(scenario.floor);
+    const { code, pin } = await createTaggedPin({ drawing_id });
+    await attachTag(scenario.admin, code, await scenario.addPin(), pin);
+    expect(await listDocuments("tags", { drawing_id })).toMatchObject([{ code, pin_id: null }]);
+  });
+
+  test("keeps a tag that moves within its drawing in that drawing's list", async () => {
+    const { code, pin } = await createTaggedPin();
+    await attachTag(operative, code, await scenario.addPin(), pin);
+    expect(await listDrawingCodes(pin)).toContain(code);
   });
 
   test("neither moves nor names a tag on a drawing that the caller cannot see", async () => {

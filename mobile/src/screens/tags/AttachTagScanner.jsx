@@ -39,15 +39,15 @@ export default function AttachTagScanner({ site_id, drawing_id, pin_id }) {
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  async function attachAndFinish(tag, expectedPinId) {
-    await attachTag(pin, tag, expectedPinId);
-    finishWith(`Tag ${expectedPinId ? "moved" : "attached"} to ${pin.asset_ref}`);
+  async function attachAndFinish(tag) {
+    await attachTag(pin, tag);
+    finishWith(`Tag ${tag.pin_id ? "moved" : "attached"} to ${pin.asset_ref}`);
   }
 
   async function handleTag(scannedTag) {
     const { status, tag } = await findTag(scannedTag.code);
     if (status === "restricted") return { ...RESTRICTED_NOTICE, tag: scannedTag };
-    if (status !== "found") return attachAndFinish(scannedTag, null);
+    if (status !== "found") return attachAndFinish(scannedTag);
     if (tag.pin_id === pin_id) return finishWith(`This tag is already on ${pin.asset_ref}`);
     const assetRef = (await findAssetRef(tag)) ?? "another pin";
     return {
@@ -55,7 +55,7 @@ export default function AttachTagScanner({ site_id, drawing_id, pin_id }) {
       icon: "swap-horizontal",
       title: "Move the tag?",
       message: `This tag is on ${assetRef}. Moving it to ${pin.asset_ref} takes it off ${assetRef}.`,
-      action: { label: "Move tag", run: () => attachAndFinish(tag, tag.pin_id) },
+      action: { label: "Move tag", run: () => attachAndFinish(tag) },
     };
   }
 

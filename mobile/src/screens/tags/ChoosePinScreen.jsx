@@ -1,4 +1,3 @@
-import { drawingTagsQuery } from "@threadmark/api";
 import { formatTag, matchesSearch, sortPinsByReference } from "@threadmark/domain";
 import { useMemo, useState } from "react";
 import SelectField from "../../components/inputs/SelectField.jsx";
@@ -10,7 +9,8 @@ import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
 import { useToast } from "../../components/ui/useToast.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useDrawingPins } from "../../hooks/useDrawingPins.js";
-import { combineLists, useList } from "../../hooks/useList.js";
+import { useDrawingTags } from "../../hooks/useDrawingTags.js";
+import { combineLists } from "../../hooks/useList.js";
 import { useStoredValue } from "../../hooks/useStoredValue.js";
 import { useTags } from "../../hooks/useTags.js";
 import { ROUTES } from "../../navigation/routeNames.js";
@@ -44,7 +44,7 @@ export default function ChoosePinScreen({ navigation, route: { params: tag } }) 
   const [lastScope, saveLastScope] = useStoredValue("last_tagged_drawing");
   const { drawingScope, list, siteField, drawingField } = useDrawingChoice(lastScope);
   const pins = useDrawingPins(drawingScope);
-  const tags = useList(drawingTagsQuery, drawingScope);
+  const tags = useDrawingTags(drawingScope);
   const [searchText, setSearchText] = useState("");
   const [selectedPin, setSelectedPin] = useState(null);
 

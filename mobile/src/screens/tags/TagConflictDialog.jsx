@@ -16,7 +16,7 @@ export default function TagConflictDialog() {
   const item = items.find((candidate) => !postponedItems.includes(candidate));
   const decision = useAction((shouldMove) =>
     shouldMove
-      ? attachTag(item.pin, item.command.input, item.error.details.pin_id)
+      ? attachTag(item.pin, { ...item.command.input, pin_id: item.error.details.pin_id })
       : removeItem(item.id),
   );
   if (!isFocused || !item) return null;

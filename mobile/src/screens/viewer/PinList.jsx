@@ -1,4 +1,3 @@
-import { drawingTagsQuery } from "@threadmark/api";
 import { EMPTY_PIN_FILTER, searchPins, sortPinsByReference } from "@threadmark/domain";
 import { useDeferredValue, useMemo, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -6,7 +5,7 @@ import Button from "../../components/ui/Button.jsx";
 import IconButton from "../../components/ui/IconButton.jsx";
 import ListBody from "../../components/ui/ListBody.jsx";
 import SearchField from "../../components/ui/SearchField.jsx";
-import { useList } from "../../hooks/useList.js";
+import { useDrawingTags } from "../../hooks/useDrawingTags.js";
 import { SPACING, useAppTheme } from "../../styles/index.js";
 import PinRow from "./PinRow.jsx";
 import QuickFilters from "./QuickFilters.jsx";
@@ -61,7 +60,7 @@ export default function PinList({
 }) {
   const { pins, filteredPins, today, onChangeFilter, onOpenFilters } = filterProps;
   const { colors } = useAppTheme();
-  const tags = useList(drawingTagsQuery, { site_id: drawing.site_id, drawing_id: drawing.id });
+  const tags = useDrawingTags({ site_id: drawing.site_id, drawing_id: drawing.id });
   const [typedText, setTypedText] = useState("");
   const searchText = useDeferredValue(typedText.trim());
   const isSearching = searchText !== "";

@@ -1,18 +1,25 @@
 import { formatTag, getScope, getTagId } from "@threadmark/domain";
+import { pick } from "es-toolkit";
 import { createQueueItem } from "../queue/createQueueItem.js";
 
-/** Takes the tag out of whichever drawing's list holds it. */
-function buildRemovalPreview(tagId) {
-  return { collection: "tags", id: tagId, data: { drawing_id: null, pin_id: null } };
+/** Takes `tag` out of its lists. `scope` names the lists to refresh once the change is sent. */
+function buildRemovalPreview(tagId, tag) {
+  return {
+    collection: "tags",
+    id: tagId,
+    data: { drawing_id: null, pin_id: null },
+    scope: pick(tag, ["company_id", "site_id", "drawing_id", "pin_id"]),
+  };
 }
 
-/** `expectedPinId` is the pin that the user agreed to move the tag from, or null for a new tag. */
-export function buildAttachTagItem({ id, pin, tag: { code, kind }, expectedPinId }) {
+/** A `tag` with a `pin_id` is one that the user agreed to move from that pin. */
+export function buildAttachTagItem({ id, pin, tag }) {
+  const { code, kind, pin_id: expectedPinId = null } = tag;
   const tagId = getTagId(pin.company_id, code);
   const preview = {
     collection: "tags",
     id: tagId,
-    data: { ...getScope(pin), code, kind, pin_id: pin.id },
+    data: { ...getScope(pin), code, kind, pin_id: pin.id, updated_at: null },
   };
   return createQueueItem({
     id,
@@ -25,7 +32,7 @@ export function buildAttachTagItem({ id, pin, tag: { code, kind }, expectedPinId
       name: "attachTag",
       input: { code, kind, pin_id: pin.id, expected_pin_id: expectedPinId },
     },
-    previews: expectedPinId ? [buildRemovalPreview(tagId), preview] : [preview],
+    previews: expectedPinId ? [buildRemovalPreview(tagId, tag), preview] : [preview],
     // Enough to build the item again, if the server answers that the tag is in use.
     pin: { ...getScope(pin), id: pin.id, asset_ref: pin.asset_ref },
   });
@@ -39,6 +46,6 @@ export function buildDetachTagItem({ id, pin, tag }) {
     subtitle: formatTag(tag),
     document_id: tag.id,
     command: { name: "detachTag", input: { code: tag.code, pin_id: pin.id } },
-    previews: [buildRemovalPreview(tag.id)],
+    previews: [buildRemovalPreview(tag.id, tag)],
   });
 }

@@ -1,4 +1,3 @@
-import { drawingTagsQuery } from "@threadmark/api";
 import {
   findPrintableTag,
   MAX_LABEL_PINS_PER_REQUEST,
@@ -8,7 +7,8 @@ import { chunk, groupBy } from "es-toolkit";
 import { useMemo, useState } from "react";
 import { useCommand } from "../../../hooks/useCommand.js";
 import { useDrawingPins } from "../../../hooks/useDrawingPins.js";
-import { combineLists, useList } from "../../../hooks/useList.js";
+import { useDrawingTags } from "../../../hooks/useDrawingTags.js";
+import { combineLists } from "../../../hooks/useList.js";
 
 /**
  * The pins of `drawingScope` (or its one pin `pinId`) that can be labelled, in reference order,
@@ -17,7 +17,7 @@ import { combineLists, useList } from "../../../hooks/useList.js";
  */
 export function useLabelPins(drawingScope, pinId) {
   const pinList = useDrawingPins(drawingScope);
-  const tagList = useList(drawingTagsQuery, drawingScope);
+  const tagList = useDrawingTags(drawingScope);
   const issuePinLabels = useCommand("issuePinLabels");
   const [issuedCodes, setIssuedCodes] = useState({});
 
