@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit";
+import { attemptAsync, isEqual } from "es-toolkit";
 import fs from "node:fs";
 import path from "node:path";
 import { parseArgs } from "node:util";
@@ -64,14 +64,22 @@ async function prepareOwnBackend(startService) {
   return ports;
 }
 
+function reportResult(name, errors) {
+  console.log(`${errors.length > 0 ? "FAILED" : "ok    "}  ${name}`);
+  errors.forEach((error) => console.error(error));
+  if (errors.length > 0) process.exitCode = 1;
+}
+
 async function captureArea(areaName, { sceneFilter, ...settings }) {
   const outputDirectory = path.resolve("build", "screenshots", areaName);
   fs.rmSync(outputDirectory, { recursive: true, force: true });
   fs.mkdirSync(outputDirectory, { recursive: true });
   const { default: scenes, captureOwnPages } = await importModule(SCENES_DIRECTORY, areaName);
   if (captureOwnPages) {
-    await captureOwnPages({ browser: settings.browser, ports: settings.ports, outputDirectory });
-    console.log(`ok      ${areaName}\n        ${outputDirectory}`);
+    const { browser, ports } = settings;
+    const [error] = await attemptAsync(() => captureOwnPages({ browser, ports, outputDirectory }));
+    reportResult(areaName, error ? [error] : []);
+    console.log(`        ${outputDirectory}`);
     return;
   }
 
@@ -84,9 +92,7 @@ async function captureArea(areaName, { sceneFilter, ...settings }) {
       scene,
     );
     areaFilePaths.push(...filePaths);
-    console.log(`${errors.length > 0 ? "FAILED" : "ok    "}  ${areaName}: ${sceneName}`);
-    errors.forEach((error) => console.error(error));
-    if (errors.length > 0) process.exitCode = 1;
+    reportResult(`${areaName}: ${sceneName}`, errors);
   }
   const sheetPaths = await writeContactSheets(areaFilePaths, path.join(outputDirectory, "sheet"));
   sheetPaths.forEach((sheetPath) => console.log(`        ${sheetPath}`));
