@@ -1,6 +1,7 @@
 import { AppError, getRateCodeKey, RATE_FIELDS, RATE_LIMITS } from "@threadmark/domain";
 import { countBy, isEqual, maxBy, omit, partition } from "es-toolkit";
 import { getCell, isBlankCell } from "./cells.js";
+import { completeDescriptions } from "./completeDescriptions.js";
 import { findDecimalSeparator, parsePriceCell } from "./parsePriceCell.js";
 
 function getRateCells(row, columnIndexes) {
@@ -13,6 +14,12 @@ function getRateCells(row, columnIndexes) {
 function isHeading({ code, description, unit, unit_price }, hasUnitColumn) {
   const couldBeRate = hasUnitColumn ? !isBlankCell(unit) : ![code, description].some(isBlankCell);
   return isBlankCell(unit_price) && !couldBeRate;
+}
+
+/** A heading with no description has its text in the code column. */
+function parseHeading({ row, cells: { code, description } }) {
+  const text = (description.text || code.text).replace(/ ?:-?$/, "");
+  return { row_number: row.number, code: description.text ? code.text : "", text };
 }
 
 function isTotal({ code, description }) {
@@ -79,13 +86,13 @@ export function extractRates(sheet, headerRow, columnIndexes) {
   // Printed schedules repeat the header on each page.
   const isHeaderRepeat = (cells) =>
     ["code", "unit_price"].every((field) => cells[field].text === headerCells?.[field].text);
-  const candidates = sheet.rows
+  const bodyRows = sheet.rows
     .filter((row) => row.number > (headerRow?.number ?? 0))
     .map((row) => ({ row, cells: getRateCells(row, columnIndexes) }))
-    .filter(
-      ({ cells }) =>
-        !isHeading(cells, columnIndexes.unit !== null) && !isTotal(cells) && !isHeaderRepeat(cells),
-    );
+    .filter(({ cells }) => !isTotal(cells) && !isHeaderRepeat(cells));
+  const [headingRows, candidates] = partition(bodyRows, ({ cells }) =>
+    isHeading(cells, columnIndexes.unit !== null),
+  );
 
   const notation = {
     columnSeparator: findDecimalSeparator(candidates.map(({ cells }) => cells.unit_price)),
@@ -98,5 +105,6 @@ export function extractRates(sheet, headerRow, columnIndexes) {
   if (acceptedRows.length > RATE_LIMITS.rate_count) {
     throw new AppError("rate_count_exceeded", `The sheet has ${acceptedRows.length} rates`);
   }
-  return { rates: acceptedRows.map((entry) => entry.rate), refusedRows };
+  const headings = headingRows.map(parseHeading).filter(({ text }) => text !== "");
+  return { rates: completeDescriptions(acceptedRows, headings), refusedRows };
 }
