@@ -1,5 +1,8 @@
 export const membersQuery = { name: "members", collection: "memberships" };
 
+/** One row or none. */
+export const memberQuery = { name: "member", collection: "memberships", parameters: ["user_id"] };
+
 export const pendingInvitationsQuery = {
   name: "pendingInvitations",
   collection: "invitations",

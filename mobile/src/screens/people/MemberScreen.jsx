@@ -10,7 +10,7 @@ import ListStateView from "../../components/ui/ListStateView.jsx";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
 import { useToast } from "../../components/ui/useToast.js";
 import { useCommand } from "../../hooks/useCommand.js";
-import { useMembers } from "../../hooks/usePeople.js";
+import { useMember } from "../../hooks/usePeople.js";
 import { useSession } from "../../hooks/useSession.js";
 import AppScreen from "../shared/AppScreen.jsx";
 import { useDiscardPrompt } from "../shared/useDiscardPrompt.jsx";
@@ -88,8 +88,7 @@ function MemberForm({ navigation, member }) {
 
 export default function MemberScreen({ navigation, route }) {
   const { membership } = useSession();
-  const { list, members } = useMembers();
-  const member = members.find(({ user_id }) => user_id === route.params.user_id);
+  const { list, member } = useMember(route.params.user_id);
 
   if (!isCompanyAdmin(membership)) return <RestrictedScreen title={TITLE} />;
   if (member) return <MemberForm navigation={navigation} member={member} />;

@@ -1,17 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { membersQuery } from "@threadmark/api";
 import {
-  canReadDrawing,
-  compareText,
   createTaskFormSchema,
   getNewTaskFormValues,
   getTaskFormValues,
   isAdmin,
-  isMembershipCurrent,
-  isStaff,
   REMINDER_OPTIONS,
-  ROLE_LABELS,
 } from "@threadmark/domain";
+import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import ControlledField from "../../components/inputs/ControlledField.jsx";
 import ControlledTextField from "../../components/inputs/ControlledTextField.jsx";
@@ -20,36 +15,25 @@ import FieldRow, { DATE_AND_TIME_WIDTHS } from "../../components/inputs/FieldRow
 import SelectField from "../../components/inputs/SelectField.jsx";
 import Card from "../../components/ui/Card.jsx";
 import { useGetNow } from "../../hooks/useClock.js";
-import { useList } from "../../hooks/useList.js";
 import { useReminderPreferences } from "../../hooks/useReminderSettings.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSiteOptions } from "../../hooks/useSiteOptions.js";
 import { useTaskActions } from "../../hooks/useTasks.js";
 import FormScreen from "../shared/FormScreen.jsx";
+import AssigneeField from "./AssigneeField.jsx";
 import PermissionBanner from "./PermissionBanner.jsx";
 import TaskPinRow from "./TaskPinRow.jsx";
 
 const NO_SITE_OPTION = { value: null, label: "No site" };
-
-/** Who the user may assign a task to, themselves first. */
-function useAssignees(now) {
-  const { membership } = useSession();
-  const members = useList(membersQuery, isAdmin(membership) ? {} : null);
-  const colleagues = members.rows
-    .filter(
-      (member) =>
-        member.id !== membership.id && isStaff(member) && isMembershipCurrent(member, now),
-    )
-    .sort((left, right) => compareText(left.display_name, right.display_name));
-  return [membership, ...colleagues];
-}
 
 export default function TaskForm({ task, pinIds, initialTitle = "" }) {
   const { user, membership, timeZone } = useSession();
   const getNow = useGetNow();
   const [preferences] = useReminderPreferences();
   const { createTask, updateTask } = useTaskActions();
-  const assignees = useAssignees(getNow());
+  const [assigneeName, setAssigneeName] = useState(
+    task ? task.assignee_name : membership.display_name,
+  );
   const sites = useSiteOptions(task?.site_id);
   const form = useForm({
     defaultValues: task
@@ -70,11 +54,9 @@ export default function TaskForm({ task, pinIds, initialTitle = "" }) {
     control,
     name: ["assignee_id", "reminder_offset_min"],
   });
-  const assignee = assignees.find((member) => member.user_id === assigneeId);
-  const lacksDrawing = pinIds && assignee && !canReadDrawing(assignee, pinIds);
 
   function handleSave(fields) {
-    const options = { fields, assigneeName: assignee?.display_name ?? task.assignee_name };
+    const options = { fields, assigneeName };
     return task ? updateTask({ ...options, task }) : createTask({ ...options, pin: pinIds });
   }
 
@@ -97,19 +79,12 @@ export default function TaskForm({ task, pinIds, initialTitle = "" }) {
         />
         {isAdmin(membership) && (
           <ControlledField
-            as={SelectField}
+            as={AssigneeField}
             control={control}
             name="assignee_id"
-            label="Assign to"
-            placeholder={task?.assignee_name}
-            help={
-              lacksDrawing && `${assignee.display_name} has no access to this pin's drawing yet.`
-            }
-            options={assignees.map((member) => ({
-              value: member.user_id,
-              label: member.display_name,
-              description: ROLE_LABELS[member.role],
-            }))}
+            assigneeName={assigneeName}
+            pinIds={pinIds}
+            onNameChange={setAssigneeName}
           />
         )}
         {!pinIds && (
