@@ -154,11 +154,7 @@ export default function DocumentDetailScreen({ navigation, route }) {
         )}
       />
       {isEditing && (
-        <EditDocumentDialog
-          document={document}
-
-          onDismiss={() => setIsEditing(false)}
-        />
+        <EditDocumentDialog document={document} onDismiss={() => setIsEditing(false)} />
       )}
       {file.imageUri && (
         <DocumentImageViewer uri={file.imageUri} title={title} onClose={file.closeImage} />

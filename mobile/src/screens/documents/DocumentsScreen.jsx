@@ -50,7 +50,7 @@ function buildRenewalRows(documents) {
     title: "All expired or expiring",
     icon: "clock-alert-outline",
     filter,
-    documents: dueDocuments,
+    documentCount: dueDocuments.length,
   };
   return [...dueDocuments.slice(0, MAX_RENEWAL_ROWS - 1), folder];
 }

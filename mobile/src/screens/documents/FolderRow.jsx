@@ -3,13 +3,13 @@ import { formatCount } from "@threadmark/domain";
 import ListRow from "../../components/ui/ListRow.jsx";
 import { DOCUMENT_ROUTES } from "./routeNames.js";
 
-export default function FolderRow({ folder: { title, icon, filter, documents } }) {
+export default function FolderRow({ folder: { title, icon, filter, documentCount } }) {
   const navigation = useNavigation();
   return (
     <ListRow
       icon={icon}
       title={title}
-      subtitle={formatCount(documents.length, "document")}
+      subtitle={formatCount(documentCount, "document")}
       onPress={() => navigation.navigate(DOCUMENT_ROUTES.Folder, { title, filter })}
     />
   );

@@ -1,8 +1,9 @@
 import { compareText, DOCUMENT_CATEGORIES, matchesSearch } from "@threadmark/domain";
+import { countBy, partition } from "es-toolkit";
 import { WHOLE_COMPANY_LABEL } from "../../hooks/useDocuments.js";
 import { CATEGORY_FOLDER_TITLES, CATEGORY_ICONS } from "./documentAppearance.js";
 
-// A folder is `{ id, title, icon, filter }`. Its `filter` holds the field values of its documents.
+// A folder is `{ id, title, icon, filter, documentCount }`. `filter` holds its documents' field values.
 
 export function listFolderDocuments(documents, filter) {
   const conditions = Object.entries({ archived: false, ...filter });
@@ -19,17 +20,17 @@ export function searchDocuments(documents, searchText) {
     .sort((left, right) => compareText(left.title, right.title));
 }
 
-/** The library's sections. Folders with no documents are left out. */
+/** The library's sections. Empty folders are left out. */
 export function buildFolderSections(documents, sites) {
-  const buildRows = (folders) =>
-    folders
-      .map((folder) => ({ ...folder, documents: listFolderDocuments(documents, folder.filter) }))
-      .filter((folder) => folder.documents.length > 0);
+  const [archivedDocuments, currentDocuments] = partition(documents, ({ archived }) => archived);
+  const countsByCategory = countBy(currentDocuments, ({ category }) => category);
+  const countsBySiteId = countBy(currentDocuments, ({ site_id }) => site_id);
   const categoryFolders = DOCUMENT_CATEGORIES.map((category) => ({
     id: category,
     title: CATEGORY_FOLDER_TITLES[category],
     icon: CATEGORY_ICONS[category],
     filter: { category },
+    documentCount: countsByCategory[category],
   }));
   const siteFolders = sites
     .map(({ id, name }) => ({
@@ -37,6 +38,7 @@ export function buildFolderSections(documents, sites) {
       title: name,
       icon: "office-building-outline",
       filter: { site_id: id },
+      documentCount: countsBySiteId[id],
     }))
     .sort((left, right) => compareText(left.title, right.title));
   const companyFolder = {
@@ -44,17 +46,20 @@ export function buildFolderSections(documents, sites) {
     title: WHOLE_COMPANY_LABEL,
     icon: "domain",
     filter: { site_id: null },
+    documentCount: currentDocuments.filter(({ site_id }) => site_id === null).length,
   };
   const archiveFolder = {
     id: "archived",
     title: "Archived",
     icon: "archive-outline",
     filter: { archived: true },
+    documentCount: archivedDocuments.length,
   };
 
+  const hasDocuments = (folder) => folder.documentCount > 0;
   return [
-    { title: "By type", rows: buildRows(categoryFolders) },
-    { title: "By site", rows: buildRows([companyFolder, ...siteFolders]) },
-    { title: "No longer in use", rows: buildRows([archiveFolder]) },
+    { title: "By type", rows: categoryFolders.filter(hasDocuments) },
+    { title: "By site", rows: [companyFolder, ...siteFolders].filter(hasDocuments) },
+    { title: "No longer in use", rows: [archiveFolder].filter(hasDocuments) },
   ];
 }
