@@ -1,5 +1,5 @@
 import * as api from "@threadmark/api";
-import { getMembershipId, ROLES } from "@threadmark/domain";
+import { getMembershipId, ROLES, TEMPLATE_LIMITS } from "@threadmark/domain";
 import { range } from "es-toolkit";
 
 // More than one `in` condition holds, so that the plans include a full one.
@@ -30,6 +30,7 @@ function createSampleParams(userId) {
     site_id: "site-0",
     drawing_id: "drawing-0",
     pin_ids: range(api.MAX_PIN_IDS_PER_QUERY).map((index) => `pin-${index}`),
+    code_keys: range(TEMPLATE_LIMITS.rate_link_count).map((index) => `RATE-${index}`),
     user_id: userId,
     assignee_id: userId,
   };

@@ -7,6 +7,7 @@ import {
   openHistoryForm,
   waitForHistories,
 } from "../support/historyFormActions.js";
+import { writeObject } from "../support/objectStoreClient.js";
 import { BATT_RATE, COLLAR_RATE, createRate } from "../support/rateFixtures.js";
 import { openCompany, renderAppAs } from "../support/renderApp.jsx";
 import { pressButton, pressText, typeInto } from "../support/screenActions.js";
@@ -20,7 +21,7 @@ const RATE_LINKS = [
   { rate_code: COLLAR_RATE.code, quantity: null, field_key: "collars" },
 ];
 
-async function openPricedForm(rate_links = []) {
+async function launchPricedApp(rate_links) {
   const scenario = await createScenario({ template: { fields: FIELDS, rate_links } });
   const [operative, pin] = await Promise.all([
     scenario.addMember("operative"),
@@ -28,10 +29,24 @@ async function openPricedForm(rate_links = []) {
     createRate(scenario.company, BATT_RATE),
     createRate(scenario.company, COLLAR_RATE),
   ]);
-  const phone = await renderAppAs(operative);
+  return { scenario, pin, phone: await renderAppAs(operative) };
+}
+
+async function openPricedForm(rate_links = []) {
+  const { scenario, phone, pin } = await launchPricedApp(rate_links);
   await openHistoryForm(phone, pin);
   await screen.findByRole("button", { name: "Add rate" });
+  if (rate_links.length > 0) await screen.findByText(BATT_RATE.description);
   return { scenario, phone, pin };
+}
+
+/** Sees the pin with a signal, and its form first without one. */
+async function openFormOffline({ phone, pin, scenario }) {
+  phone.navigate("PinDetail", getPinParams(pin));
+  await screen.findByRole("button", { name: "Add history" });
+  await screen.findByText(new RegExp(scenario.floor.name));
+  phone.goOffline();
+  await openHistoryForm(phone, pin);
 }
 
 async function addRateLine(rate, quantity) {
@@ -67,6 +82,35 @@ test("linked rates follow the answers, offline too", async () => {
   await submitPass();
   phone.goOnline();
   expect((await readStoredPrice(pin)).price_total).toBe("127.75");
+});
+
+test("linked work is priced at sync when its rates were never on the phone", async () => {
+  const app = await launchPricedApp(RATE_LINKS);
+  await openFormOffline(app);
+  await typeInto("Collars fitted", "3");
+  expect(await screen.findAllByText("Priced when this history syncs")).toHaveLength(2);
+  await submitPass();
+  app.phone.goOnline();
+  expect((await readStoredPrice(app.pin)).price_total).toBe("127.75");
+});
+
+test("a downloaded site's forms are priced offline", async () => {
+  const app = await launchPricedApp(RATE_LINKS);
+  const { site, building, drawing } = app.scenario;
+  await writeObject(drawing.file_path, "plan");
+  app.phone.navigate("Building", { site_id: site.id, building_id: building.id });
+  await pressButton("Download");
+  await screen.findByText("Ready to work offline");
+  await openFormOffline(app);
+  await addRateLine(COLLAR_RATE, "1");
+  expect(await screen.findByText("£103.25")).toBeVisible();
+});
+
+test("the form leaves the schedule unread, and offline its picker says so", async () => {
+  const { phone } = await openPricedForm(RATE_LINKS);
+  phone.goOffline();
+  await pressButton("Add rate");
+  expect(await screen.findByText("The rates are not on this phone")).toBeVisible();
 });
 
 test("an adjusted quantity survives a restart", async () => {

@@ -10,8 +10,18 @@ import { getRateCodeKey } from "./rateSchedule.js";
 //   linked   added by the template's rate links, and kept in step with the answers
 //   entered  added or adjusted by the user, so links leave it alone
 //   removed  taken off by the user; kept so that a link does not add it again
+// A linked line whose rate is not on the phone has a null `rate_id`, its `code` and no other rate
+// field. It is submitted by code, and the server prices it.
 
 const getLineKey = (line) => getRateCodeKey(line.code);
+
+export function buildUnpricedLine(code, quantity) {
+  return { rate_id: null, code, quantity };
+}
+
+export function isLinePriced(line) {
+  return line.rate_id !== null;
+}
 
 function getLinkQuantity(link, answers) {
   const quantity = link.field_key ? answers[link.field_key] : link.quantity;
@@ -33,8 +43,16 @@ export function calculateLinkedQuantities(template, typedAnswers) {
   );
 }
 
-/** `lines` with its linked lines set to `linkedQuantities`. A line keeps the rate it began with. */
-export function applyLinkedQuantities(lines, linkedQuantities, ratesByCode) {
+function attachRate(line, ratesByCode) {
+  const rate = !isLinePriced(line) && ratesByCode.get(getLineKey(line));
+  return rate ? { ...line, ...buildPricedLine(rate, line.quantity) } : line;
+}
+
+/**
+ * `lines` with its linked lines set to `linkedQuantities`. An unpriced line takes its rate from
+ * `ratesByCode` and then keeps it, or is dropped when its code is in `missingCodeKeys`.
+ */
+export function applyLinkedQuantities(lines, linkedQuantities, { ratesByCode, missingCodeKeys }) {
   const existingKeys = new Set(lines.map(getLineKey));
   const updatedLines = lines
     .filter((line) => line.state !== "linked" || linkedQuantities.has(getLineKey(line)))
@@ -44,12 +62,11 @@ export function applyLinkedQuantities(lines, linkedQuantities, ratesByCode) {
         : line,
     );
   const addedLines = [...linkedQuantities]
-    .filter(([key]) => !existingKeys.has(key) && ratesByCode.has(key))
-    .map(([key, quantity]) => ({
-      ...buildPricedLine(ratesByCode.get(key), quantity),
-      state: "linked",
-    }));
-  return [...updatedLines, ...addedLines];
+    .filter(([key]) => !existingKeys.has(key))
+    .map(([key, quantity]) => ({ ...buildUnpricedLine(key, quantity), state: "linked" }));
+  return [...updatedLines, ...addedLines]
+    .map((line) => attachRate(line, ratesByCode))
+    .filter((line) => isLinePriced(line) || !missingCodeKeys.includes(getLineKey(line)));
 }
 
 export function getActiveRateLines(lines) {
@@ -66,14 +83,12 @@ export function addRateLine(lines, rate) {
   return [...otherLines, { ...buildPricedLine(rate, "1"), state: "entered" }];
 }
 
-export function setRateLineQuantity(lines, rateId, quantity) {
-  return lines.map((line) =>
-    line.rate_id === rateId ? { ...line, quantity, state: "entered" } : line,
-  );
+export function setRateLineQuantity(lines, code, quantity) {
+  return lines.map((line) => (line.code === code ? { ...line, quantity, state: "entered" } : line));
 }
 
-export function removeRateLine(lines, rateId) {
-  return lines.map((line) => (line.rate_id === rateId ? { ...line, state: "removed" } : line));
+export function removeRateLine(lines, code) {
+  return lines.map((line) => (line.code === code ? { ...line, state: "removed" } : line));
 }
 
 /** The lines with which a correction starts, from the original's `priced_lines`. */
@@ -101,18 +116,21 @@ export function stepQuantityInput(text, step) {
 
 function parseActiveLines(lines) {
   return getActiveRateLines(lines).map((line) => ({
-    rate_id: line.rate_id,
-    unit_price: line.unit_price,
+    ...line,
     ...parseQuantityInput(line.quantity),
   }));
 }
 
-/** `{ total }` for the lines on a form, or `{ message }` in the user's words. */
+/**
+ * `{ total }` for the lines on a form, or `{ message }` in the user's words. `total` is null while
+ * a line is unpriced.
+ */
 export function priceRateLines(lines) {
   const parsedLines = parseActiveLines(lines);
   if (parsedLines.some((line) => line.message)) return { message: "Check the quantities." };
   try {
-    return { total: calculatePriceTotal(parsedLines) };
+    const total = calculatePriceTotal(parsedLines.filter(isLinePriced));
+    return { total: parsedLines.every(isLinePriced) ? total : null };
   } catch (error) {
     return { message: getErrorMessage(error) };
   }
@@ -124,5 +142,7 @@ export function getRateLinesError(lines) {
 
 /** The `rate_lines` of a historyPrices document, for lines that have no error. */
 export function getSubmittedRateLines(lines) {
-  return parseActiveLines(lines).map(({ rate_id, quantity }) => ({ rate_id, quantity }));
+  return parseActiveLines(lines).map(({ rate_id, code, quantity }) =>
+    rate_id === null ? { rate_code: code, quantity } : { rate_id, quantity },
+  );
 }

@@ -39,9 +39,12 @@ const TEMPLATE = {
   ],
 };
 
-function applyLinks(lines, answers, rates = [VISIT, SEAL]) {
+function applyLinks(lines, answers, rates = [VISIT, SEAL], missingCodeKeys = []) {
   const quantities = calculateLinkedQuantities(TEMPLATE, { is_sealed: true, ...answers });
-  return applyLinkedQuantities(lines, quantities, indexRatesByCode(rates));
+  return applyLinkedQuantities(lines, quantities, {
+    ratesByCode: indexRatesByCode(rates),
+    missingCodeKeys,
+  });
 }
 
 function getQuantities(lines) {
@@ -67,12 +70,12 @@ describe("linked lines", () => {
   );
 
   test("an adjusted line no longer follows its field", () => {
-    const lines = setRateLineQuantity(applyLinks([], { length: "2" }), "seal", "5");
+    const lines = setRateLineQuantity(applyLinks([], { length: "2" }), "S1", "5");
     expect(getQuantities(applyLinks(lines, { length: "9" })).seal).toBe("5");
   });
 
   test("a removed line is not added again", () => {
-    const lines = removeRateLine(applyLinks([], {}), "visit");
+    const lines = removeRateLine(applyLinks([], {}), "V1");
     expect(getQuantities(applyLinks(lines, {}))).toEqual({});
   });
 
@@ -82,7 +85,7 @@ describe("linked lines", () => {
   });
 
   test("a link to a retired rate adds nothing", () => {
-    expect(applyLinks([], {}, [SEAL])).toEqual([]);
+    expect(applyLinks([], {}, [SEAL], ["V1"])).toEqual([]);
   });
 
   test("applying the links twice changes nothing more", () => {
@@ -96,8 +99,28 @@ describe("linked lines", () => {
   });
 });
 
+describe("a linked line whose rate is not on the phone", () => {
+  const lines = applyLinks([], { length: "2" }, [SEAL]);
+
+  test("is submitted by its code", () => {
+    expect(rateLinesSchema.parse(getSubmittedRateLines(lines))).toEqual([
+      { rate_code: "V1", quantity: "1" },
+      { rate_id: "seal", quantity: "2" },
+    ]);
+  });
+
+  test("leaves no total and no error", () => {
+    expect(priceRateLines(lines)).toEqual({ total: null });
+  });
+
+  test("takes its rate when that arrives, with its adjusted quantity", () => {
+    const adjustedLines = setRateLineQuantity(lines, "V1", "2");
+    expect(priceRateLines(applyLinks(adjustedLines, { length: "2" })).total).toBe("115.50");
+  });
+});
+
 describe("typed quantities", () => {
-  const buildLines = (quantity) => setRateLineQuantity(addRateLine([], SEAL), "seal", quantity);
+  const buildLines = (quantity) => setRateLineQuantity(addRateLine([], SEAL), "S1", quantity);
 
   test.each(["", "0", "100000", "1,234", "0.125", "two"])("%p is an error", (quantity) => {
     expect(getRateLinesError(buildLines(quantity))).toBe("Check the quantities.");

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { idSchema } from "../errors/parseInput.js";
 import { ExactDecimal } from "./money.js";
 import { isQuantityInRange } from "./priceTotal.js";
+import { rateSchema } from "./rateSchemas.js";
 
 export const MAX_RATE_LINES = 100;
 export const QUANTITY_DECIMAL_PLACES = 2;
@@ -16,9 +17,16 @@ export function isValidQuantity(quantity) {
   );
 }
 
-/** The `rate_lines` of a historyPrices document. */
+const quantitySchema = z.string().refine(isValidQuantity);
+
+/** The `rate_lines` of a historyPrices document. A phone that lacks a linked rate sends its code. */
 export const rateLinesSchema = z
-  .array(z.strictObject({ rate_id: idSchema, quantity: z.string().refine(isValidQuantity) }))
+  .array(
+    z.union([
+      z.strictObject({ rate_id: idSchema, quantity: quantitySchema }),
+      z.strictObject({ rate_code: rateSchema.shape.code, quantity: quantitySchema }),
+    ]),
+  )
   .max(MAX_RATE_LINES);
 
 /** A line that carries its own copy of `rate`, so that later changes cannot alter its price. */

@@ -2,22 +2,41 @@ import {
   AppError,
   buildPricedLine,
   calculatePriceTotal,
+  getRateCodeKey,
   rateLinesSchema,
 } from "@threadmark/domain";
+import { compact } from "es-toolkit";
+import { listCurrentRates } from "./rateDocuments.js";
 
+/** A rate that has since been retired or replaced still applies: it is the one the user saw. */
+async function readRateById(store, companyId, rateId) {
+  const rate = await store.get("rates", rateId);
+  if (rate?.company_id !== companyId) {
+    throw new AppError("rate_unknown", `Rate "${rateId}" is not in company "${companyId}"`);
+  }
+  return rate;
+}
+
+/** Undefined when no rate in force has `code`. */
+async function readRateByCode(store, companyId, code) {
+  const company = await store.get("companies", companyId);
+  const [rate] = await listCurrentRates({ store, company }, { code_key: getRateCodeKey(code) });
+  return rate;
+}
+
+/** A linked code that has left the schedule adds no line, as on the form. */
 async function readPricedLines(store, { company_id, rate_lines }) {
   const { success, data: lines } = rateLinesSchema.safeParse(rate_lines);
   if (!success) throw new AppError("rate_lines_invalid", "rate_lines does not match its schema");
-  return Promise.all(
-    lines.map(async ({ rate_id, quantity }) => {
-      // A rate that has since been retired or replaced still applies: it is the one the user saw.
-      const rate = await store.get("rates", rate_id);
-      if (rate?.company_id !== company_id) {
-        throw new AppError("rate_unknown", `Rate "${rate_id}" is not in company "${company_id}"`);
-      }
-      return buildPricedLine(rate, quantity);
+  const pricedLines = await Promise.all(
+    lines.map(async ({ rate_id, rate_code, quantity }) => {
+      const rate = rate_id
+        ? await readRateById(store, company_id, rate_id)
+        : await readRateByCode(store, company_id, rate_code);
+      return rate && buildPricedLine(rate, quantity);
     }),
   );
+  return compact(pricedLines);
 }
 
 async function calculatePrice(store, historyPrice) {
@@ -37,8 +56,10 @@ async function calculatePrice(store, historyPrice) {
 export async function priceHistory({ store }, history) {
   const historyPrice = await store.get("historyPrices", history.id);
   if (historyPrice?.company_id !== history.company_id) return;
+  // A trigger can arrive twice, and a code's rate may have been replaced in between.
+  const price = historyPrice.priced_lines ? {} : await calculatePrice(store, historyPrice);
   store.update("historyPrices", history.id, {
-    ...(await calculatePrice(store, historyPrice)),
+    ...price,
     effective_at: history.effective_at,
   });
 }

@@ -1,9 +1,16 @@
-import { pinPricesQuery, ratesQuery } from "@threadmark/api";
-import { buildPricedLine, priceRateLines, restoreRateLines } from "@threadmark/domain";
+import { pinPricesQuery } from "@threadmark/api";
+import {
+  buildPricedLine,
+  buildUnpricedLine,
+  priceRateLines,
+  restoreRateLines,
+} from "@threadmark/domain";
 import { useList } from "./useList.js";
+import { useStoredRates } from "./useStoredRates.js";
 
 function estimatePrice({ rate_lines }, rates) {
-  const lines = rate_lines.map(({ rate_id, quantity }) => {
+  const lines = rate_lines.map(({ rate_id, rate_code, quantity }) => {
+    if (rate_code) return buildUnpricedLine(rate_code, quantity);
     const rate = rates.find(({ id }) => id === rate_id);
     return rate && buildPricedLine(rate, quantity);
   });
@@ -22,6 +29,6 @@ export function useHistoryPrice({ id, site_id, drawing_id, pin_id }) {
   const { rows } = useList(pinPricesQuery, { site_id, drawing_id, pin_id });
   const price = rows.find((row) => row.id === id) ?? null;
   const isEstimate = price !== null && !price.priced_lines;
-  const rates = useList(ratesQuery, isEstimate ? {} : null);
-  return isEstimate ? { ...price, ...estimatePrice(price, rates.rows), is_estimate: true } : price;
+  const rates = useStoredRates(isEstimate);
+  return isEstimate ? { ...price, ...estimatePrice(price, rates), is_estimate: true } : price;
 }

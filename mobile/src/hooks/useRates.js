@@ -1,14 +1,24 @@
-import { ratesQuery } from "@threadmark/api";
-import { indexRatesByCode, selectCurrentRates } from "@threadmark/domain";
+import { anyRateQuery, ratesQuery } from "@threadmark/api";
+import { selectCurrentRates } from "@threadmark/domain";
 import { useMemo } from "react";
 import { useList } from "./useList.js";
+import { useNetworkStatus } from "./useNetworkStatus.js";
 import { useSession } from "./useSession.js";
+import { useStoredRates } from "./useStoredRates.js";
 
-/** `useList` for the rates in force, with `ratesByCode`: a Map from code key to rate. */
+/** `useList` for the rates in force. It reads and stores the whole schedule. */
 export function useRates() {
   const { company } = useSession();
   const list = useList(ratesQuery);
   const rows = useMemo(() => selectCurrentRates(list.rows, company), [list.rows, company]);
-  const ratesByCode = useMemo(() => indexRatesByCode(rows), [rows]);
-  return { ...list, rows, ratesByCode };
+  return { ...list, rows };
+}
+
+/** Whether to offer the rate picker, for one read. True when the answer cannot be read. */
+export function useHasRates() {
+  const { isOnline } = useNetworkStatus();
+  const { rows, status } = useList(anyRateQuery);
+  // A download may have stored a schedule since this list was last found empty.
+  const storedRates = useStoredRates(!isOnline && status === "ready" && rows.length === 0);
+  return rows.length > 0 || storedRates.length > 0 || ["unavailable", "error"].includes(status);
 }

@@ -106,6 +106,23 @@ describe("priceHistory", () => {
     expect((await priceLines([{ rate_id: rate.id, quantity: "1" }])).price_total).toBe("45.50");
   });
 
+  test("prices a line that has only a code at the rate in force", async () => {
+    await runAsAdmin("changeRate", { ...BATT_RATE, rate_id: rate.id, unit_price: "50" });
+    expect((await priceLines([{ rate_code: "fs-001", quantity: "2" }])).price_total).toBe("100.00");
+  });
+
+  test("adds nothing for a code that is not in the schedule", async () => {
+    const lines = ["FS-001", "FS-999"].map((rate_code) => ({ rate_code, quantity: "1" }));
+    expect((await priceLines(lines)).price_total).toBe("45.50");
+  });
+
+  test("keeps its first price when the trigger is repeated", async () => {
+    const price = await priceLines([{ rate_code: "FS-001", quantity: "1" }]);
+    await runAsAdmin("changeRate", { ...BATT_RATE, rate_id: rate.id, unit_price: "50" });
+    await runTransaction((store) => priceHistory({ store }, price));
+    expect((await readDocument("historyPrices", price.id)).price_total).toBe("45.50");
+  });
+
   test("writes nothing for a history with no lines", async () => {
     expect(await priceLines(null)).toBeNull();
   });

@@ -1,28 +1,27 @@
-import {
-  calculateLineTotal,
-  formatMoney,
-  formatUnitPrice,
-  getErrorMessage,
-} from "@threadmark/domain";
+import { getErrorMessage } from "@threadmark/domain";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../components/ui/AppText.jsx";
 import Banner from "../../components/ui/Banner.jsx";
 import Card from "../../components/ui/Card.jsx";
 import { useHistoryPrice } from "../../hooks/useHistoryPrice.js";
 import { SPACING, useAppTheme } from "../../styles/index.js";
+import { describeLine } from "./describeLine.js";
 import PriceSummary from "./PriceSummary.jsx";
 
 function PricedLine({ line }) {
   const { colors } = useAppTheme();
+  const { title, unitPriceText, totalText } = describeLine(line, line.quantity);
   return (
     <View style={[styles.line, { borderColor: colors.border }]}>
       <View style={styles.titles}>
-        <AppText>{line.description}</AppText>
+        <AppText>{title}</AppText>
         <AppText variant="caption" tone="secondary">
-          {`${line.code} · ${line.quantity} × ${formatUnitPrice(line)}`}
+          {unitPriceText
+            ? `${line.code} · ${line.quantity} × ${unitPriceText}`
+            : `${line.quantity} × ${line.code}`}
         </AppText>
       </View>
-      <AppText variant="bodyStrong">{formatMoney(calculateLineTotal(line))}</AppText>
+      {totalText && <AppText variant="bodyStrong">{totalText}</AppText>}
     </View>
   );
 }
@@ -31,10 +30,11 @@ function PricedLine({ line }) {
 export default function HistoryPriceCard({ history }) {
   const price = useHistoryPrice(history);
   if (!price) return null;
+  const lines = price.price_total ? price.priced_lines : price.rate_lines;
 
   return (
     <Card style={styles.card}>
-      <PriceSummary lineCount={price.rate_lines.length} total={price.price_total} />
+      <PriceSummary lineCount={lines.length} total={price.price_total} />
       {price.priced_lines.map((line, index) => (
         <PricedLine key={index} line={line} />
       ))}

@@ -13,22 +13,13 @@ import FieldError from "../../components/inputs/FieldError.jsx";
 import Banner from "../../components/ui/Banner.jsx";
 import Button from "../../components/ui/Button.jsx";
 import Card from "../../components/ui/Card.jsx";
-import { useRates } from "../../hooks/useRates.js";
+import { useLinkedRates } from "../../hooks/useLinkedRates.js";
+import { useHasRates } from "../../hooks/useRates.js";
 import { SPACING } from "../../styles/index.js";
 import PriceSummary from "./PriceSummary.jsx";
 import RateLineEditor from "./RateLineEditor.jsx";
 import RatePickerSheet from "./RatePickerSheet.jsx";
 import { useLinkedRateLines } from "./useLinkedRateLines.js";
-
-function getNotice(rates, rateLinks) {
-  if (rates.status === "loading") return null;
-  if (rates.status !== "ready") return "The schedule of rates is not on this phone yet.";
-  const missingCodes = rateLinks
-    .map((link) => link.rate_code)
-    .filter((code) => !rates.ratesByCode.has(getRateCodeKey(code)));
-  if (missingCodes.length === 0) return null;
-  return `No longer in the schedule of rates: ${missingCodes.join(", ")}. Tell your company admin.`;
-}
 
 /**
  * The History form's rate lines and total. `control` is the form's, whose `answers` feed the
@@ -43,40 +34,47 @@ function PriceSection({
   appliesLinks = true,
   showsErrors = false,
 }) {
-  const rates = useRates();
+  const hasRates = useHasRates();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const isLinked = appliesLinks && outcome !== "no_access" && template.rate_links.length > 0;
+  const linkedRates = useLinkedRates(appliesLinks ? template.rate_links : []);
   useLinkedRateLines({
     control,
     template,
     isEnabled: isLinked,
-    ratesByCode: rates.ratesByCode,
+    linkedRates,
     rateLines,
     onRateLinesChange,
   });
 
   const lines = getActiveRateLines(rateLines);
-  if (lines.length === 0 && rates.rows.length === 0 && !isLinked) return null;
+  if (lines.length === 0 && !hasRates && !isLinked) return null;
   const { total, message } = priceRateLines(rateLines);
-  const notice = getNotice(rates, isLinked ? template.rate_links : []);
+  const missingCodes = isLinked ? linkedRates.missingCodeKeys : [];
 
   return (
     <Card outlined tone={showsErrors && message ? "danger" : "neutral"} style={styles.card}>
       <PriceSummary lineCount={lines.length} total={total} />
       {showsErrors && <FieldError message={message} />}
-      {notice && <Banner rounded icon="alert-outline" message={notice} />}
+      {missingCodes.length > 0 && (
+        <Banner
+          rounded
+          icon="alert-outline"
+          message={`No longer in the schedule of rates: ${missingCodes.join(", ")}. Tell your company admin.`}
+        />
+      )}
       {lines.map((line) => (
         <RateLineEditor
-          key={line.rate_id}
+          key={line.code}
           line={line}
           showsErrors={showsErrors}
           onQuantityChange={(quantity) =>
-            onRateLinesChange(setRateLineQuantity(rateLines, line.rate_id, quantity))
+            onRateLinesChange(setRateLineQuantity(rateLines, line.code, quantity))
           }
-          onRemove={() => onRateLinesChange(removeRateLine(rateLines, line.rate_id))}
+          onRemove={() => onRateLinesChange(removeRateLine(rateLines, line.code))}
         />
       ))}
-      {rates.rows.length > 0 && lines.length < MAX_RATE_LINES && (
+      {hasRates && lines.length < MAX_RATE_LINES && (
         <Button
           variant="outline"
           icon="plus"
@@ -86,7 +84,6 @@ function PriceSection({
       )}
       <RatePickerSheet
         visible={isPickerVisible}
-        rates={rates.rows}
         addedCodeKeys={lines.map((line) => getRateCodeKey(line.code))}
         onSelect={(rate) => onRateLinesChange(addRateLine(rateLines, rate))}
         onDismiss={() => setIsPickerVisible(false)}

@@ -1,17 +1,11 @@
-import {
-  calculateLineTotal,
-  formatMoney,
-  formatUnitPrice,
-  MAX_NUMBER_LENGTH,
-  parseQuantityInput,
-  stepQuantityInput,
-} from "@threadmark/domain";
+import { MAX_NUMBER_LENGTH, parseQuantityInput, stepQuantityInput } from "@threadmark/domain";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import FieldError from "../../components/inputs/FieldError.jsx";
 import InputBox from "../../components/inputs/InputBox.jsx";
 import AppText from "../../components/ui/AppText.jsx";
 import IconButton from "../../components/ui/IconButton.jsx";
 import { SIZES, SPACING, useAppTheme } from "../../styles/index.js";
+import { describeLine } from "./describeLine.js";
 
 const QUANTITY_WIDTH = 80;
 // Each of these is on the way to a quantity such as 0.5, so it is not yet a mistake.
@@ -22,7 +16,8 @@ export default function RateLineEditor({ line, showsErrors, onQuantityChange, on
   const { fontScale } = useWindowDimensions();
   const { quantity, message } = parseQuantityInput(line.quantity);
   const error = showsErrors || !UNFINISHED_QUANTITY_PATTERN.test(line.quantity) ? message : null;
-  const details = [line.code, formatUnitPrice(line), line.state === "linked" && "Automatic"];
+  const { title, unitPriceText, totalText } = describeLine(line, quantity);
+  const details = [line.code, unitPriceText, line.state === "linked" && "Automatic"];
 
   function renderStepButton(step, icon, label) {
     const steppedQuantity = stepQuantityInput(line.quantity, step);
@@ -41,7 +36,7 @@ export default function RateLineEditor({ line, showsErrors, onQuantityChange, on
     <View style={[styles.line, { borderColor: colors.border }]}>
       <View style={styles.heading}>
         <View style={styles.titles}>
-          <AppText numberOfLines={3}>{line.description}</AppText>
+          <AppText numberOfLines={3}>{title}</AppText>
           <AppText variant="caption" tone="secondary">
             {details.filter(Boolean).join(" · ")}
           </AppText>
@@ -70,11 +65,7 @@ export default function RateLineEditor({ line, showsErrors, onQuantityChange, on
             onChangeText={onQuantityChange}
           />
         </View>
-        {Boolean(quantity) && (
-          <AppText variant="bodyStrong">
-            {formatMoney(calculateLineTotal({ ...line, quantity }))}
-          </AppText>
-        )}
+        {totalText && <AppText variant="bodyStrong">{totalText}</AppText>}
       </View>
       <FieldError message={error} />
     </View>

@@ -15,7 +15,7 @@ export function useLinkedRateLines({
   control,
   template,
   isEnabled,
-  ratesByCode,
+  linkedRates,
   rateLines,
   onRateLinesChange,
 }) {
@@ -27,7 +27,7 @@ export function useLinkedRateLines({
     const quantities = isEnabled
       ? calculateLinkedQuantities(template, zipObject(watchedKeys, watchedValues))
       : new Map();
-    const linkedLines = applyLinkedQuantities(rateLines, quantities, ratesByCode);
+    const linkedLines = applyLinkedQuantities(rateLines, quantities, linkedRates);
     if (!isEqual(linkedLines, rateLines)) onRateLinesChange(linkedLines);
-  }, [template, isEnabled, watchedKeys, watchedValues, ratesByCode, rateLines, onRateLinesChange]);
+  }, [template, isEnabled, watchedKeys, watchedValues, linkedRates, rateLines, onRateLinesChange]);
 }

@@ -7,7 +7,8 @@ import IconButton from "../../components/ui/IconButton.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
 import SectionHeading from "../../components/ui/SectionHeading.jsx";
 import { useToast } from "../../components/ui/useToast.js";
-import { useRates } from "../../hooks/useRates.js";
+import { useLinkedRates } from "../../hooks/useLinkedRates.js";
+import { useHasRates } from "../../hooks/useRates.js";
 import RatePickerSheet from "../pricing/RatePickerSheet.jsx";
 import RateLinkDialog from "./RateLinkDialog.jsx";
 import { setRateLink } from "./templateDraft.js";
@@ -17,11 +18,11 @@ const MISSING_RATE_MESSAGE = "This code is not in the schedule of rates, so it a
 
 export default function RateLinksSection({ content, getMessage, onEdit }) {
   const { rate_links: links, fields } = content;
-  const rates = useRates();
+  const hasRates = useHasRates();
+  const { ratesByCode, missingCodeKeys } = useLinkedRates(links);
   const showToast = useToast();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const [editing, setEditing] = useState(null);
-  const findRate = (link) => rates.ratesByCode.get(getRateCodeKey(link.rate_code));
 
   function handleSave(link) {
     onEdit((current) => setRateLink(current, editing.index, link));
@@ -37,8 +38,9 @@ export default function RateLinksSection({ content, getMessage, onEdit }) {
   }
 
   function renderLink(link, index) {
-    const rate = findRate(link);
-    const isMissing = !rate && rates.status === "ready";
+    const codeKey = getRateCodeKey(link.rate_code);
+    const rate = ratesByCode.get(codeKey);
+    const isMissing = missingCodeKeys.includes(codeKey);
     return (
       <ListRow
         key={index}
@@ -53,7 +55,7 @@ export default function RateLinksSection({ content, getMessage, onEdit }) {
             onPress={() => handleRemove(link, index)}
           />
         }
-        onPress={() => setEditing({ link, index })}
+        onPress={() => setEditing({ rate, link, index })}
       >
         <FieldError
           message={isMissing ? MISSING_RATE_MESSAGE : getMessage(`rate_links.${index}`)}
@@ -66,12 +68,12 @@ export default function RateLinksSection({ content, getMessage, onEdit }) {
     <>
       <SectionHeading title="Automatic pricing" />
       <AppText tone="secondary">
-        {rates.rows.length > 0
+        {hasRates
           ? "A linked rate is added to each history by itself. The operative can adjust it."
           : "Once you have a schedule of rates, link rates here to price each history."}
       </AppText>
       {links.map(renderLink)}
-      {rates.rows.length > 0 && links.length < TEMPLATE_LIMITS.rate_link_count && (
+      {hasRates && links.length < TEMPLATE_LIMITS.rate_link_count && (
         <Button
           variant="outline"
           icon="link-variant"
@@ -81,10 +83,10 @@ export default function RateLinksSection({ content, getMessage, onEdit }) {
       )}
       <RatePickerSheet
         visible={isPickerVisible}
-        rates={rates.rows}
-        onSelect={({ code }) =>
+        onSelect={(rate) =>
           setEditing({
-            link: { rate_code: code, quantity: "1", field_key: null },
+            rate,
+            link: { rate_code: rate.code, quantity: "1", field_key: null },
             index: links.length,
           })
         }
@@ -93,7 +95,7 @@ export default function RateLinksSection({ content, getMessage, onEdit }) {
       {editing && (
         <RateLinkDialog
           link={editing.link}
-          rate={findRate(editing.link)}
+          rate={editing.rate}
           fields={fields}
           onSave={handleSave}
           onDismiss={() => setEditing(null)}
