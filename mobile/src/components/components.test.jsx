@@ -1,5 +1,10 @@
 import { AppError } from "@threadmark/domain";
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import {
+  fireEvent,
+  isHiddenFromAccessibility,
+  render,
+  screen,
+} from "@testing-library/react-native";
 import FormDialog from "./dialogs/FormDialog.jsx";
 import SelectField from "./inputs/SelectField.jsx";
 import TextField from "./inputs/TextField.jsx";
@@ -17,7 +22,7 @@ function renderInScreen(element, screenProps) {
       </Screen>
     </ThemeProvider>,
   );
-  return screen.findByRole("heading", { name: "Sites" });
+  return screen.findAllByText("Sites", { includeHiddenElements: true });
 }
 
 function renderList(list, rows = []) {
@@ -71,6 +76,21 @@ test("a dirty form dialog is dismissed only after Discard", async () => {
   expect(onDismiss).not.toHaveBeenCalled();
   pressButton("Discard");
   expect(onDismiss).toHaveBeenCalledTimes(1);
+});
+
+test("a screen is hidden from screen readers only while a sheet covers it", async () => {
+  await renderInScreen(null, { menuItems: [{ label: "Archive", onPress: jest.fn() }] });
+  const menuButton = screen.getByRole("button", { name: "More options" });
+  pressButton("More options");
+  expect(isHiddenFromAccessibility(menuButton)).toBe(true);
+  pressButton("Close");
+  expect(isHiddenFromAccessibility(menuButton)).toBe(false);
+});
+
+test("a dialog under another dialog is hidden from screen readers", async () => {
+  await renderInScreen(<FormDialog visible isDirty title="Add site" />);
+  pressButton("Cancel");
+  expect(screen.getByRole("heading")).toHaveTextContent("Discard your changes?");
 });
 
 test("a text field shows its value when the parent rejects the typed text", async () => {

@@ -1,10 +1,11 @@
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
-import { useContext, useEffect, useLayoutEffect, useState } from "react";
-import { Animated, Keyboard, StyleSheet, useWindowDimensions } from "react-native";
+import { useContext, useEffect, useState } from "react";
+import { Animated, StyleSheet, useWindowDimensions } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
-import { Modal, Portal } from "react-native-paper";
+import { Modal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FIXED_COLORS, RADIUS, SIZES, SPACING, useAppTheme } from "../../styles/index.js";
+import ModalPortal from "./ModalPortal.jsx";
 
 const ENTRY_DURATION_MS = 180;
 const ENTRY_DISTANCE = 32;
@@ -24,10 +25,7 @@ function useEntryStyle() {
   return { transform: [{ translateY }] };
 }
 
-/**
- * A dialog or a sheet over a backdrop, sized to the space above the keyboard. Paper's portal is
- * used because iOS cannot present a native modal, such as a picker, while another one closes.
- */
+/** A dialog or a sheet over a backdrop, sized to the space above the keyboard. */
 export default function ModalSurface({ isSheet = false, label, onDismiss, children }) {
   const { colors } = useAppTheme();
   const { height } = useWindowDimensions();
@@ -45,11 +43,8 @@ export default function ModalSurface({ isSheet = false, label, onDismiss, childr
     paddingRight: insets.right,
   };
 
-  // Runs before the content mounts in the portal, so a field with autoFocus keeps the keyboard.
-  useLayoutEffect(() => Keyboard.dismiss(), []);
-
   return (
-    <Portal>
+    <ModalPortal>
       <Modal
         visible
         onDismiss={onDismiss}
@@ -72,7 +67,7 @@ export default function ModalSurface({ isSheet = false, label, onDismiss, childr
           </NavigationContext>
         </Animated.View>
       </Modal>
-    </Portal>
+    </ModalPortal>
   );
 }
 

@@ -4,6 +4,7 @@ import { PaperProvider } from "react-native-paper";
 import { FONT_ASSETS } from "../../styles/fontAssets.js";
 import { FIXED_COLORS } from "../../styles/index.js";
 import { DARK_THEME, LIGHT_THEME } from "../../styles/themes.js";
+import ModalHost from "../dialogs/ModalHost.jsx";
 import ToastProvider from "./ToastProvider.jsx";
 
 export default function ThemeProvider({ children }) {
@@ -15,7 +16,9 @@ export default function ThemeProvider({ children }) {
 
   return (
     <PaperProvider theme={theme}>
-      <ToastProvider>{children}</ToastProvider>
+      <ToastProvider>
+        <ModalHost>{children}</ModalHost>
+      </ToastProvider>
     </PaperProvider>
   );
 }
