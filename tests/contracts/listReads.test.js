@@ -1,11 +1,13 @@
 import {
   drawingLatestHistoriesQuery,
   drawingPinsQuery,
+  pinQuery,
   siteFloorsQuery,
   sitesQuery,
 } from "@threadmark/api";
 import { CURSOR_LAG_MS } from "@threadmark/api/firestore/buildListResult.js";
 import { delay, range } from "es-toolkit";
+import { randomUUID } from "node:crypto";
 import { buildFloor, buildSite } from "../support/documentBuilders.js";
 import { readDocument, writeDocuments } from "../support/emulatorClient.js";
 import { createScenario } from "../support/fixtures.js";
@@ -93,4 +95,49 @@ test("a cursor stays behind writes that had only just committed", async () => {
   const { rows } = await api.readList(request, cursor);
 
   expect(rows.map(({ name }) => name)).toContain("Roof");
+});
+
+describe("a list that names an id", () => {
+  async function createPinRequest(scenario, membership, id) {
+    const request = { query: pinQuery, params: { ...scenario.drawing, id }, membership };
+    return { api: await openApi(membership), request };
+  }
+
+  test("is empty when the document is absent", async () => {
+    const scenario = await createScenario();
+    const { api, request } = await createPinRequest(scenario, scenario.admin, randomUUID());
+
+    expect((await api.readList(request)).rows).toEqual([]);
+  });
+
+  test("is empty when the document is outside the member's access", async () => {
+    const scenario = await createScenario();
+    const operative = await scenario.addMember("operative", { drawing_ids: [] });
+    const { api, request } = await createPinRequest(
+      scenario,
+      operative,
+      (await scenario.addPin()).id,
+    );
+
+    expect((await api.readList(request)).rows).toEqual([]);
+  });
+
+  test("gains the document when it is created after the listener started", async () => {
+    const scenario = await createScenario();
+    const { api, request } = await createPinRequest(scenario, scenario.admin, randomUUID());
+    const rowCounts = [];
+    const stop = api.watchList(
+      request,
+      null,
+      ({ rows }) => rowCounts.push(rows.length),
+      console.error,
+    );
+    await waitUntil(() => rowCounts.length > 0);
+
+    await scenario.addPin({ id: request.params.id });
+
+    await waitUntil(() => rowCounts.includes(1));
+    stop();
+    expect(rowCounts[0]).toBe(0);
+  });
 });

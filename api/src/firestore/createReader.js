@@ -3,6 +3,7 @@ import * as sdk from "firebase/firestore/lite";
 import { runRequest } from "../runRequest.js";
 import { buildListResult } from "./buildListResult.js";
 import { buildQuery } from "./buildQuery.js";
+import { buildDocumentResult, isDocumentRequest } from "./documentRequests.js";
 import { planQueries } from "./queryPlans.js";
 
 const PAGE_SIZE = 500;
@@ -27,15 +28,28 @@ export function createReader(database) {
     return snapshots;
   }
 
+  /** The document, or null. */
+  async function readDocument(collection, id) {
+    const snapshot = await runRequest(() => sdk.getDoc(sdk.doc(database, collection, id)));
+    return snapshot.exists() ? decodeSnapshot(snapshot) : null;
+  }
+
+  async function readDocumentList(request) {
+    try {
+      const document = await readDocument(request.query.collection, request.params.id);
+      return buildDocumentResult(request, document);
+    } catch (error) {
+      if (error.code === "permission_denied") return buildDocumentResult(request, null);
+      throw error;
+    }
+  }
+
   return {
-    /** The document, or null. */
-    async readDocument(collection, id) {
-      const snapshot = await runRequest(() => sdk.getDoc(sdk.doc(database, collection, id)));
-      return snapshot.exists() ? decodeSnapshot(snapshot) : null;
-    },
+    readDocument,
 
     /** `{ rows, cursor }`. Given an incremental query's `cursor`, only the rows changed since. */
     async readList(request, cursor = null) {
+      if (isDocumentRequest(request)) return readDocumentList(request);
       const plans = planQueries(request, { isDelta: cursor !== null });
       const readAtMs = Date.now();
       const snapshotLists = await Promise.all(

@@ -3,6 +3,7 @@ import * as sdk from "firebase/firestore";
 import { toAppError } from "../runRequest.js";
 import { buildListResult } from "./buildListResult.js";
 import { buildQuery } from "./buildQuery.js";
+import { buildDocumentResult, isDocumentRequest } from "./documentRequests.js";
 import { planQueries } from "./queryPlans.js";
 
 /** Live reads. Each returns a function that stops it. */
@@ -19,17 +20,27 @@ export function createWatcher(database) {
     );
   }
 
+  function watchDocument(collection, id, onDocument, onError) {
+    return listenToServer(
+      sdk.doc(database, collection, id),
+      (snapshot) => onDocument(snapshot.exists() ? decodeSnapshot(snapshot) : null),
+      onError,
+    );
+  }
+
+  function watchDocumentList(request, onResult, onError) {
+    const handleDocument = (document) => onResult(buildDocumentResult(request, document));
+    const handleError = (error) =>
+      error.code === "permission_denied" ? handleDocument(null) : onError(error);
+    return watchDocument(request.query.collection, request.params.id, handleDocument, handleError);
+  }
+
   return {
-    watchDocument(collection, id, onDocument, onError) {
-      return listenToServer(
-        sdk.doc(database, collection, id),
-        (snapshot) => onDocument(snapshot.exists() ? decodeSnapshot(snapshot) : null),
-        onError,
-      );
-    },
+    watchDocument,
 
     /** Calls `onResult` with what `readList` would return, at first and after each change. */
     watchList(request, cursor, onResult, onError) {
+      if (isDocumentRequest(request)) return watchDocumentList(request, onResult, onError);
       const plans = planQueries(request, { isDelta: cursor !== null });
       const snapshotLists = plans.map(() => null);
       if (plans.length === 0) onResult({ rows: [], cursor });

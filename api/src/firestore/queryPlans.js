@@ -16,7 +16,7 @@ const COMPARATORS = {
 // A query is defined once, in queries/, as:
 //   name           unique; part of the phone's storage key
 //   collection
-//   parameters     fields that must equal the caller's `params`; `id` is the document id
+//   parameters     fields that must equal the caller's `params`; with `id`, one document is read
 //   getFilters     (membership, params) => further [field, operator, value] conditions
 //   order, limit   [field, direction] and a count; the result is then not paged
 //   isIncremental  after the first read, only documents past an `updated_at` cursor are read. For
