@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { ROUTES } from "@threadmark/mobile/src/navigation/routeNames.js";
-import { sortBy } from "es-toolkit";
+import { range, sortBy } from "es-toolkit";
 import { listDocuments, writeDocument, writeDocuments } from "../support/emulatorClient.js";
 import { createScenario } from "../support/fixtures.js";
 import { buildMessage, buildMessages } from "../support/messageFixtures.js";
@@ -146,6 +146,21 @@ test("Home counts others' unread messages until their thread is opened", async (
   await pressButton("Back");
 
   expect(await screen.findByText("Nothing unread")).toBeOnTheScreen();
+});
+
+test("Home counts the unread messages of more than 100 threads", async () => {
+  const { admin, drawing } = await createScenario();
+  const threads = range(120).map((index) => ({
+    id: `pin_${drawing.id}-${index}`,
+    company_id: drawing.company_id,
+    message_count: 1,
+    counts_by_author: {},
+  }));
+  await writeDocuments("threads", threads);
+
+  await renderAppAs(admin);
+
+  expect(await screen.findByText("120 unread")).toBeOnTheScreen();
 });
 
 describe("tenders", () => {

@@ -1,12 +1,7 @@
 const THREAD_PARAMETERS = ["site_id", "drawing_id", "pin_id"];
 
-/** Older threads are reached from their site or pin, or by raising `limit`. */
-export const recentThreadsQuery = {
-  name: "recentThreads",
-  collection: "threads",
-  order: ["last_message_at", "desc"],
-  limit: 100,
-};
+/** Every thread, since one of any age may be unread. `name` is fixed by the stored format. */
+export const threadsQuery = { name: "recentThreads", collection: "threads", isIncremental: true };
 
 /** One row, or none before the thread's first message. */
 export const threadQuery = { name: "thread", collection: "threads", parameters: THREAD_PARAMETERS };

@@ -1,7 +1,7 @@
-import { recentThreadsQuery, threadQuery, threadReadsQuery } from "@threadmark/api";
+import { threadQuery, threadReadsQuery, threadsQuery } from "@threadmark/api";
 import { countMessagesFromOthers, countUnreadMessages, getThreadScope } from "@threadmark/domain";
 import { keyBy, sumBy } from "es-toolkit";
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
 import { logBackgroundError } from "../context/store/logBackgroundError.js";
 import { useGetNow } from "./useClock.js";
 import { combineLists, useList } from "./useList.js";
@@ -13,24 +13,22 @@ function useThreadsWithUnreadCounts(query, params) {
   const { user } = useSession();
   const threads = useList(query, params);
   const reads = useList(threadReadsQuery);
-  const readsByThread = keyBy(reads.rows, (read) => read.thread_id);
-  const rows = threads.rows.map((thread) => ({
-    ...thread,
-    unread_count: reads.isComplete
-      ? countUnreadMessages(thread, readsByThread[thread.id], user.id)
-      : 0,
-  }));
+  const rows = useMemo(() => {
+    const readsByThread = keyBy(reads.rows, (read) => read.thread_id);
+    return threads.rows.map((thread) => ({
+      ...thread,
+      unread_count: reads.isComplete
+        ? countUnreadMessages(thread, readsByThread[thread.id], user.id)
+        : 0,
+    }));
+  }, [threads.rows, reads.rows, reads.isComplete, user.id]);
   return { ...combineLists(threads, reads), rows };
 }
 
-/** The `limit` most recently active threads, latest first, each with its `unread_count`. */
-export function useThreads(limit = recentThreadsQuery.limit) {
-  const list = useThreadsWithUnreadCounts({ ...recentThreadsQuery, limit });
-  return {
-    ...list,
-    hasMore: list.rows.length === limit,
-    unreadCount: sumBy(list.rows, (thread) => thread.unread_count),
-  };
+/** The member's threads, in no set order, each with its `unread_count`. */
+export function useThreads() {
+  const list = useThreadsWithUnreadCounts(threadsQuery);
+  return { ...list, unreadCount: sumBy(list.rows, (thread) => thread.unread_count) };
 }
 
 /** Marks the thread as read, now and as messages arrive, while `isShowing` and online. */

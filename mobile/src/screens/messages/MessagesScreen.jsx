@@ -1,7 +1,7 @@
 import { getThreadScope, matchesSearch } from "@threadmark/domain";
+import { orderBy } from "es-toolkit";
 import { useState } from "react";
 import OptionSheet from "../../components/dialogs/OptionSheet.jsx";
-import Button from "../../components/ui/Button.jsx";
 import FloatingAction from "../../components/ui/FloatingAction.jsx";
 import ListBody from "../../components/ui/ListBody.jsx";
 import SearchField from "../../components/ui/SearchField.jsx";
@@ -16,8 +16,7 @@ import ThreadRow from "./ThreadRow.jsx";
 export default function MessagesScreen({ navigation }) {
   const { company, isReadOnly } = useSession();
   const today = useToday();
-  const [limit, setLimit] = useState();
-  const threads = useThreads(limit);
+  const threads = useThreads();
   const sites = useSiteOptions();
   const [searchText, setSearchText] = useState("");
   const [isChoosingSite, setIsChoosingSite] = useState(false);
@@ -56,7 +55,7 @@ export default function MessagesScreen({ navigation }) {
     >
       <ListBody
         list={threads}
-        rows={matches}
+        rows={orderBy(matches, ["last_message_at"], ["desc"])}
         renderRow={(thread) => (
           <ThreadRow thread={thread} today={today} onPress={() => openThread(thread)} />
         )}
@@ -67,15 +66,6 @@ export default function MessagesScreen({ navigation }) {
               placeholder="Search threads"
               value={searchText}
               onChangeText={setSearchText}
-            />
-          )
-        }
-        footer={
-          threads.hasMore && (
-            <Button
-              variant="text"
-              label="Show older threads"
-              onPress={() => setLimit(threads.rows.length * 2)}
             />
           )
         }
