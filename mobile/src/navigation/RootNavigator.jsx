@@ -1,13 +1,13 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { Portal } from "react-native-paper";
+import ModalHost from "../components/dialogs/ModalHost.jsx";
 import { useCompanies } from "../hooks/useCompanies.js";
 import { JOIN_SCREENS } from "../screens/people/joinRoutes.js";
+import BlockedCompanyScreen from "../screens/session/BlockedCompanyScreen.jsx";
 import CompanyPickerScreen from "../screens/session/CompanyPickerScreen.jsx";
 import ResetPasswordScreen from "../screens/session/ResetPasswordScreen.jsx";
 import SignInScreen from "../screens/session/SignInScreen.jsx";
 import StartScreen from "../screens/session/StartScreen.jsx";
-import SubscriptionRequiredScreen from "../screens/session/SubscriptionRequiredScreen.jsx";
 import ReminderScheduler from "../screens/tasks/ReminderScheduler.jsx";
 import { useAppTheme } from "../styles/index.js";
 import { COMPANY_SCREENS } from "./companyScreens.js";
@@ -22,7 +22,7 @@ const SCREENS_BY_STAGE = {
     ...JOIN_SCREENS,
   },
   choosing_company: { [ROUTES.CompanyPicker]: CompanyPickerScreen, ...JOIN_SCREENS },
-  subscription_required: { [ROUTES.SubscriptionRequired]: SubscriptionRequiredScreen },
+  company_blocked: { [ROUTES.BlockedCompany]: BlockedCompanyScreen },
   company_open: COMPANY_SCREENS,
 };
 
@@ -35,7 +35,7 @@ export default function RootNavigator() {
   // The key ends a stage's screens and their dialogs in one render, before their data has gone.
   return (
     <NavigationContainer key={stage} theme={navigationTheme}>
-      <Portal.Host>
+      <ModalHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {Object.entries(screens).map(([name, component]) => (
             <Stack.Screen
@@ -47,7 +47,7 @@ export default function RootNavigator() {
           ))}
         </Stack.Navigator>
         {stage === "company_open" && <ReminderScheduler />}
-      </Portal.Host>
+      </ModalHost>
     </NavigationContainer>
   );
 }

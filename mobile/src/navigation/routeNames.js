@@ -3,7 +3,7 @@ export const ROUTES = {
   SignIn: "SignIn",
   ResetPassword: "ResetPassword",
   CompanyPicker: "CompanyPicker",
-  SubscriptionRequired: "SubscriptionRequired",
+  BlockedCompany: "BlockedCompany",
   JoinCompany: "JoinCompany",
   Home: "Home",
   Settings: "Settings",

@@ -1,9 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { getApiSettings } from "@threadmark/dev/getApiSettings.js";
-import { DAY_MS } from "@threadmark/domain";
+import { DAY_MS, SERVER_FORMAT_VERSION } from "@threadmark/domain";
+import { ROUTES } from "@threadmark/mobile/src/navigation/routeNames.js";
 import { buildMembership } from "../../support/documentBuilders.js";
 import { writeDocument } from "../../support/emulatorClient.js";
-import { createCompany, createMember } from "../../support/fixtures.js";
+import { createCompany, createMember, createScenario } from "../../support/fixtures.js";
 import { renderApp, renderAppAs, signIn } from "../../support/renderApp.jsx";
 import { pressButton, typeInto } from "../../support/screenActions.js";
 
@@ -97,6 +98,31 @@ describe("a lapsed company", () => {
     await pressButton("Change company");
 
     expect(await screen.findByText("Choose a company")).toBeOnTheScreen();
+  });
+});
+
+describe("a company in a newer format", () => {
+  const newerFormat = { format_version: SERVER_FORMAT_VERSION + 1 };
+
+  test("asks for an update instead of opening", async () => {
+    const member = await createOperative(newerFormat);
+    await renderApp();
+
+    await signIn(member);
+
+    expect(await screen.findByText("Update Threadmark")).toBeOnTheScreen();
+  });
+
+  test("closes when it is migrated, and keeps unsent work", async () => {
+    const { admin, company, site } = await createScenario();
+    const phone = await renderAppAs(admin);
+    phone.navigate(ROUTES.Thread, { site_id: site.id });
+    await typeInto("Message", "Half a thought");
+
+    await writeDocument("companies", { id: company.id, ...newerFormat });
+
+    await screen.findByText("Update Threadmark");
+    expect([...phone.controls.storedValues.values()].join()).toContain("Half a thought");
   });
 });
 

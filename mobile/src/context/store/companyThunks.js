@@ -1,7 +1,8 @@
-import { isMembershipCurrent, isSubscriptionActive } from "@threadmark/domain";
+import { hasNewerFormat, isMembershipCurrent } from "@threadmark/domain";
 import { isEqual, pick } from "es-toolkit";
 import { openWorkspace } from "../../sync/openWorkspace.js";
 import { removeLeftCompanyData } from "../../sync/removeLeftCompanyData.js";
+import { getBlockingReason } from "./getBlockingReason.js";
 import { logBackgroundError } from "./logBackgroundError.js";
 import { selectActiveCompany, selectNow, sessionChanged } from "./sessionSlice.js";
 import { entryChanged, workspaceClosed, workspaceOpened } from "./workspaceSlice.js";
@@ -61,6 +62,10 @@ export const applyCompanies =
     const next = findEntry(companies, previous?.company.id);
 
     if (previous && !next) dispatch(closeCompany({ code: "company_left" }));
+    if (next && hasNewerFormat(next.company)) {
+      dispatch(closeCompany());
+      dispatch(sessionChanged({ blockedCompanyId: next.company.id }));
+    }
     dispatch(sessionChanged({ companies }));
     const saving = dispatch(saveSession());
     if (next && !isEqual(getAccess(previous), getAccess(next))) {
@@ -106,13 +111,13 @@ const watchCompany =
     runtime.stopCompanyWatch = () => stopFunctions.forEach((stop) => stop());
   };
 
-/** Opens a company from what is stored, with no request, unless the user has left it. */
+/** Opens a company from storage, with no request, unless the user has left it or its format is newer. */
 export const startWorkspace =
   (companyId) =>
   async (dispatch, getState, { services, runtime }) => {
     const { user, companies } = getState().session;
     const entry = findEntry(companies, companyId);
-    if (!entry) return;
+    if (!entry || hasNewerFormat(entry.company)) return;
     let workspace = null;
     const isOpen = () => workspace !== null && runtime.workspace === workspace;
     // A late response for a company that has been closed must not reach the next one's screens.
@@ -151,7 +156,7 @@ export const startWorkspace =
 
 export const openCompany = (companyId) => async (dispatch, getState) => {
   const { company } = findEntry(getState().session.companies, companyId);
-  if (!isSubscriptionActive(company)) {
+  if (getBlockingReason(company)) {
     dispatch(sessionChanged({ blockedCompanyId: companyId }));
     return;
   }

@@ -6,7 +6,7 @@ const signedOutState = {
   // Each is `{ membership, company }`.
   companies: [],
   activeCompanyId: null,
-  // The lapsed company that the user tried to enter.
+  // The company that the user tried to open, when it has a blocking reason.
   blockedCompanyId: null,
   clockOffsetMs: 0,
   // Why the app could not start, or why the session or the company closed by itself.

@@ -7,20 +7,22 @@ import ScrollBody from "../../components/ui/ScrollBody.jsx";
 import { useAction } from "../../hooks/useAction.js";
 import { useCompanies } from "../../hooks/useCompanies.js";
 import { useSessionActions } from "../../hooks/useSessionActions.js";
+import { BLOCKING_NOTICES } from "./blockingNotices.js";
 
-export default function SubscriptionRequiredScreen() {
-  const { blockedCompany, hasActiveCompany } = useCompanies();
+export default function BlockedCompanyScreen() {
+  const { blockedEntry, hasAvailableCompany } = useCompanies();
   const { closeCompany, refreshCompanies, signOut } = useSessionActions();
   const refreshing = useAction(refreshCompanies);
+  const { icon, title, message } = BLOCKING_NOTICES[blockedEntry.blockingReason];
 
   return (
     <Screen
       variant="brand"
-      title={blockedCompany.name}
+      title={blockedEntry.company.name}
       leading={<Logo size={40} />}
       footer={
         <ActionFooter>
-          {hasActiveCompany && (
+          {hasAvailableCompany && (
             <Button variant="outline" label="Change company" onPress={() => closeCompany()} />
           )}
           <Button label="Logout" onPress={() => signOut()} />
@@ -28,12 +30,7 @@ export default function SubscriptionRequiredScreen() {
       }
     >
       <ScrollBody onRefresh={refreshing.run} isRefreshing={refreshing.isRunning}>
-        <EmptyState
-          icon="lock-outline"
-          tone="warning"
-          title="Subscription required"
-          message="This company's subscription has lapsed. Its records are safe, and any unsent work on this phone is kept until it is renewed."
-        />
+        <EmptyState icon={icon} tone="warning" title={title} message={message} />
       </ScrollBody>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { getErrorMessage, isSubscriptionActive, ROLE_LABELS } from "@threadmark/domain";
+import { getErrorMessage, ROLE_LABELS } from "@threadmark/domain";
 import { useState } from "react";
 import ActionFooter from "../../components/ui/ActionFooter.jsx";
 import Avatar from "../../components/ui/Avatar.jsx";
@@ -16,6 +16,12 @@ import { useSessionActions } from "../../hooks/useSessionActions.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import DeleteAccountDialog from "../people/profile/DeleteAccountDialog.jsx";
 import ConnectionBanners from "../shared/ConnectionBanners.jsx";
+import { BLOCKING_NOTICES } from "./blockingNotices.js";
+
+function BlockingBadge({ reason }) {
+  const { icon, label } = BLOCKING_NOTICES[reason];
+  return <Badge tone="warning" icon={icon} label={label} />;
+}
 
 export default function CompanyPickerScreen({ navigation }) {
   const { user } = useSession();
@@ -26,16 +32,12 @@ export default function CompanyPickerScreen({ navigation }) {
   const [isDeletingAccount, setIsDeletingAccount] = useState(false);
   const error = opening.error ?? refreshing.error ?? sessionError;
 
-  const renderCompany = ({ company, membership }) => (
+  const renderCompany = ({ company, membership, blockingReason }) => (
     <ListRow
       title={company.name}
       subtitle={ROLE_LABELS[membership.role]}
       leading={<Avatar name={company.name} />}
-      trailing={
-        !isSubscriptionActive(company) && (
-          <Badge tone="warning" icon="lock-outline" label="Lapsed" />
-        )
-      }
+      trailing={blockingReason && <BlockingBadge reason={blockingReason} />}
       onPress={() => opening.run(company.id)}
     />
   );
