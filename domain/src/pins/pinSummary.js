@@ -54,6 +54,12 @@ export function diffPinCounts(previousPins, nextPins) {
   return sumEntries([...listPinEntries(previousPins, -1), ...listPinEntries(nextPins, 1)]);
 }
 
+/** No count goes below zero, as it would when a colleague has since changed the same pin. */
+export function addPinCountIncrements(counts, incrementsList) {
+  const entries = listCountEntries(mergePinCounts([counts, ...incrementsList]));
+  return buildCounts(entries.filter((entry) => entry.pinCount > 0));
+}
+
 /**
  * Totals for `today`. The four status totals add up to `total`; `overdue` and `due_soon` overlap
  * them. `compliant_in_date` leaves out overdue pins, and `compliant_percent` is its share, rounded

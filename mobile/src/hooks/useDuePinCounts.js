@@ -1,9 +1,8 @@
-import { companySummariesQuery, siteSummariesQuery } from "@threadmark/api";
 import { mergePinCounts, summarizePinCounts } from "@threadmark/domain";
 import { groupBy } from "es-toolkit";
 import { useMemo } from "react";
 import { useToday } from "./useClock.js";
-import { useList } from "./useList.js";
+import { usePinSummaries } from "./usePinSummaries.js";
 
 /**
  * A `{ id, overdue, due_soon }` for each unarchived site that has such pins, or with `siteId` for each
@@ -11,10 +10,9 @@ import { useList } from "./useList.js";
  */
 export function useDuePinCounts(siteId) {
   const today = useToday();
-  const list = useList(siteId ? siteSummariesQuery : companySummariesQuery, { site_id: siteId });
+  const { list } = usePinSummaries(siteId);
   const rows = useMemo(() => {
-    const summaries = list.rows.filter((summary) => !summary.archived);
-    const groups = groupBy(summaries, (summary) => (siteId ? summary.drawing_id : summary.site_id));
+    const groups = groupBy(list.rows, (summary) => (siteId ? summary.drawing_id : summary.site_id));
     return Object.entries(groups)
       .map(([id, group]) => {
         const counts = mergePinCounts(group.map((summary) => summary.counts));

@@ -1,7 +1,8 @@
 import { screen, waitFor, within } from "@testing-library/react-native";
 import { ROUTES } from "@threadmark/mobile/src/navigation/routeNames.js";
-import { listDocuments, writeDocument } from "../../support/emulatorClient.js";
+import { listDocuments, readDocument, writeDocument } from "../../support/emulatorClient.js";
 import { createScenario, createSite } from "../../support/fixtures.js";
+import { startPassingHistory, submitHistory } from "../../support/inspectionActions.js";
 import { openCompany, renderAppAs } from "../../support/renderApp.jsx";
 import { pressButton, typeInto } from "../../support/screenActions.js";
 import { waitUntil } from "../../support/waitUntil.js";
@@ -66,6 +67,40 @@ describe("an admin", () => {
 
     await screen.findByText(/You need a connection/);
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Depot");
+  });
+});
+
+describe("a pass recorded offline on one of a floor's two pins", () => {
+  async function recordPassOffline() {
+    const scenario = await createScenario();
+    const [pin] = await Promise.all([scenario.addPin(), scenario.addPin()]);
+    const phone = await renderAppAs(await scenario.addMember("operative"));
+    phone.navigate(ROUTES.Floor, { site_id: pin.site_id, floor_id: pin.floor_id });
+    await screen.findByText("2 not inspected");
+    await startPassingHistory(phone, pin);
+    phone.goOffline();
+    await screen.findByText(/Offline\./);
+    await submitHistory();
+    return { scenario, phone };
+  }
+
+  test("shows in the floor's percentage at once", async () => {
+    await recordPassOffline();
+
+    expect(await screen.findByText("50%")).toBeOnTheScreen();
+  });
+
+  test("is counted once after it syncs", async () => {
+    const { scenario, phone } = await recordPassOffline();
+
+    phone.goOnline();
+
+    await waitUntil(
+      async () => (await readDocument("pinSummaries", scenario.drawing.id)).counts.compliant,
+    );
+    await Promise.all([scenario.addPin(), scenario.addPin()]);
+    await screen.findByText("3 not inspected");
+    expect(screen.getByText("25%")).toBeOnTheScreen();
   });
 });
 

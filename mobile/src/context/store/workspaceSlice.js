@@ -49,6 +49,11 @@ export const selectUnsentItems = createSelector(selectQueueItems, (items) =>
   items.filter((item) => item.state !== "sent"),
 );
 
+/** A refused item is not on the record, so it changes no count. */
+export const selectCountChangingItems = createSelector(selectQueueItems, (items) =>
+  items.filter((item) => item.count_change && item.state !== "failed"),
+);
+
 const changesByItem = new WeakMap();
 
 // The same objects for the same item, so that a list whose own changes are the same is not rebuilt.

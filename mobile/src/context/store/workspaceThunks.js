@@ -20,11 +20,12 @@ export const getNow = () => (_dispatch, getState) => selectNow(getState());
 export const enqueueItem =
   (buildItem) =>
   async (dispatch, getState, { services, runtime }) => {
-    const { membership } = selectActiveCompany(getState());
+    const { membership, company } = selectActiveCompany(getState());
     const author = {
       id: membership.user_id,
       name: membership.display_name,
       now: selectNow(getState()),
+      timeZone: company.time_zone,
     };
     const item = createQueueItem(buildItem({ id: services.createId(), author }));
     await runtime.workspace.submitItem(item);

@@ -1,5 +1,11 @@
-import { getFrequencyDays, getScope, getThumbnailPath } from "@threadmark/domain";
+import {
+  applyPendingHistories,
+  getFrequencyDays,
+  getScope,
+  getThumbnailPath,
+} from "@threadmark/domain";
 import { createQueueItem, getOwnerFields } from "../queue/createQueueItem.js";
+import { buildCountChange } from "./buildCountChange.js";
 
 function buildUploadItem(media, pin) {
   const buildStateWrite = (upload_state) => ({
@@ -55,11 +61,13 @@ export function buildHistoryItem({ draft, pin, template, pinTemplate, superseded
   const mediaWrites = media.map(({ id: mediaId, ...fields }) =>
     buildCreate("media", mediaId, { ...fields, history_id: id, upload_state: "pending" }),
   );
-  const serverFields = {
+  const preview = {
+    ...historyWrite.data,
     created_by_name: author.name,
     effective_at: supersededHistory?.effective_at ?? author.now,
     frequency_days: getFrequencyDays(template, pinTemplate ?? template),
   };
+  const nextPin = applyPendingHistories(pin, [{ ...preview, id }], author.timeZone);
 
   return createQueueItem({
     id,
@@ -68,7 +76,8 @@ export function buildHistoryItem({ draft, pin, template, pinTemplate, superseded
     subtitle: template.name,
     depends_on: supersededHistory ? [pin.id, supersededHistory.id] : [pin.id],
     writes: [historyWrite, ...priceWrites, ...mediaWrites],
-    previews: [{ collection: "histories", id, data: { ...historyWrite.data, ...serverFields } }],
+    previews: [{ collection: "histories", id, data: preview }],
+    count_change: buildCountChange(pin, nextPin),
     follow_ups: media.map((item) => buildUploadItem(item, pin)),
   });
 }

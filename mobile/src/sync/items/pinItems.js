@@ -1,5 +1,6 @@
 import { getScope } from "@threadmark/domain";
 import { createQueueItem, getOwnerFields } from "../queue/createQueueItem.js";
+import { buildCountChange } from "./buildCountChange.js";
 
 /** `details` is `{ x, y, asset_ref, description }`. */
 export function buildPinItem({ id, drawing, template, details, author }) {
@@ -20,5 +21,6 @@ export function buildPinItem({ id, drawing, template, details, author }) {
     title: `New pin ${details.asset_ref}`,
     subtitle: drawing.name,
     writes: [{ type: "create", collection: "pins", id, data }],
+    count_change: buildCountChange(null, data),
   });
 }

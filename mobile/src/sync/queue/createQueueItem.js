@@ -10,6 +10,7 @@
  * - `command`: `{ name, input }`, in place of `writes`.
  * - `previews`: `[{ collection, id, data }]`, fields to show until the server has written them. When
  *   `data` lacks the document's parent ids, `scope` gives them, so that its lists get refreshed.
+ * - `count_change`: `{ site_id, drawing_id, increments }`, its effect on those two pin summaries.
  * - `failure_writes`: tried once when the item fails, to tell colleagues.
  * - `follow_ups`: items that join the queue when this one is sent. They are stored inside it, so a
  *   record and its files are queued in one write.
@@ -24,13 +25,14 @@ export function createQueueItem(fields) {
     writes: [],
     command: null,
     previews: [],
+    count_change: null,
     failure_writes: [],
     follow_ups: [],
     ...fields,
   };
 }
 
-/** The fields that an owner-written document starts with. `author` is `{ id, name, now }`. */
+/** The fields that an owner-written document starts with. `author` is `useEnqueue`'s. */
 export function getOwnerFields(author) {
   return { created_by: author.id, created_at: author.now };
 }

@@ -38,6 +38,7 @@ export function createSyncQueue({ repository, sender, connection, getNow, events
       state: "waiting",
       retry_count: 0,
       error: null,
+      first_attempt_at: null,
       sent_at: null,
     };
     await repository.save(item);
@@ -45,8 +46,8 @@ export function createSyncQueue({ repository, sender, connection, getNow, events
   }
 
   /** Stored before later items may start: replayed after them, an update would undo theirs. */
-  async function markSent(item, sentAt) {
-    const sentItem = { ...item, state: "sent", sent_at: sentAt, error: null };
+  async function markSent(id, sentAt) {
+    const sentItem = { ...items.get(id), state: "sent", sent_at: sentAt, error: null };
     await repository.save(sentItem);
     publishItem(sentItem);
   }
@@ -77,11 +78,16 @@ export function createSyncQueue({ repository, sender, connection, getNow, events
     const startedAt = getNow();
     sendingIds.add(item.id);
     onProgress(0);
+    // Stored first: from here on the server may count it, even if no response ever arrives.
+    if (item.count_change && !item.first_attempt_at) {
+      await updateItem(item.id, { first_attempt_at: startedAt });
+      if (isStopped) return;
+    }
     try {
       await sender.send(item, { onProgress, isStopped: () => isStopped });
       if (isStopped) return;
       for (const followUp of item.follow_ups) await storeNewItem(followUp);
-      if (!isStopped) await markSent(item, startedAt);
+      if (!isStopped) await markSent(item.id, startedAt);
     } catch (error) {
       if (!isStopped) await handleFailure(item, serializeError(error));
     }

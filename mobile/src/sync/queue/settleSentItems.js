@@ -6,6 +6,8 @@ import { listPendingChanges } from "../lists/overlayPendingRows.js";
 // Long enough for the server's triggers to have run.
 const SETTLE_DELAY_MS = 30_000;
 const MAX_CONCURRENT_REFRESHES = 8;
+// The collections that the server changes after a write to another.
+const DERIVED_COLLECTIONS = { histories: ["pins", "pinSummaries"], pins: ["pinSummaries"] };
 
 function isListAffected(request, changes) {
   const { collection } = request.query;
@@ -13,7 +15,7 @@ function isListAffected(request, changes) {
   return changes.some((change) => {
     const isRelated =
       change.collection === collection ||
-      (change.collection === "histories" && collection === "pins");
+      DERIVED_COLLECTIONS[change.collection]?.includes(collection);
     // An update with no scope may be in any list of its collection that is read whole.
     const isPartial = !("company_id" in change.scope);
     return isRelated && (isPartial ? !request.query.isIncremental : isInScope(change.scope));
