@@ -1,5 +1,5 @@
 import { drawingPinsQuery, drawingTagsQuery } from "@threadmark/api";
-import { getTagId, isNetworkError } from "@threadmark/domain";
+import { getTagId, isNetworkError, listAttachedTags } from "@threadmark/domain";
 import { sortBy, TimeoutError, withTimeout } from "es-toolkit";
 
 // On one bar of signal, a scan falls back to the downloaded data after this long.
@@ -9,7 +9,9 @@ const SERVER_TIMEOUT_MS = 3000;
  * Finds a tag by its normalised code. Queued work outranks the server, and the server outranks the
  * downloaded data, in which a colleague's later move is missing.
  */
-export function createTagLookup({ api, workspace: { owner, lists, queue }, isOnline }) {
+export function createTagLookup({ api, workspace, isOnline }) {
+  const { owner, lists, queue, tagIndex } = workspace;
+
   /** `{ document }`, or null when the server gives no answer. */
   async function readFromServer(collection, id) {
     if (!isOnline) return null;
@@ -31,11 +33,13 @@ export function createTagLookup({ api, workspace: { owner, lists, queue }, isOnl
   }
 
   async function findStoredTag(tagId) {
-    for (const params of await lists.listStoredParams(drawingTagsQuery)) {
-      const tag = (await lists.read(drawingTagsQuery, params))?.find(({ id }) => id === tagId);
-      if (tag) return tag;
+    const copies = [];
+    for (const params of await tagIndex.findDrawings(tagId)) {
+      const tags = listAttachedTags((await lists.read(drawingTagsQuery, params)) ?? []);
+      copies.push(...tags.filter(({ id }) => id === tagId));
     }
-    return null;
+    // A moved tag is still in its previous drawing's list until that list is refreshed.
+    return sortBy(copies, ["updated_at"]).at(-1);
   }
 
   const toResult = (tag) => (tag?.pin_id ? { status: "found", tag } : { status: "unknown" });

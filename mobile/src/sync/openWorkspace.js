@@ -1,6 +1,7 @@
 import { createListRepository } from "../database/createListRepository.js";
 import { createRecordRepository } from "../database/createRecordRepository.js";
 import { createStorageClient } from "../database/createStorageClient.js";
+import { createTagIndex } from "../database/createTagIndex.js";
 import { evictCachedList } from "../database/evictCachedList.js";
 import { createFileCache } from "./createFileCache.js";
 import { createListCache } from "./lists/createListCache.js";
@@ -25,7 +26,11 @@ export async function openWorkspace({
 }) {
   const { api, files, mediaStore } = services;
   const storageClient = createStorageClient(services.storage);
-  const listRepository = createListRepository({ storageClient, owner });
+  const { listRepository, ...tagIndex } = createTagIndex({
+    storageClient,
+    owner,
+    listRepository: createListRepository({ storageClient, owner }),
+  });
   // Cached lists can be read again from the server, so they give way to the user's own work.
   const freeSpace = () => evictCachedList({ storageClient, owner, listRepository });
   const [draftRepository, queueRepository, valueRepository] = ["drafts", "queue", "values"].map(
@@ -68,6 +73,7 @@ export async function openWorkspace({
     lists,
     queue,
     fileCache,
+    tagIndex,
     valueRepository,
     storedValues: values,
     storedDrafts: storedDrafts.filter((draft) => !isSubmitted(draft.id)),
