@@ -14,6 +14,7 @@ export function createConnectionMonitor({ network, appState, probe, onChange, on
   let isStopped = false;
   let activeCheck = null;
   let intervalCount = 0;
+  let disconnectCount = 0;
 
   function setOnline(value) {
     if (isStopped || value === isOnline) return;
@@ -22,12 +23,13 @@ export function createConnectionMonitor({ network, appState, probe, onChange, on
   }
 
   async function runProbe() {
-    try {
-      await probe();
-      setOnline(true);
-    } catch (error) {
-      setOnline(!isNetworkError(error));
-    }
+    const disconnectCountAtStart = disconnectCount;
+    const isAnswered = await probe().then(
+      () => true,
+      (error) => !isNetworkError(error),
+    );
+    // A response that was already in transit when the network dropped does not show that it is back.
+    setOnline(isAnswered && disconnectCount === disconnectCountAtStart);
     activeCheck = null;
     return isOnline;
   }
@@ -43,6 +45,11 @@ export function createConnectionMonitor({ network, appState, probe, onChange, on
     if (!isStopped && (await check()) && !isStopped) onInterval();
   }
 
+  function handleDisconnect() {
+    disconnectCount += 1;
+    setOnline(false);
+  }
+
   const timer = setInterval(() => {
     intervalCount += 1;
     if (activeCheck) return;
@@ -51,7 +58,7 @@ export function createConnectionMonitor({ network, appState, probe, onChange, on
   }, CHECK_INTERVAL_MS);
   const stopFunctions = [
     () => clearInterval(timer),
-    network.watchConnection((isConnected) => (isConnected ? checkAndResume() : setOnline(false))),
+    network.watchConnection((isConnected) => (isConnected ? checkAndResume() : handleDisconnect())),
     appState.watchForeground((isForeground) => isForeground && checkAndResume()),
   ];
 

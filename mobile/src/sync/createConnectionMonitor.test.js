@@ -4,8 +4,14 @@ import { createConnectionMonitor } from "./createConnectionMonitor.js";
 
 function startMonitor() {
   const server = { errorCode: null };
+  const network = {
+    watchConnection(listener) {
+      network.emit = listener;
+      return noop;
+    },
+  };
   const monitor = createConnectionMonitor({
-    network: { watchConnection: () => noop },
+    network,
     appState: { watchForeground: () => noop },
     probe: async () => {
       if (server.errorCode) throw new AppError(server.errorCode, "The probe failed");
@@ -13,7 +19,7 @@ function startMonitor() {
     onChange: noop,
     onInterval: noop,
   });
-  return { server, monitor };
+  return { server, network, monitor };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -44,4 +50,13 @@ test("a refusal is an answer, so the phone is online", async () => {
   server.errorCode = "permission_denied";
 
   expect(await monitor.check()).toBe(true);
+});
+
+test("a probe that began before the network dropped does not put the phone back online", async () => {
+  const { network, monitor } = startMonitor();
+  const check = monitor.check();
+
+  network.emit(false);
+
+  expect(await check).toBe(false);
 });
