@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from "react-native";
-import { SPACING } from "../../styles/index.js";
+import { SPACING, useAppTheme } from "../../styles/index.js";
 import AppText from "../ui/AppText.jsx";
 import IconButton from "../ui/IconButton.jsx";
 import ModalSurface from "./ModalSurface.jsx";
@@ -14,6 +14,7 @@ export default function BottomSheet({
   onDismiss,
   children,
 }) {
+  const { colors } = useAppTheme();
   if (!visible) return null;
   return (
     <ModalSurface isSheet label={title} onDismiss={onDismiss}>
@@ -37,7 +38,7 @@ export default function BottomSheet({
       ) : (
         children
       )}
-      {footer && <View style={styles.content}>{footer}</View>}
+      {footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
     </ModalSurface>
   );
 }
@@ -51,6 +52,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.gutter,
     paddingRight: SPACING.xs,
   },
+  footer: { gap: SPACING.md, padding: SPACING.gutter, paddingTop: SPACING.md, borderTopWidth: 1 },
   titles: { flex: 1 },
   content: { gap: SPACING.md, padding: SPACING.gutter, paddingTop: SPACING.xs },
 });

@@ -24,8 +24,13 @@ function OptionList({ options, value, emptyMessage = "Nothing to choose from yet
       label={option.label}
       description={option.description}
       disabled={option.disabled}
-      leading={option.icon && <IconTile icon={option.icon} />}
-      trailing={option.value === value && <Icon name="check" tone="primary" />}
+      leading={option.leading ?? (option.icon && <IconTile icon={option.icon} />)}
+      trailing={
+        <>
+          {option.trailing}
+          {option.value === value && <Icon name="check" tone="primary" />}
+        </>
+      }
       onPress={() => onSelect(option)}
     />
   );

@@ -25,7 +25,7 @@ export default function Banner({
         style,
       ]}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, !message && styles.titleOnly]}>
         {icon && <Icon name={icon} size={20} tone={tone} />}
         <AppText variant="label" tone={tone} style={styles.message}>
           {Boolean(title) && (
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingVertical: SPACING.md,
   },
+  titleOnly: { flexBasis: 120 },
   message: { flex: 1 },
   regular: { fontFamily: FONT_FAMILIES.regular },
   action: { marginLeft: "auto", marginRight: -SPACING.md, maxWidth: "100%" },

@@ -5,8 +5,10 @@ import Icon from "./Icon.jsx";
 import PressableArea from "./PressableArea.jsx";
 
 const MIN_SEGMENT_WIDTH = 72;
+// Leaves room for the gaps between columns.
+const SHARED_WIDTH_PERCENT = 90;
 
-function Segment({ option, isSelected, ...pressableProps }) {
+function Segment({ option, isSelected, flexBasis, ...pressableProps }) {
   const { colors, tones } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   const { solid } = tones[option.tone ?? "primary"];
@@ -20,7 +22,7 @@ function Segment({ option, isSelected, ...pressableProps }) {
       role="radio"
       label={option.accessibilityLabel ?? option.label}
       aria-checked={isSelected}
-      style={[styles.segment, colorStyle, { minWidth: MIN_SEGMENT_WIDTH * fontScale }]}
+      style={[styles.segment, colorStyle, { flexBasis, minWidth: MIN_SEGMENT_WIDTH * fontScale }]}
       {...pressableProps}
     >
       {option.icon && <Icon name={option.icon} size={18} tone={tone} />}
@@ -31,7 +33,16 @@ function Segment({ option, isSelected, ...pressableProps }) {
   );
 }
 
-export default function SegmentedControl({ label, options, value, onChange, disabled, style }) {
+export default function SegmentedControl({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+  columnCount,
+  style,
+}) {
+  const flexBasis = columnCount ? `${SHARED_WIDTH_PERCENT / columnCount}%` : "auto";
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
       {options.map((option) => (
@@ -39,6 +50,7 @@ export default function SegmentedControl({ label, options, value, onChange, disa
           key={String(option.value)}
           option={option}
           isSelected={option.value === value}
+          flexBasis={flexBasis}
           disabled={disabled}
           onPress={() => onChange(option.value)}
         />
