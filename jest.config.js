@@ -61,7 +61,12 @@ export default {
       displayName: "server",
       testMatch: ["<rootDir>/tests/{rules,server,contracts,faults}/**/*.test.js"],
     },
-    { ...nodeProject, displayName: "browser", testMatch: ["<rootDir>/tests/browser/**/*.test.js"] },
+    {
+      ...nodeProject,
+      displayName: "browser",
+      testMatch: ["<rootDir>/tests/browser/**/*.test.js"],
+      globalSetup: "<rootDir>/tests/browser/support/buildDesktopOnce.js",
+    },
     createPhoneProject(process.env.THREADMARK_TEST_PLATFORM ?? "ios"),
   ],
 };

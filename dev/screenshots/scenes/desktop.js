@@ -2,7 +2,7 @@ import { addCalendarDays } from "@threadmark/domain";
 import { kebabCase } from "es-toolkit";
 import path from "node:path";
 import * as actions from "../../desktop/desktopActions.js";
-import { serveDesktopBuild } from "../../desktop/serveDesktopBuild.js";
+import { buildDesktop, serveDesktopBuild } from "../../desktop/serveDesktopBuild.js";
 import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from "../../testLogins.js";
 
 const { chooseOption, clickButton, goToReport, openReport, startDownload, waitUntilLoaded } =
@@ -17,11 +17,25 @@ const REPORT_TITLES = [
   "Audit trail",
 ];
 const QUERY_URL_PATTERN = /documents:runQuery/;
+const NARROW_VIEWPORTS = [
+  { width: 1280, height: 720 },
+  { width: 1024, height: 768 },
+];
+const NAME_FIELD_PATTERN =
+  /("(?:name|title|description|entity_label|\w+_name)":\s*\{\s*"stringValue":\s*"[^"\\]*)"/g;
+const REFERENCE_FIELD_PATTERN = /("asset_ref":\s*\{\s*"stringValue":\s*"[^"\\]*)"/g;
 
 async function captureReports({ page, capture }, suffix) {
   for (const title of REPORT_TITLES) {
     await openReport(page, title);
     await capture(`${title} ${suffix}`);
+  }
+}
+
+async function captureNarrowReports({ page, capture }, suffix) {
+  for (const viewport of NARROW_VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await captureReports({ page, capture }, `${suffix} ${viewport.width}`);
   }
 }
 
@@ -83,8 +97,7 @@ async function captureDetails({ page, capture }) {
   await clickButton(page, "Approve all");
   await capture("timesheets approval");
   await clickButton(page, "Cancel");
-  await page.setViewportSize({ width: 1024, height: 768 });
-  await captureReports({ page, capture }, "narrow");
+  await captureNarrowReports({ page, capture }, "");
 }
 
 /** Reloads with every list query handed to `handleRoute`, except the one that opens the company. */
@@ -95,12 +108,40 @@ async function reloadWithRoute(page, handleRoute) {
   await page.reload();
 }
 
+async function respondWithLongNames(route) {
+  const response = await route.fetch();
+  const body = (await response.text())
+    .replace(NAME_FIELD_PATTERN, '$1 of the Wolverhampton and South Staffordshire district"')
+    .replace(REFERENCE_FIELD_PATTERN, '$1/NORTHWING/RISER/000123"');
+  await route.fulfill({ response, body });
+}
+
+async function captureLongNames({ page, capture, outputDirectory }) {
+  await page.route(QUERY_URL_PATTERN, respondWithLongNames);
+  await page.reload();
+  await captureReports({ page, capture }, "long");
+  await captureNarrowReports({ page, capture }, "long");
+  await openReport(page, "Compliance report");
+  await clickButton(page, "More filters");
+  await capture("compliance more filters long 1024");
+  const download = await startDownload(page, "Pin PDF");
+  await download.saveAs(path.join(outputDirectory, "pin-long.pdf"));
+}
+
+async function captureGuestReports({ page, capture }) {
+  for (const title of await page.getByRole("navigation").getByRole("link").allInnerTexts()) {
+    await openReport(page, title);
+    await capture(`${title} guest`);
+  }
+}
+
 const SCENES = [
   { login: "companyAdmin", run: (scene) => captureReports(scene, "") },
   { login: "companyAdmin", run: captureComplianceStates },
   { login: "companyAdmin", run: captureDetails },
   { login: "emptyAdmin", run: (scene) => captureReports(scene, "empty") },
-  { login: "guest", run: ({ capture }) => capture("overview guest") },
+  { login: "companyAdmin", run: captureLongNames },
+  { login: "guest", run: captureGuestReports },
   { login: "lapsedAdmin", run: ({ capture }) => capture("overview lapsed") },
   {
     login: "companyAdmin",
@@ -160,6 +201,7 @@ async function captureScene({ login, run }, { browser, url, outputDirectory }) {
 }
 
 export async function captureOwnPages({ browser, ports, outputDirectory }) {
+  await buildDesktop(ports);
   const { url, stop } = await serveDesktopBuild(ports);
   try {
     for (const scene of SCENES) await captureScene(scene, { browser, url, outputDirectory });

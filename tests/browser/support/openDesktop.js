@@ -11,7 +11,7 @@ import fs from "node:fs/promises";
 import Papa from "papaparse";
 import { TEST_PASSWORD } from "../../support/emulatorClient.js";
 
-// Importing this module builds the desktop area and starts Chromium for the test file. Every test
+// Importing this module serves the desktop build and starts Chromium for the test file. Every test
 // fails on an uncaught error in a page, or on a request to any host but the loopback interface.
 let site;
 let browser;
