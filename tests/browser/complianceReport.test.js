@@ -61,6 +61,12 @@ describe("filters", () => {
     expect(await readAssets(page, 1)).toEqual(["FD-10"]);
   });
 
+  test("a month's bar on the overview opens exactly its pins", async () => {
+    const page = await openDesktop(scenario.admin);
+    await page.getByRole("link", { name: /^Due in \w+ \d{4}: 1 pin$/ }).click();
+    expect(await readAssets(page, 1)).toEqual(["FD-2"]);
+  });
+
   test("filters survive a reload", async () => {
     const page = await openCompliance(scenario.admin);
     await chooseOption(page, "Site", "Riverside Estate");

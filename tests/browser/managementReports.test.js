@@ -1,7 +1,16 @@
+import { LATEST_EVENT_COUNT } from "@threadmark/api";
 import { chooseOption, clickButton, signIn } from "@threadmark/dev/desktop/desktopActions.js";
 import { getEmulatorEnvironment, getTestPorts } from "@threadmark/dev/runner/backendSettings.js";
-import { addCalendarDays, getCalendarDate, getInstant, getWeekStart } from "@threadmark/domain";
+import {
+  addCalendarDays,
+  addMinutes,
+  getCalendarDate,
+  getInstant,
+  getWeekStart,
+} from "@threadmark/domain";
+import { buildAuditEvent } from "@threadmark/functions/src/audit/writeAuditEvent.js";
 import { getDatabase } from "@threadmark/functions/src/platform/firebaseAdmin.js";
+import { range } from "es-toolkit";
 import { randomUUID } from "node:crypto";
 import readExcelFile from "read-excel-file/node";
 import {
@@ -9,7 +18,12 @@ import {
   buildOwnerFields,
   getInstantInDays,
 } from "../support/documentBuilders.js";
-import { readDocument, TEST_PASSWORD, writeDocument } from "../support/emulatorClient.js";
+import {
+  readDocument,
+  TEST_PASSWORD,
+  writeDocument,
+  writeDocuments,
+} from "../support/emulatorClient.js";
 import { createCompany, createMember } from "../support/fixtures.js";
 import { waitUntil } from "../support/waitUntil.js";
 import { createReportScenario } from "./support/createReportScenario.js";
@@ -118,6 +132,12 @@ describe("sign-in", () => {
     expect(await page.getByText("Alder House").count()).toBe(0);
   });
 
+  test("a company whose data is in a newer format gets no report", async () => {
+    const company = await createCompany({ format_version: Number.MAX_SAFE_INTEGER });
+    const page = await openDesktop(await createMember(company, { role: "company_admin" }));
+    expect(await page.getByRole("main").innerText()).toMatch(/^Threadmark has been updated/);
+  });
+
   test("a lapsed company's reports stay readable", async () => {
     const company = await createCompany({ subscription_status: "lapsed" });
     const page = await openDesktop(await createMember(company, { role: "company_admin" }));
@@ -194,6 +214,48 @@ describe("audit trail", () => {
     expect(await downloadCsvRows(page)).toMatchObject([
       { Who: "Zoë Łukasiewicz", Record: "FD-1", "Chain entry": "4" },
     ]);
+  });
+
+  describe("a period with more than a page of changes", () => {
+    let admin;
+
+    beforeAll(async () => {
+      const company = await createCompany();
+      admin = await createMember(company, { role: "company_admin" });
+      const events = range(LATEST_EVENT_COUNT + 1).map((ageMinutes) => {
+        const actor = { id: `user-${ageMinutes}`, name: `Member ${ageMinutes}` };
+        const now = addMinutes(getInstantInDays(0), -ageMinutes);
+        const change = { action: "rate.added", collection: "rates", document: { id: "rate" } };
+        const label = `RATE-${ageMinutes}`;
+        return {
+          ...buildAuditEvent({ company, actor, now }, { ...change, label }),
+          id: randomUUID(),
+        };
+      });
+      await writeDocuments("auditEvents", events);
+    });
+
+    test("the latest page is shown until Show all is chosen", async () => {
+      const page = await openDesktop(admin, "/audit");
+      await page.getByText("The latest 50 changes").waitFor();
+      await clickButton(page, "Show all");
+      expect(await page.getByText(/^1 to 50 of/).innerText()).toBe("1 to 50 of 51");
+    });
+
+    test("the person filter offers someone from beyond the latest page", async () => {
+      const page = await openDesktop(admin, "/audit");
+      await chooseOption(page, "Person", "Member 50");
+      expect((await readTable(page, "Audit trail")).join()).toContain("RATE-50");
+    });
+
+    test("a search finds a change from beyond the latest page", async () => {
+      const page = await openDesktop(admin, "/audit?search=RATE-50");
+      expect(await readTable(page, "Audit trail")).toHaveLength(1);
+    });
+
+    test("an export holds the whole period", async () => {
+      expect(await downloadCsvRows(await openDesktop(admin, "/audit"))).toHaveLength(51);
+    });
   });
 
   test("Verify record confirms an intact record against an issued hash", async () => {

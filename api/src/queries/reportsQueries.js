@@ -82,7 +82,27 @@ export const periodPricesQuery = definePeriodQuery(
   ["site_id"],
 );
 
+export const LATEST_EVENT_COUNT = 50;
+
 export const periodEventsQuery = definePeriodQuery("periodEvents", "auditEvents", "occurred_at");
+
+export const sitePeriodEventsQuery = {
+  ...periodEventsQuery,
+  name: "sitePeriodEvents",
+  parameters: ["site_id"],
+};
+
+export const latestEventsQuery = {
+  ...periodEventsQuery,
+  name: "latestEvents",
+  limit: LATEST_EVENT_COUNT,
+};
+
+export const siteLatestEventsQuery = {
+  ...sitePeriodEventsQuery,
+  name: "siteLatestEvents",
+  limit: LATEST_EVENT_COUNT,
+};
 
 export const pinEventsQuery = {
   name: "pinEvents",

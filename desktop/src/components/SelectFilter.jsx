@@ -21,12 +21,19 @@ export function listDistinctOptions(items, field, getLabel) {
     .sort((left, right) => compareText(left.label, right.label));
 }
 
-/** A labelled choice, where null is everything. With `allLabel` null, that is not offered. */
+/**
+ * A labelled choice, where null is everything. With `allLabel` null, that is not offered.
+ * `isPending` disables it until `options` have loaded. `isLoadingOptions` is for a list that loads
+ * them once it is open.
+ */
 export default function SelectFilter({
   label,
   value,
   options,
   allLabel = "All",
+  isPending = false,
+  isLoadingOptions = false,
+  disabled = false,
   onChange,
   ...dropdownProps
 }) {
@@ -40,9 +47,11 @@ export default function SelectFilter({
         ariaLabel={label}
         value={value ?? ALL_VALUE}
         options={allOptions}
-        placeholder={value ? "Not in this list" : "Choose"}
+        placeholder={isPending || isLoadingOptions ? "…" : "Not in this list"}
+        disabled={disabled || isPending}
         filter={options.length > MAX_UNSEARCHED_OPTION_COUNT}
         filterInputAutoFocus
+        panelFooterTemplate={isLoadingOptions && <p className="caption list-status">Loading…</p>}
         scrollHeight="320px"
         onChange={(event) => onChange(event.value === ALL_VALUE ? null : event.value)}
         {...dropdownProps}

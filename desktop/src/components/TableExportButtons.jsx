@@ -2,14 +2,17 @@ import { Button } from "primereact/button";
 import { useExport } from "../hooks/useExport.js";
 import ExportProgressDialog from "./ExportProgressDialog.jsx";
 
-/** Exports the tables of `buildTables()`: all of them as XLSX, or the first as CSV. */
+/**
+ * Exports the tables of `buildTables({ readList, session })`, which may be asynchronous: all of them
+ * as XLSX, or the first as CSV.
+ */
 export default function TableExportButtons({ name, buildTables, disabled }) {
   const { startExport, exportState } = useExport();
   const exportTables = (format) =>
-    startExport(`Exporting ${format.toUpperCase()}`, () => ({
+    startExport(`Exporting ${format.toUpperCase()}`, async (context) => ({
       kind: "tables",
       name,
-      data: { format, tables: buildTables() },
+      data: { format, tables: await buildTables(context) },
     }));
 
   return (

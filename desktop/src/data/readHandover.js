@@ -36,7 +36,8 @@ export async function readHandover(context, building, { withPrices }) {
       drawings,
       templates: templateIds.flatMap((id) => byId.templates[id] ?? []),
       pins,
-      tags,
+      // A tag that has left its pin stays as a document without one.
+      tags: tags.filter((tag) => tag.pin_id !== null),
       histories,
       media,
       ...(withPrices && { history_prices: prices }),

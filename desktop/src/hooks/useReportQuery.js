@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { createListReader } from "../data/createListReader.js";
-import { readCatalog } from "../data/readPinRows.js";
+import { readCatalog } from "../data/readCatalog.js";
 import { useSession } from "./useSession.js";
 
 /** The query of `readData(readList, params)`. Pages share the lists that it reads. */
@@ -15,7 +15,7 @@ export function useReportQuery(name, readData, params = {}, options = {}) {
   });
 }
 
-/** The catalog for a page's filters, or undefined until it has loaded. */
-export function useCatalog() {
-  return useReportQuery("catalog", readCatalog).data;
+/** The result of `readCatalog` for `siteIds`, or undefined until it has loaded. */
+export function useCatalog(siteIds) {
+  return useReportQuery("catalog", (readList) => readCatalog(readList, siteIds), { siteIds }).data;
 }

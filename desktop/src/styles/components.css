@@ -91,7 +91,10 @@ a.metric-card:hover {
   padding: 14px;
 }
 .filter-row {
-  display: contents;
+  display: grid;
+  grid-column: 1 / -1;
+  grid-template-columns: repeat(auto-fit, minmax(132px, 1fr));
+  gap: 12px;
 }
 .filter-bar .p-button {
   min-height: 40px;

@@ -45,6 +45,40 @@
 .legend-item strong {
   margin-left: auto;
 }
+.due-chart {
+  display: grid;
+  grid-template-columns: auto repeat(12, minmax(0, 1fr));
+  height: 190px;
+}
+.due-bar {
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  justify-content: end;
+  gap: 4px;
+  padding: 4px 0;
+  border-radius: 8px;
+  color: inherit;
+}
+.due-bar:first-child {
+  padding-inline: 4px;
+}
+a.due-bar:hover {
+  background: var(--tone-tint);
+}
+.due-bar strong {
+  font-size: 0.86rem;
+}
+.due-bar i {
+  width: min(72%, 32px);
+  height: calc(2px + var(--share) * 134px);
+  border-radius: 4px 4px 0 0;
+  background: var(--tone, var(--border));
+}
+.due-bar-empty strong {
+  color: var(--secondary-text);
+  font-weight: 400;
+}
 .share-bar {
   display: flex;
   align-items: center;

@@ -1,10 +1,10 @@
 import { countBy, groupBy, range } from "es-toolkit";
-import { formatDate } from "../calendar/dateFormatting.js";
 import { isPinOverdue } from "../pins/pinState.js";
 import { countPins, summarizePinCounts } from "../pins/pinSummary.js";
 import { compareText } from "../vocabulary/formatting.js";
 import { DISCIPLINE_LABELS } from "../vocabulary/labels.js";
 import { DUE_FILTER_LABELS } from "./reportFilters.js";
+import { getMonth } from "./reportPeriods.js";
 
 const FORECAST_MONTH_COUNT = 12;
 
@@ -74,16 +74,17 @@ export function listStatusShares(summary) {
   ].map(([label, count, filters]) => ({ label, count, filters }));
 }
 
-/** How many pins in date fall due in the month of `today` and each of the next eleven. */
+/** The month of `today` and the next eleven, each as "2027-01". */
+export function listForecastMonths(today) {
+  const [year, month] = today.split("-").map(Number);
+  return range(FORECAST_MONTH_COUNT).map((offset) =>
+    getMonth(new Date(Date.UTC(year, month - 1 + offset)).toISOString()),
+  );
+}
+
+/** `{ month, count }` of the pins in date that fall due in each of the forecast's months. */
 export function countDueByMonth(rows, today) {
   const dueRows = rows.filter((row) => row.next_due && !isPinOverdue(row, today));
-  const countsByMonth = countBy(dueRows, (row) => row.next_due.slice(0, 7));
-  const [year, month] = today.split("-").map(Number);
-  return range(FORECAST_MONTH_COUNT).map((offset) => {
-    const firstDate = new Date(Date.UTC(year, month - 1 + offset)).toISOString().slice(0, 10);
-    return {
-      label: formatDate(firstDate).split(" ")[1],
-      count: countsByMonth[firstDate.slice(0, 7)] ?? 0,
-    };
-  });
+  const countsByMonth = countBy(dueRows, (row) => getMonth(row.next_due));
+  return listForecastMonths(today).map((month) => ({ month, count: countsByMonth[month] ?? 0 }));
 }

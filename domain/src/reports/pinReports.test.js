@@ -118,7 +118,19 @@ describe("summaries", () => {
 
   test("the forecast leaves out a pin that fell overdue earlier this month", () => {
     const rows = [{ next_due: "2027-06-09" }, { next_due: today }];
-    expect(countDueByMonth(rows, today)[0]).toEqual({ label: "Jun", count: 1 });
+    expect(countDueByMonth(rows, today)[0]).toEqual({ month: "2027-06", count: 1 });
+  });
+
+  test("each month of the forecast lists exactly that many pins", () => {
+    fc.assert(
+      fc.property(rowsArbitrary, (rows) => {
+        for (const { month, count } of countDueByMonth(rows, today)) {
+          const filters = parseReportFilters({ due_month: month });
+          expect(filterPinRows(rows, filters, { reportDate: today })).toHaveLength(count);
+        }
+      }),
+      { seed: 8 },
+    );
   });
 
   test.each(["site", "building", "floor", "drawing"])(

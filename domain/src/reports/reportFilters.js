@@ -10,7 +10,7 @@ import {
   PIN_STATUS_LABELS,
   PIN_STATUSES,
 } from "../vocabulary/labels.js";
-import { getDayEnd, getDayStart, isReportDate } from "./reportPeriods.js";
+import { formatMonth, getDayEnd, getDayStart, getMonth, isReportDate } from "./reportPeriods.js";
 
 export const DUE_FILTER_LABELS = {
   overdue: "Overdue",
@@ -41,6 +41,7 @@ const filtersSchema = z.object({
   discipline: makeOptional(z.enum(DISCIPLINES)),
   status: makeOptional(z.enum(PIN_STATUSES)),
   due: makeOptional(z.enum(Object.keys(DUE_FILTER_LABELS))),
+  due_month: makeOptional(z.string().refine((month) => isReportDate(`${month}-01`))),
   from: optionalDateSchema,
   to: optionalDateSchema,
   as_at: optionalDateSchema,
@@ -83,6 +84,10 @@ export function filterPinRows(rows, filters, { reportDate, timeZone, historiesBy
     (field) => (row) => row[field] === filters[field],
   );
   if (filters.due) matchers.push(createDueMatcher(filters.due, reportDate));
+  if (filters.due_month) {
+    const isInDate = createDueMatcher("in_date", reportDate);
+    matchers.push((row) => isInDate(row) && getMonth(row.next_due) === filters.due_month);
+  }
   if (filters.search) {
     matchers.push((row) => matchesSearch(filters.search, row.asset_ref, row.description));
   }
@@ -131,6 +136,7 @@ export function describeReportFilters(filters, { catalog, personName }) {
     ["Template", getName(catalog.templatesByFamily, filters.template_family_id)],
     ["Status", PIN_STATUS_LABELS[filters.status]],
     ["Due", DUE_FILTER_LABELS[filters.due]],
+    ["Due in month", filters.due_month && formatMonth(filters.due_month)],
     ["Inspected from", filters.from && formatDate(filters.from)],
     ["Inspected to", filters.to && formatDate(filters.to)],
     ["Inspector", personName],

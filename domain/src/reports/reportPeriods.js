@@ -39,6 +39,16 @@ export function getPeriodBounds({ from, to }, timeZone) {
   return { start_at: getDayStart(from, timeZone), end_at: getDayEnd(to, timeZone) };
 }
 
+/** "2027-01", from a calendar date. */
+export function getMonth(date) {
+  return date.slice(0, 7);
+}
+
+/** "Jan 2027", from "2027-01". */
+export function formatMonth(month) {
+  return formatDate(`${month}-01`).replace("1 ", "");
+}
+
 export function formatPeriod({ from, to }) {
   return `${formatDate(from)} to ${formatDate(to)}`;
 }

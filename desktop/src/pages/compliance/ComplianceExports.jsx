@@ -8,7 +8,7 @@ import { HandoverDialog, PdfOptionsDialog } from "./exportDialogs.jsx";
 import { prepareReportJob } from "./prepareReportJob.js";
 
 export default function ComplianceExports({ filters, rowCount, selectedRow }) {
-  const catalog = useCatalog();
+  const catalog = useCatalog(filters.site_id && [filters.site_id]);
   const { startExport, exportState } = useExport();
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);

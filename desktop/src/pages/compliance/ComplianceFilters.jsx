@@ -1,4 +1,10 @@
-import { DISCIPLINE_LABELS, DUE_FILTER_LABELS, PIN_STATUS_LABELS } from "@threadmark/domain";
+import {
+  DISCIPLINE_LABELS,
+  DUE_FILTER_LABELS,
+  formatMonth,
+  listForecastMonths,
+  PIN_STATUS_LABELS,
+} from "@threadmark/domain";
 import { Button } from "primereact/button";
 import { useMemo, useState } from "react";
 import DateFilter from "../../components/DateFilter.jsx";
@@ -13,7 +19,15 @@ import { useFilters } from "../../hooks/useFilters.js";
 import { useSession } from "../../hooks/useSession.js";
 import { usePinRows } from "./useComplianceReport.js";
 
-const FURTHER_FILTERS = ["template_family_id", "due", "person_id", "from", "to", "as_at"];
+const FURTHER_FILTERS = [
+  "template_family_id",
+  "due",
+  "due_month",
+  "person_id",
+  "from",
+  "to",
+  "as_at",
+];
 
 /** Its choices come from the histories, which are read only once the list is opened. */
 function InspectorFilter({ filters, onChange }) {
@@ -36,7 +50,7 @@ function InspectorFilter({ filters, onChange }) {
       label="Inspector"
       value={filters.person_id}
       options={options}
-      panelFooterTemplate={isLoading && <p className="caption list-status">Loading names…</p>}
+      isLoadingOptions={isLoading}
       onShow={() => setHasOpened(true)}
       onChange={(person_id) => onChange({ person_id })}
     />
@@ -69,7 +83,7 @@ export default function ComplianceFilters({ scopeRows }) {
 
   return (
     <search className="card filter-bar filter-bar-with-action" aria-label="Filters">
-      <LocationFilters levelCount={3} filters={filters} onChange={setFilters} />
+      <LocationFilters filters={filters} onChange={setFilters} />
       <SelectFilter
         label="Discipline"
         options={options.disciplines}
@@ -101,6 +115,15 @@ export default function ComplianceFilters({ scopeRows }) {
             allLabel="Any time"
             options={listLabelOptions(DUE_FILTER_LABELS)}
             {...bindFilter("due")}
+          />
+          <SelectFilter
+            label="Due in month"
+            allLabel="Any month"
+            options={listForecastMonths(today).map((value) => ({
+              value,
+              label: formatMonth(value),
+            }))}
+            {...bindFilter("due_month")}
           />
           <InspectorFilter filters={filters} onChange={setFilters} />
           <PeriodFilters

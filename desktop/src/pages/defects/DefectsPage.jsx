@@ -107,7 +107,7 @@ export default function DefectsPage() {
         />
       </PageHeader>
       <search className="card filter-bar" aria-label="Filters">
-        <LocationFilters levelCount={3} filters={filters} onChange={setFilters} />
+        <LocationFilters filters={filters} onChange={setFilters} />
         <SelectFilter
           label="Discipline"
           options={listLabelOptions(DISCIPLINE_LABELS)}

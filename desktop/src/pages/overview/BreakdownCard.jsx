@@ -1,4 +1,4 @@
-import { listStatusShares, summarizeGroups, SUMMARY_FIGURES } from "@threadmark/domain";
+import { listStatusShares, SUMMARY_FIGURES } from "@threadmark/domain";
 import { useState } from "react";
 import { Link } from "react-router-dom";
 import QueryResult from "../../components/QueryResult.jsx";
@@ -7,18 +7,14 @@ import ReportTable from "../../components/ReportTable.jsx";
 import { getFigureUrl } from "../../components/SummaryCards.jsx";
 import TwoLineCell from "../../components/TwoLineCell.jsx";
 import ViewTabs from "../../components/ViewTabs.jsx";
-import { readPinRows } from "../../data/readPinRows.js";
 import { useReportQuery } from "../../hooks/useReportQuery.js";
 import { STATUS_SHARE_COLORS } from "../../styles/colors.js";
+import { readBreakdown } from "./readOverview.js";
 
 const GROUPING_LABELS = { site: "Site", building: "Building", discipline: "Discipline" };
 const ALERT_FIGURES = ["defect", "overdue"];
-
-/** Summaries do not count by discipline, so this view alone reads the pins. */
-async function readDisciplineGroups(readList, { today }) {
-  const { rows } = await readPinRows(readList, {});
-  return summarizeGroups(rows, "discipline", today);
-}
+// Grouping by building reads a summary of every drawing, so a larger company starts by site.
+const MAX_SITES_SHOWN_BY_BUILDING = 10;
 
 function ShareBar({ summary }) {
   return (
@@ -53,10 +49,11 @@ function buildFigureColumn([key, { label, filters }]) {
   };
 }
 
-export default function BreakdownCard({ groups }) {
-  const [grouping, setGrouping] = useState("building");
-  const enabled = grouping === "discipline";
-  const disciplineQuery = useReportQuery("disciplineGroups", readDisciplineGroups, {}, { enabled });
+export default function BreakdownCard({ siteCount }) {
+  const [grouping, setGrouping] = useState(
+    siteCount > MAX_SITES_SHOWN_BY_BUILDING ? "site" : "building",
+  );
+  const query = useReportQuery("breakdown", readBreakdown, { grouping });
   const columns = [
     {
       header: GROUPING_LABELS[grouping],
@@ -74,10 +71,10 @@ export default function BreakdownCard({ groups }) {
     },
     ...Object.entries({ total: { label: "Pins" }, ...SUMMARY_FIGURES }).map(buildFigureColumn),
   ];
-  const renderTable = (shownGroups) => (
+  const renderTable = (groups) => (
     <ReportTable
       label="Breakdown"
-      rows={shownGroups.map(({ summary, ...group }) => ({ ...group, ...summary }))}
+      rows={groups.map(({ summary, ...group }) => ({ ...group, ...summary }))}
       columns={columns}
     />
   );
@@ -92,13 +89,9 @@ export default function BreakdownCard({ groups }) {
           onChange={setGrouping}
         />
       </div>
-      {enabled ? (
-        <QueryResult query={disciplineQuery} skeleton={<ReportSkeleton />}>
-          {renderTable}
-        </QueryResult>
-      ) : (
-        renderTable(groups[grouping])
-      )}
+      <QueryResult query={query} skeleton={<ReportSkeleton />}>
+        {renderTable}
+      </QueryResult>
     </section>
   );
 }

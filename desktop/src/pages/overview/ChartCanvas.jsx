@@ -1,16 +1,8 @@
-import { Chart } from "chart.js/auto";
+import { ArcElement, Chart, DoughnutController } from "chart.js";
 import { useEffect, useRef } from "react";
-import { COLORS } from "../../styles/colors.js";
 
-Object.assign(Chart.defaults, {
-  animation: false,
-  color: COLORS.secondaryText,
-  borderColor: COLORS.border,
-  locale: "en-GB",
-  maintainAspectRatio: false,
-});
-Chart.defaults.font.family = "Inter, sans-serif";
-Chart.defaults.plugins.legend.display = false;
+Chart.register(ArcElement, DoughnutController);
+Object.assign(Chart.defaults, { animation: false, maintainAspectRatio: false });
 
 /** Draws a Chart.js `config`. `label` states the same figures for a screen reader. */
 export default function ChartCanvas({ label, config }) {

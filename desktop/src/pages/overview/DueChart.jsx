@@ -1,35 +1,49 @@
-import { COLORS } from "../../styles/colors.js";
-import ChartCanvas from "./ChartCanvas.jsx";
+import { formatCount, formatMonth, SUMMARY_FIGURES } from "@threadmark/domain";
+import { Link } from "react-router-dom";
+import { getFigureUrl } from "../../components/SummaryCards.jsx";
 
+/** A link to its pins, unless it has none. */
+function DueBar({ label, name, count, maxCount, tone, filters }) {
+  const content = (
+    <>
+      <strong>{count.toLocaleString("en-GB")}</strong>
+      <i style={{ "--share": count / maxCount }} />
+      <span className="caption">{label}</span>
+    </>
+  );
+  if (count === 0) return <span className="due-bar due-bar-empty">{content}</span>;
+  return (
+    <Link
+      className={`due-bar tone-${tone}`}
+      aria-label={`${name}: ${formatCount(count, "pin")}`}
+      to={getFigureUrl({}, filters)}
+    >
+      {content}
+    </Link>
+  );
+}
+
+/** Drawn as links and not on a canvas, so that a keyboard and a screen reader reach each bar. */
 export default function DueChart({ overdueCount, months }) {
-  const bars = [{ label: "Overdue", count: overdueCount }, ...months];
-  const config = {
-    type: "bar",
-    data: {
-      labels: bars.map((bar) => bar.label),
-      datasets: [
-        {
-          label: "Pins",
-          data: bars.map((bar) => bar.count),
-          backgroundColor: [COLORS.danger, ...months.map(() => COLORS.primary)],
-          borderRadius: 4,
-        },
-      ],
-    },
-    options: {
-      scales: {
-        x: { grid: { display: false }, ticks: { maxRotation: 0, autoSkip: false } },
-        y: { border: { display: false }, ticks: { precision: 0, maxTicksLimit: 5 } },
-      },
-    },
-  };
+  const bars = [
+    { ...SUMMARY_FIGURES.overdue, name: "Already overdue", count: overdueCount, tone: "danger" },
+    ...months.map(({ month, count }) => ({
+      label: formatMonth(month).split(" ")[0],
+      name: `Due in ${formatMonth(month)}`,
+      count,
+      tone: "primary",
+      filters: { due_month: month },
+    })),
+  ];
+  const maxCount = Math.max(1, ...bars.map((bar) => bar.count));
   return (
     <section className="card stack">
       <h2>Next inspections due</h2>
-      <ChartCanvas
-        label={bars.map((bar) => `${bar.label} ${bar.count}`).join(", ")}
-        config={config}
-      />
+      <div className="due-chart">
+        {bars.map((bar) => (
+          <DueBar key={bar.name} {...bar} maxCount={maxCount} />
+        ))}
+      </div>
     </section>
   );
 }

@@ -11,7 +11,7 @@ import DueChart from "./DueChart.jsx";
 import { readOverview } from "./readOverview.js";
 import StatusChart from "./StatusChart.jsx";
 
-function Overview({ summary, dueMonths, groups }) {
+function Overview({ summary, dueMonths, siteCount }) {
   if (summary.total === 0) {
     return <NoPinsState />;
   }
@@ -22,7 +22,7 @@ function Overview({ summary, dueMonths, groups }) {
         <StatusChart summary={summary} />
         <DueChart overdueCount={summary.overdue} months={dueMonths} />
       </div>
-      <BreakdownCard groups={groups} />
+      <BreakdownCard siteCount={siteCount} />
     </>
   );
 }

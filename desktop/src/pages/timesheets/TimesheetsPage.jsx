@@ -14,7 +14,6 @@ import { uniq, uniqBy } from "es-toolkit";
 import { Button } from "primereact/button";
 import { useMemo, useState } from "react";
 import EmptyState from "../../components/EmptyState.jsx";
-import LocationFilters from "../../components/LocationFilters.jsx";
 import MetricCard from "../../components/MetricCard.jsx";
 import Notice from "../../components/Notice.jsx";
 import PageHeader from "../../components/PageHeader.jsx";
@@ -22,6 +21,7 @@ import PeriodFilters from "../../components/PeriodFilters.jsx";
 import QueryResult from "../../components/QueryResult.jsx";
 import ReportSkeleton from "../../components/ReportSkeleton.jsx";
 import SelectFilter, { listDistinctOptions } from "../../components/SelectFilter.jsx";
+import SiteFilter from "../../components/SiteFilter.jsx";
 import TableExportButtons from "../../components/TableExportButtons.jsx";
 import { useFilters } from "../../hooks/useFilters.js";
 import { useReportQuery } from "../../hooks/useReportQuery.js";
@@ -138,7 +138,7 @@ export default function TimesheetsPage() {
         />
       </PageHeader>
       <search className="card filter-bar" aria-label="Filters">
-        <LocationFilters levelCount={1} filters={filters} onChange={setFilters} />
+        <SiteFilter {...bindFilter("site_id")} />
         <SelectFilter
           label="Person"
           options={listDistinctOptions(

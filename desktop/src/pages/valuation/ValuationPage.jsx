@@ -4,17 +4,18 @@ import {
   formatMoney,
   formatMoneyDifference,
   formatPeriod,
+  getMonth,
   resolvePeriod,
 } from "@threadmark/domain";
 import { uniq } from "es-toolkit";
 import EmptyState from "../../components/EmptyState.jsx";
-import LocationFilters from "../../components/LocationFilters.jsx";
 import MetricCard from "../../components/MetricCard.jsx";
 import Notice from "../../components/Notice.jsx";
 import PageHeader from "../../components/PageHeader.jsx";
 import PeriodFilters from "../../components/PeriodFilters.jsx";
 import QueryResult from "../../components/QueryResult.jsx";
 import ReportSkeleton from "../../components/ReportSkeleton.jsx";
+import SiteFilter from "../../components/SiteFilter.jsx";
 import TableExportButtons from "../../components/TableExportButtons.jsx";
 import { useFilters } from "../../hooks/useFilters.js";
 import { useReportQuery } from "../../hooks/useReportQuery.js";
@@ -26,7 +27,7 @@ import { buildValuationTables } from "./valuationTables.js";
 const MAX_NAMED_ASSET_COUNT = 10;
 
 function getPreviousMonthStart(date) {
-  const getMonthStart = (dateInMonth) => `${dateInMonth.slice(0, 7)}-01`;
+  const getMonthStart = (dateInMonth) => `${getMonth(dateInMonth)}-01`;
   return getMonthStart(addCalendarDays(getMonthStart(date), -1));
 }
 
@@ -84,7 +85,7 @@ function Valuation({ sites, items, total, subtotal, rounding_difference: differe
 
 export default function ValuationPage() {
   const { timeZone, today } = useSession();
-  const { filters, setFilters } = useFilters();
+  const { filters, setFilters, bindFilter } = useFilters();
   const period = resolvePeriod(filters, { from: getPreviousMonthStart(today), to: today });
   const query = useReportQuery("valuation", readValuation, { ...period, site_id: filters.site_id });
   const rejectedItems = query.data?.rejected_items ?? [];
@@ -98,7 +99,7 @@ export default function ValuationPage() {
         />
       </PageHeader>
       <search className="card filter-bar" aria-label="Filters">
-        <LocationFilters levelCount={1} filters={filters} onChange={setFilters} />
+        <SiteFilter {...bindFilter("site_id")} />
         <PeriodFilters period={period} onChange={setFilters} />
       </search>
       {rejectedItems.length > 0 && <RejectedWorkNotice items={rejectedItems} />}
