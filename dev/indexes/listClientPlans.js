@@ -6,7 +6,10 @@ import { range } from "es-toolkit";
 const SCOPE_SIZE = 31;
 const SAMPLE_INSTANT = "2027-01-08T00:00:00.000Z";
 
-export const QUERY_DEFINITIONS = Object.values(api).filter((value) => value.collection);
+/** The definitions that run as queries. One with an `id` parameter is read as a single document. */
+export const QUERY_DEFINITIONS = Object.values(api).filter(
+  (value) => value.collection && !value.parameters?.includes("id"),
+);
 
 /** A member of each role, with many sites and drawings. */
 export const SAMPLE_MEMBERS = ROLES.map((role) => ({
@@ -26,7 +29,6 @@ export const SAMPLE_MEMBERS = ROLES.map((role) => ({
 /** Has a value for any parameter: an id that the member may read, or else an instant. */
 function createSampleParams(userId) {
   const ids = {
-    id: "record-0",
     site_id: "site-0",
     drawing_id: "drawing-0",
     pin_ids: range(api.MAX_PIN_IDS_PER_QUERY).map((index) => `pin-${index}`),
