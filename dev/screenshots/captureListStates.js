@@ -1,9 +1,10 @@
 const QUERY_URL_PATTERN = /documents:runQuery/;
 const LISTENER_URL_PATTERN = /Listen\/channel/;
+// The SDK reports a 500 as it does a dead link, so the error is an exhausted quota.
 const SERVER_ERROR_RESPONSE = {
-  status: 500,
+  status: 429,
   headers: { "Access-Control-Allow-Origin": "*" },
-  json: { error: { code: 500, status: "INTERNAL", message: "Internal error" } },
+  json: { error: { code: 429, status: "RESOURCE_EXHAUSTED", message: "Quota exceeded" } },
 };
 
 /**
