@@ -8,6 +8,7 @@ import {
   priceRateLines,
   removeRateLine,
   setRateLineQuantity,
+  stepQuantityInput,
 } from "./editableLines.js";
 import { rateLinesSchema } from "./pricedLines.js";
 import { indexRatesByCode } from "./rateSchedule.js";
@@ -69,6 +70,16 @@ describe("linked lines", () => {
     },
   );
 
+  test("a reading is rounded to the 2 places that a quantity has", () => {
+    expect(getQuantities(applyLinks([], { length: "0.125" })).seal).toBe("0.13");
+  });
+
+  test("two links to one rate add up", () => {
+    const link = { rate_code: "V1", quantity: "1.5", field_key: null };
+    const template = { fields: [], rate_links: [link, link] };
+    expect(calculateLinkedQuantities(template, {}).get("V1")).toBe("3");
+  });
+
   test("an adjusted line no longer follows its field", () => {
     const lines = setRateLineQuantity(applyLinks([], { length: "2" }), "S1", "5");
     expect(getQuantities(applyLinks(lines, { length: "9" })).seal).toBe("5");
@@ -124,6 +135,14 @@ describe("typed quantities", () => {
 
   test.each(["", "0", "100000", "1,234", "0.125", "two"])("%p is an error", (quantity) => {
     expect(getRateLinesError(buildLines(quantity))).toBe("Check the quantities.");
+  });
+
+  test.each([
+    ["1,5", 1, "2.5"],
+    ["1", -1, null],
+    ["99999", 1, null],
+  ])("stepping %p by %i gives %p", (text, step, expected) => {
+    expect(stepQuantityInput(text, step)).toBe(expected);
   });
 
   test("whatever the form accepts, the server accepts", () => {

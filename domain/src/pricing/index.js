@@ -1,5 +1,5 @@
 export * from "./editableLines.js";
-export { formatMoney, formatUnitPrice, roundMoney, sumMoney } from "./money.js";
+export { formatMoney, formatUnit, formatUnitPrice, roundMoney, sumMoney } from "./money.js";
 export * from "./pricedLines.js";
 export * from "./priceTotal.js";
 export * from "./rateSchedule.js";

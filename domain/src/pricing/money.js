@@ -19,10 +19,14 @@ export function sumMoney(amounts) {
   return roundMoney(amounts.reduce((sum, amount) => sum.plus(amount), new ExactDecimal(0)));
 }
 
+/** "each", "per hour"; empty for no unit. */
+export function formatUnit(unit) {
+  return /^(each|per .*)?$/i.test(unit) ? unit : `per ${unit}`;
+}
+
 /** "£45.50 each", "£38.00 per hour". */
 export function formatUnitPrice({ unit_price, unit }) {
-  const unitText = /^(each|per .*)?$/i.test(unit) ? unit : `per ${unit}`;
-  return `${formatMoney(unit_price)} ${unitText}`.trim();
+  return `${formatMoney(unit_price)} ${formatUnit(unit)}`.trim();
 }
 
 /** "£1,245.00". */

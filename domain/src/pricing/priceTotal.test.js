@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { formatMoney } from "./money.js";
+import { formatMoney, formatUnitPrice } from "./money.js";
 import { calculatePriceTotal } from "./priceTotal.js";
 import { rateSchema } from "./rateSchemas.js";
 
@@ -87,6 +87,15 @@ test.each([
   ["9999999999.99", "£9,999,999,999.99"],
 ])("formatMoney shows %s as %s", (amount, expected) => {
   expect(formatMoney(amount)).toBe(expected);
+});
+
+test.each([
+  ["each", "£38.00 each"],
+  ["hour", "£38.00 per hour"],
+  ["per m", "£38.00 per m"],
+  ["", "£38.00"],
+])("formatUnitPrice shows the unit %p as %s", (unit, expected) => {
+  expect(formatUnitPrice({ unit_price: "38", unit })).toBe(expected);
 });
 
 describe("rateSchema", () => {

@@ -6,6 +6,7 @@ import {
   getTaskFormValues,
   groupTasksByDueDate,
   hasFutureReminder,
+  isTaskOverdue,
   REMINDER_OPTIONS,
 } from "./index.js";
 
@@ -35,6 +36,12 @@ test("tasks are grouped by the company's calendar day", () => {
     today: ["2027-06-01T22:59:00.000Z"],
     upcoming: ["2027-06-01T23:00:00.000Z"],
   });
+});
+
+test("a done task is never overdue", () => {
+  expect(isTaskOverdue({ state: "done", due_at: "2027-05-01T10:00:00.000Z" }, CLOCK.now)).toBe(
+    false,
+  );
 });
 
 test("a new task is due at 17:00 tomorrow in the company's time zone", () => {

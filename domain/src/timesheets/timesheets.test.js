@@ -4,12 +4,15 @@ import { addCalendarDays, getCalendarDate, getInstant } from "../calendar/index.
 import {
   addMinutes,
   calculateWorkedMinutes,
+  countBreakMinutes,
   createClockOutSchema,
   createEntryFormSchema,
   formatHours,
   getEntryFormValues,
+  getEntryStartRange,
   getNewEntryFormValues,
   getWeekStart,
+  hasTimeInPeriod,
   isClockOutForgotten,
   splitEntryByDay,
   sumMinutes,
@@ -89,6 +92,21 @@ describe("splitting by day and week", () => {
     expect(totals).toEqual([105, 315]);
   });
 
+  test("a week's query reaches back to a Sunday night shift", () => {
+    const { earliest_start } = getEntryStartRange("2027-01-11", "2027-01-17", TIME_ZONE);
+
+    expect(earliest_start).toBe("2027-01-10T00:00:00.000Z");
+  });
+
+  test.each([
+    ["2027-01-11 00:00", false],
+    ["2027-01-11 00:01", true],
+  ])("a Sunday shift that ends at %s is listed in the next week: %s", (end, isListed) => {
+    const week = { startDate: "2027-01-11", endDate: "2027-01-17" };
+
+    expect(hasTimeInPeriod(buildEntry("2027-01-10 16:00", end), week, TIME_ZONE)).toBe(isListed);
+  });
+
   test("a shift that ends at midnight stays on its own day", () => {
     const rows = splitEntryByDay(buildEntry("2027-06-06 16:00", "2027-06-07 00:00"), TIME_ZONE);
 
@@ -160,6 +178,7 @@ describe("validateTimesheetEntry", () => {
     ["surrounds another", buildEntry("2027-01-08 07:00", "2027-01-08 16:00"), "shift_overlaps"],
     ["is still open from earlier", buildEntry("2027-01-08 06:00", null), "shift_overlaps"],
     ["was left open days ago", buildEntry("2027-01-05 06:00", null), null],
+    ["lasts 24 hours", buildEntry("2027-01-09 08:00", "2027-01-10 08:00"), null],
     ["lasts over 24 hours", buildEntry("2027-01-09 08:00", "2027-01-10 08:01"), "shift_too_long"],
     [
       "has more overtime than work after its break",
@@ -182,6 +201,12 @@ test.each([
   ["2027-01-09T00:00:00.000Z", true],
 ])("at %s a clock-in from 08:00 is forgotten: %s", (now, isForgotten) => {
   expect(isClockOutForgotten(buildEntry("2027-01-08 08:00", null), now)).toBe(isForgotten);
+});
+
+test("a running break adds nothing when the clock is behind its start", () => {
+  const entry = { break_min: 10, break_started_at: "2027-01-08T12:00:00.000Z" };
+
+  expect(countBreakMinutes(entry, "2027-01-08T11:55:00.000Z")).toBe(10);
 });
 
 describe("the entry form", () => {
@@ -210,6 +235,14 @@ describe("the entry form", () => {
     const values = { ...getEntryFormValues(entry, TIME_ZONE), note: "Night cover" };
 
     expect(createEntryFormSchema({ ...options, entry }).parse(values).end_at).toBe(entry.end_at);
+  });
+
+  test("giving an open entry its end also ends its break", () => {
+    const entry = buildEntry("2027-11-01 08:00", null, { break_started_at: options.now });
+
+    expect(
+      createEntryFormSchema({ ...options, entry }).parse(validValues).break_started_at,
+    ).toBeNull();
   });
 
   test("an open entry can be corrected and stay open", () => {
