@@ -1,3 +1,4 @@
+import { orderBy } from "es-toolkit";
 import { createCachedList } from "./createCachedList.js";
 import { getListKey } from "./listKeys.js";
 
@@ -105,6 +106,14 @@ export function createListCache({ api, repository, getMembership, onListChange, 
 
     isStored: async (query, params = {}) =>
       (await repository.readHeader(getKey(query, params))) !== null,
+
+    /** The params of the stored lists of `query`, most recently refreshed first. */
+    async listStoredParams(query) {
+      const headers = (await repository.listHeaders()).filter(
+        (header) => header.query_name === query.name,
+      );
+      return orderBy(headers, ["refreshed_at"], ["desc"]).map((header) => header.params);
+    },
 
     async remove(query, params = {}) {
       const entry = entries.get(getKey(query, params));
