@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { normalizeReference } from "../pins/assetReferences.js";
 import { pinDetailsSchema } from "../pins/pinSchemas.js";
 import { DISCIPLINES } from "../vocabulary/labels.js";
 
@@ -12,20 +13,28 @@ export const pinCopyOptionsSchema = z.object({
 
 // A level is written before a two-digit number ("FD-401"), or alone before one ("L04-12", "4.12").
 const LEVEL_PATTERN = /(\d+)(?=\d\d(?:\D|$))|(\d+)(?=\D+\d)/g;
+// The ground floor's level is also written as a letter ("FD-G01").
+const GROUND_LEVEL_PATTERN = /\bG(?=\d\d(?:\D|$))/;
+
+/** The match of `level` in `assetReference`, or null. */
+function findLevelMatch(assetReference, level) {
+  const numericMatch = [...assetReference.matchAll(LEVEL_PATTERN)].find(
+    ([digits]) => Number(digits) === level,
+  );
+  return numericMatch ?? (level === 0 ? GROUND_LEVEL_PATTERN.exec(assetReference) : null);
+}
 
 /** "FD-401" on level 4 becomes "FD-501" on level 5. A reference without its level is unchanged. */
 export function renumberAssetReference(assetReference, sourceLevel, targetLevel) {
-  const match = [...assetReference.matchAll(LEVEL_PATTERN)].find(
-    ([digits]) => Number(digits) === sourceLevel,
-  );
-  if (!match || targetLevel < 0) return assetReference;
-  const { 0: digits, index } = match;
+  const match = findLevelMatch(assetReference, sourceLevel);
+  if (!match || targetLevel < 0 || targetLevel === sourceLevel) return assetReference;
+  const { 0: levelText, index } = match;
   const targetDigits = String(targetLevel).padStart(
-    digits.startsWith("0") ? digits.length : 1,
+    levelText.startsWith("0") ? levelText.length : 1,
     "0",
   );
   const renumbered =
-    assetReference.slice(0, index) + targetDigits + assetReference.slice(index + digits.length);
+    assetReference.slice(0, index) + targetDigits + assetReference.slice(index + levelText.length);
   return pinDetailsSchema.shape.asset_ref.safeParse(renumbered).data ?? assetReference;
 }
 
@@ -39,7 +48,7 @@ export function listCopyablePins(pins, disciplines) {
  */
 export function planPinCopies(source, target, options) {
   const usedReferences = new Set(
-    target.pins.filter((pin) => !pin.archived).map((pin) => pin.asset_ref),
+    target.pins.filter((pin) => !pin.archived).map((pin) => normalizeReference(pin.asset_ref)),
   );
   return listCopyablePins(source.pins, options.disciplines)
     .map((pin) => ({
@@ -53,5 +62,5 @@ export function planPinCopies(source, target, options) {
       template_id: pin.template_id,
       template_family_id: pin.template_family_id,
     }))
-    .filter((copy) => !usedReferences.has(copy.asset_ref));
+    .filter((copy) => !usedReferences.has(normalizeReference(copy.asset_ref)));
 }

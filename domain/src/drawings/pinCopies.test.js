@@ -31,6 +31,10 @@ test.each([
   ["FD-401", 4, 12, "FD-1201"],
   ["FD-1201", 12, 3, "FD-301"],
   ["FD-001", 0, 2, "FD-201"],
+  ["FD-G01", 0, 2, "FD-201"],
+  ["FD-G01", 0, 0, "FD-G01"],
+  ["FD-G01", 4, 5, "FD-G01"],
+  ["AG01", 0, 2, "AG01"],
   ["L04-12", 4, 7, "L07-12"],
   ["D4.12", 4, 10, "D10.12"],
   ["FD30-401", 4, 5, "FD30-501"],
@@ -61,6 +65,10 @@ test("a reference that the target already has is left out", () => {
   ]);
 });
 
+test("a reference that the target has in another case is left out", () => {
+  expect(planReferences([buildPin("FD-401")], [buildPin("fd-501")])).toEqual([]);
+});
+
 test("archived pins and other disciplines are left out", () => {
   const pins = [
     buildPin("FD-401", { archived: true }),
@@ -68,4 +76,20 @@ test("archived pins and other disciplines are left out", () => {
   ];
 
   expect(planReferences(pins)).toEqual([]);
+});
+
+test("an archived pin on the target does not keep its reference from being copied", () => {
+  const archivedPin = buildPin("FD-501", { archived: true });
+
+  expect(planReferences([buildPin("FD-401")], [archivedPin])).toEqual(["FD-501"]);
+});
+
+test.each([
+  [true, "Flat 13"],
+  [false, ""],
+])("with copies_descriptions %s, a copy's description is %j", (copies_descriptions, expected) => {
+  const source = { pins: [buildPin("FD-401")], level: 4 };
+  const options = { ...OPTIONS, copies_descriptions };
+
+  expect(planPinCopies(source, { pins: [], level: 5 }, options)[0].description).toBe(expected);
 });

@@ -21,7 +21,8 @@ const DISCIPLINE_PREFIXES = {
 const SEQUENCE_PATTERN = /^(.*\D|)(\d{1,9})$/;
 const SORT_KEY_DIGIT_COUNT = 12;
 
-const normalizeReference = (assetReference) => assetReference.trim().toLowerCase();
+/** References that differ only in case or surrounding spaces are the same reference. */
+export const normalizeReference = (assetReference) => assetReference.trim().toLowerCase();
 
 function getFloorCode(level) {
   if (level === 0) return "G";
