@@ -5,7 +5,7 @@ const STEP_COUNT = 12;
 const FRAME_MS = 16;
 const SETTLE_MS = 1500;
 
-/** Real touch and wheel input on the plan, and measurements of where the plan and a marker are. */
+/** Real touch input on the plan, and measurements of where the plan and a marker are. */
 export async function createPlanGestures(page) {
   const session = await page.context().newCDPSession(page);
   const sendTouch = (type, touchPoints = []) =>
@@ -56,12 +56,6 @@ export async function createPlanGestures(page) {
 
     fling: ({ x, y }, distanceX) =>
       moveFingers((progress) => [{ x: x + distanceX * progress, y }], { holdMs: 0 }),
-
-    async scrollWheel({ x, y }, deltaY) {
-      await page.mouse.move(x, y);
-      await Promise.all(range(STEP_COUNT).map(() => page.mouse.wheel(0, deltaY / STEP_COUNT)));
-      await page.waitForTimeout(SETTLE_MS);
-    },
   };
 }
 

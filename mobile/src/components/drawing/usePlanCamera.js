@@ -91,7 +91,6 @@ export function usePlanCamera(frame, initialCamera) {
       .withTestId("plan-pan")
       .minDistance(TAP_SLOP)
       .averageTouches(true)
-      .enableTrackpadTwoFingerGesture(true)
       .onBegin(({ x, y }) => {
         isTouching.set(true);
         touchPoint.set({ x, y });
