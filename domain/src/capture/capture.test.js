@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { createMarkupShape, getMarkupPaths } from "./markup.js";
-import { getExifCaptureInstant, validateVideo } from "./mediaRules.js";
+import { formatMediaCount, getExifCaptureInstant, validateVideo } from "./mediaRules.js";
 
 const getPaths = (markup) => getMarkupPaths({ markup, width_px: 2000, height_px: 1000 });
 
@@ -80,4 +80,12 @@ describe("a gallery photo's capture time", () => {
       expect(getExifCaptureInstant(exif, "Europe/London")).toBeNull();
     },
   );
+});
+
+test.each([
+  [[], ""],
+  [["photo"], "1 photo"],
+  [["video", "photo", "photo"], "2 photos, 1 video"],
+])("formatMediaCount of %j is %j", (kinds, expectedText) => {
+  expect(formatMediaCount(kinds.map((kind) => ({ kind })))).toBe(expectedText);
 });

@@ -1,6 +1,8 @@
+import { countBy } from "es-toolkit";
 import { getInstant, isCalendarDate } from "../calendar/calendarDates.js";
 import { AppError } from "../errors/AppError.js";
 import { assertFileSize, CONTENT_TYPES, MAX_VIDEO_FILE_BYTES } from "../files/fileKinds.js";
+import { formatCount } from "../vocabulary/formatting.js";
 
 export const MAX_MEDIA_PER_HISTORY = 20;
 export const MAX_VIDEO_DURATION_S = 60;
@@ -32,6 +34,15 @@ export function getExifCaptureInstant(exif, timeZone) {
     ? `${date}T${time}${exif.OffsetTimeOriginal}`
     : getInstant(date, time, timeZone);
   return new Date(Date.parse(minuteStart) + seconds * 1000).toISOString();
+}
+
+/** "2 photos, 1 video"; empty when `media` is. */
+export function formatMediaCount(media) {
+  const counts = countBy(media, ({ kind }) => kind);
+  return ["photo", "video"]
+    .filter((kind) => counts[kind])
+    .map((kind) => formatCount(counts[kind], kind))
+    .join(", ");
 }
 
 /** "0:07", "1:00". */

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
-import { getScope, getTagId } from "@threadmark/domain";
+import { getScope } from "@threadmark/domain";
 import { buildFloor, buildTemplate, getInstantInDays } from "../../support/documentBuilders.js";
 import { listDocuments, readDocument, writeDocument } from "../../support/emulatorClient.js";
 import { createDrawing, createScenario } from "../../support/fixtures.js";
@@ -11,8 +11,10 @@ import {
   storePlan,
   tapPlan,
   getPlanZoom,
+  PLAN_VIEWPORT,
 } from "../../support/planActions.js";
 import { renderAppAs } from "../../support/renderApp.jsx";
+import { createTag } from "../../support/scanActions.js";
 import { pressButton, typeInto } from "../../support/screenActions.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
@@ -190,20 +192,23 @@ describe("finding a pin", () => {
 
   test("a search by tag locates its pin", async () => {
     await openDrawing({
-      prepare: ({ company }, [, pin]) =>
-        writeDocument("tags", {
-          id: getTagId(company.id, "7K4M2Q"),
-          ...getScope(pin),
-          code: "7K4M2Q",
-          kind: "qr",
-          pin_id: pin.id,
-        }),
+      prepare: (_scenario, [, pin]) => createTag(pin, "7K4M2Q"),
     });
     await pressButton("Search");
     await typeInto("Search pins", "7k4-m2q");
     await waitFor(() => expect(queryButton("Locate FD-401")).not.toBeOnTheScreen());
     await pressButton("Locate FD-402");
     expect(within(await screen.findByTestId("plan-panel")).getByText("FD-402")).toBeOnTheScreen();
+  });
+
+  test("the plan can be zoomed while a located pin's panel is open", async () => {
+    const { drawing } = await openDrawing();
+    await pressButton("Show list");
+    await pressButton("Locate FD-402");
+    await waitUntil(() => getPlanZoom(drawing) > 2);
+    await pressButton("Fit plan to screen");
+    await waitUntil(() => getPlanZoom(drawing) < 1.000001);
+    expect(screen.getByTestId("plan-panel")).toBeOnTheScreen();
   });
 
   test("Open on a search result opens its pin", async () => {
@@ -262,6 +267,15 @@ describe("finding a pin", () => {
     expect(await panel.findByText("FD-402")).toBeOnTheScreen();
     expect(screen.getByText("Alder House · 1 of 2 done")).toBeOnTheScreen();
   });
+});
+
+test("a fitted plan fits again when its viewport narrows", async () => {
+  const { drawing } = await openDrawing();
+  const layout = { ...PLAN_VIEWPORT, width: PLAN_VIEWPORT.width / 2 };
+
+  fireEvent(screen.getByTestId("plan"), "layout", { nativeEvent: { layout } });
+
+  await waitFor(() => expect(getPlanZoom(drawing)).toBeLessThan(0.5));
 });
 
 test("offline, a plan that is not on the phone says so", async () => {

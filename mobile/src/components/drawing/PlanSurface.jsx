@@ -18,6 +18,7 @@ import {
   getPoint,
   getPosition,
   isOnPlan,
+  isZoomedFurther,
   panCamera,
 } from "./planGeometry.js";
 import PlanImage from "./PlanImage.jsx";
@@ -88,6 +89,16 @@ export default function PlanSurface({
     else if (activePin) locatePin(activePin);
   });
   useEffect(() => showActivePin(), [activePin?.id]);
+
+  // A plan that fitted the viewport still fits once that is resized, as when a tablet is rotated.
+  const previousMinScale = useRef(minScale);
+  const refitPlan = useEffectEvent(() => {
+    const wasFitted = !isZoomedFurther(settledCamera, { scale: previousMinScale.current });
+    if (wasFitted && minScale !== previousMinScale.current)
+      animateCamera({ ...settledCamera, scale: minScale });
+    previousMinScale.current = minScale;
+  });
+  useEffect(() => refitPlan(), [minScale]);
 
   const handleActivate = useStableCallback((marker) => {
     if (marker.pin) return onPressPin?.(marker.pin);

@@ -12,7 +12,12 @@ export default function ReadOnlyAnswer({ field, value, tone, children }) {
       </AppText>
       {isAnswered(value) ? (
         (children ?? (
-          <AppText selectable variant="bodyStrong" tone={tone} style={styles.answer}>
+          <AppText
+            selectable
+            variant={field.type === "text" ? "body" : "bodyStrong"}
+            tone={tone}
+            style={styles.answer}
+          >
             {formatAnswer(field, value)}
           </AppText>
         ))

@@ -1,15 +1,12 @@
 import { StatusBar } from "expo-status-bar";
-import { useLayoutEffect } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
-import { Portal, ThemeProvider } from "react-native-paper";
+import { StyleSheet, View } from "react-native";
+import { ThemeProvider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FIXED_COLORS } from "../../styles/index.js";
 import { DARK_THEME } from "../../styles/themes.js";
+import ModalPortal from "../dialogs/ModalPortal.jsx";
 
-/**
- * A black surface over the whole app, for the camera and photos, whose children take the dark theme.
- * It is a portal, not a native modal, so that dialogs and the system's pickers can open above it.
- */
+/** A black surface over the whole app, for the camera and photos. Its children take the dark theme. */
 export default function FullScreenOverlay({ label, children }) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const padding = {
@@ -19,15 +16,13 @@ export default function FullScreenOverlay({ label, children }) {
     paddingRight: right,
   };
 
-  useLayoutEffect(() => Keyboard.dismiss(), []);
-
   return (
-    <Portal>
+    <ModalPortal>
       <View role="dialog" aria-modal aria-label={label} style={[styles.surface, padding]}>
         <StatusBar style="light" />
         <ThemeProvider theme={DARK_THEME}>{children}</ThemeProvider>
       </View>
-    </Portal>
+    </ModalPortal>
   );
 }
 

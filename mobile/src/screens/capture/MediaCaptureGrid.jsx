@@ -7,19 +7,24 @@ import Icon from "../../components/ui/Icon.jsx";
 import PressableArea from "../../components/ui/PressableArea.jsx";
 import { useAction } from "../../hooks/useAction.js";
 import { useMediaCapture } from "../../hooks/useMediaCapture.js";
-import { SPACING, useAppTheme } from "../../styles/index.js";
+import { RADIUS, SPACING, useAppTheme } from "../../styles/index.js";
 import CameraOverlay from "./CameraOverlay.jsx";
 import MediaTileGrid, { MediaTile, TILE_STYLE } from "./MediaTileGrid.jsx";
 import MediaViewer from "./MediaViewer.jsx";
 
-function AddTile({ label, isBusy, onPress }) {
+/** With `isFullWidth`, it is a row under the grid, and otherwise the grid's last tile. */
+function AddTile({ label, text, isFullWidth, isBusy, onPress }) {
   const { tint, accent } = useAppTheme().tones.primary;
   return (
     <PressableArea
       label={`Add to ${label}`}
       aria-busy={isBusy}
       disabled={isBusy}
-      style={[TILE_STYLE, styles.addTile, { backgroundColor: tint, borderColor: accent }]}
+      style={[
+        isFullWidth ? styles.addRow : TILE_STYLE,
+        styles.addTile,
+        { backgroundColor: tint, borderColor: accent },
+      ]}
       onPress={onPress}
     >
       {isBusy ? (
@@ -28,7 +33,7 @@ function AddTile({ label, isBusy, onPress }) {
         <Icon name="camera-plus-outline" size={28} tone="primary" />
       )}
       <AppText variant="labelStrong" tone="primary" maxFontSizeMultiplier={1.5}>
-        {isBusy ? "Adding…" : "Add"}
+        {isBusy ? "Adding…" : text}
       </AppText>
     </PressableArea>
   );
@@ -102,16 +107,34 @@ export default function MediaCaptureGrid({
     setCameraOptions({});
   }
 
+  const isLastRowFull = items.length % 2 === 0;
+  const addText = includeVideos ? "Add a photo or video" : "Add a photo";
+  const addTile = remainingCount > 0 && (
+    <AddTile
+      label={label}
+      text={isLastRowFull ? addText : "Add"}
+      isFullWidth={isLastRowFull}
+      isBusy={galleryImport.isRunning}
+      onPress={handleAddPress}
+    />
+  );
+
   return (
     <>
-      <MediaTileGrid>
-        {items.map((item, index) => (
-          <MediaTile key={item.id} media={item} index={index} onPress={() => setOpenIndex(index)} />
-        ))}
-        {remainingCount > 0 && (
-          <AddTile label={label} isBusy={galleryImport.isRunning} onPress={handleAddPress} />
-        )}
-      </MediaTileGrid>
+      {items.length > 0 && (
+        <MediaTileGrid>
+          {items.map((item, index) => (
+            <MediaTile
+              key={item.id}
+              media={item}
+              index={index}
+              onPress={() => setOpenIndex(index)}
+            />
+          ))}
+          {!isLastRowFull && addTile}
+        </MediaTileGrid>
+      )}
+      {isLastRowFull && addTile}
       {remainingCount <= 0 && (
         <AppText variant="caption" tone="secondary">
           {getErrorMessage({ code: "media_limit" })}
@@ -152,6 +175,7 @@ export default function MediaCaptureGrid({
 }
 
 const styles = StyleSheet.create({
+  addRow: { padding: SPACING.md, borderRadius: RADIUS.input },
   addTile: {
     alignItems: "center",
     justifyContent: "center",

@@ -4,7 +4,7 @@ import { useMediaCapture } from "../../hooks/useMediaCapture.js";
 import CameraOverlay from "./CameraOverlay.jsx";
 
 /**
- * One photo from the camera or the gallery. Render `overlay`, and call `openCamera` or `openGallery`.
+ * One photo from the camera or the gallery. Render `overlay`, and call `openCamera`.
  * `onPick({ uri, width_px, height_px })` gets an upright, resized JPEG in the cache directory, which
  * it must import at once. `error` is the gallery's; the camera shows its own.
  */
@@ -21,7 +21,6 @@ export function usePhotoPicker({ title, onPick }) {
 
   return {
     openCamera: () => setIsCameraOpen(true),
-    openGallery: gallery.run,
     isBusy: gallery.isRunning,
     error: gallery.error,
     overlay: isCameraOpen && (

@@ -15,8 +15,8 @@ import { useSession } from "../../hooks/useSession.js";
 import { DISCIPLINE_ICONS, OUTCOME_APPEARANCE, RADIUS, SIZES } from "../../styles/index.js";
 import MediaThumbnail from "../capture/MediaThumbnail.jsx";
 import MediaViewer from "../capture/MediaViewer.jsx";
+import PlanExcerpt from "../pins/PlanExcerpt.jsx";
 import { summarizeHistory } from "../pins/summarizeHistory.js";
-import PlanExcerpt from "./PlanExcerpt.jsx";
 
 function LastResult({ history, templates }) {
   const { timeZone } = useSession();

@@ -1,8 +1,8 @@
 import { formatCount, getErrorMessage, isStaff } from "@threadmark/domain";
 import { pick } from "es-toolkit";
+import FormButtons from "../../components/form/FormButtons.jsx";
 import ActionFooter from "../../components/ui/ActionFooter.jsx";
 import Banner from "../../components/ui/Banner.jsx";
-import Button from "../../components/ui/Button.jsx";
 import ListStateView from "../../components/ui/ListStateView.jsx";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
 import { useToast } from "../../components/ui/useToast.js";
@@ -41,30 +41,24 @@ export default function HistoryDetailScreen({ navigation, route: { params } }) {
     navigation.navigate(ROUTES.HistoryForm, { ...pinParams, draft_id: result.draft.id });
   }
 
-  const footer = (correction.canCorrect || canAddTask) && (
+  const buttons = [
+    correction.canCorrect && {
+      variant: "outline",
+      label: "Correct history",
+      loading: correction.isRunning,
+      disabled: correction.isLoading,
+      onPress: handleCorrect,
+    },
+    canAddTask && {
+      icon: "clipboard-plus-outline",
+      label: "Add task",
+      onPress: () =>
+        navigation.navigate(ROUTES.TaskForm, buildRepairTaskParams(pin, template, history.answers)),
+    },
+  ];
+  const footer = buttons.some(Boolean) && (
     <ActionFooter>
-      {correction.canCorrect && (
-        <Button
-          variant="outline"
-          icon="pencil-outline"
-          label="Correct history"
-          loading={correction.isRunning}
-          disabled={correction.isLoading}
-          onPress={handleCorrect}
-        />
-      )}
-      {canAddTask && (
-        <Button
-          icon="clipboard-plus-outline"
-          label="Add task"
-          onPress={() =>
-            navigation.navigate(
-              ROUTES.TaskForm,
-              buildRepairTaskParams(pin, template, history.answers),
-            )
-          }
-        />
-      )}
+      <FormButtons buttons={buttons} />
     </ActionFooter>
   );
 
@@ -95,6 +89,7 @@ export default function HistoryDetailScreen({ navigation, route: { params } }) {
                 history={history}
                 template={template}
                 histories={histories.rows}
+                onOpenSyncQueue={() => navigation.navigate(ROUTES.SyncQueue)}
                 onOpenHistory={(history_id) => navigation.setParams({ history_id })}
               />
               <HistorySummaryCard history={history} template={template} />

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import FormButtons from "../../components/form/FormButtons.jsx";
 import TemplateFields from "../../components/form/TemplateFields.jsx";
 import ActionFooter from "../../components/ui/ActionFooter.jsx";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
@@ -13,7 +14,6 @@ import CorrectionCard from "./CorrectionCard.jsx";
 import DraftMediaGrid, { GeneralMediaCard } from "./DraftMediaGrid.jsx";
 import DraftPrice from "./DraftPrice.jsx";
 import FormBanners from "./FormBanners.jsx";
-import FormButtons from "./FormButtons.jsx";
 import LeaveDialogs from "./LeaveDialogs.jsx";
 import OutcomeCard from "./OutcomeCard.jsx";
 import OutcomeSummary from "./OutcomeSummary.jsx";
@@ -24,8 +24,12 @@ import { useFormExit } from "./useFormExit.js";
 import { useFormSubmit } from "./useFormSubmit.js";
 import { useMediaGrids } from "./useMediaGrids.js";
 
+// With less width for its text, the header needs the room for the template's name.
+const MIN_WIDTH_FOR_TEXT_ACTION = 360;
+
 export default function HistoryForm({ context, template, initialDraft, params, onRoundFinish }) {
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const { pin, restrictionCode } = context;
   const isCorrection = Boolean(initialDraft.supersedes_id);
   const draft = useHistoryDraft(initialDraft, template);
@@ -51,6 +55,12 @@ export default function HistoryForm({ context, template, initialDraft, params, o
   );
 
   const statusText = round.progressText ?? (draft.isStored && !draft.saveError && "Draft saved");
+  const discardAction = {
+    label: "Discard",
+    icon: width / fontScale < MIN_WIDTH_FOR_TEXT_ACTION ? "trash-can-outline" : undefined,
+    tone: "danger",
+    onPress: exit.requestDiscard,
+  };
   const menuItems = [
     !isCorrection && {
       label: "Use another template",
@@ -64,7 +74,7 @@ export default function HistoryForm({ context, template, initialDraft, params, o
     <AppScreen
       title={template.name}
       subtitle={[pin.asset_ref, statusText].filter(Boolean).join(" · ")}
-      actions={[{ label: "Discard", tone: "danger", onPress: exit.requestDiscard }]}
+      actions={[discardAction]}
       menuItems={menuItems}
       banner={
         <FormBanners

@@ -2,7 +2,13 @@ import { describeValidationError } from "@threadmark/domain";
 import Banner from "../../components/ui/Banner.jsx";
 
 /** What a reader must know before relying on this history. */
-export default function HistoryNotices({ history, template, histories, onOpenHistory }) {
+export default function HistoryNotices({
+  history,
+  template,
+  histories,
+  onOpenHistory,
+  onOpenSyncQueue,
+}) {
   const successor = histories.find(
     (row) => row.supersedes_id === history.id && !row.validation_error,
   );
@@ -11,7 +17,8 @@ export default function HistoryNotices({ history, template, histories, onOpenHis
       tone: "danger",
       icon: "cloud-alert-outline",
       title: "Not sent.",
-      message: "It is kept on this phone. Sync queue, in Settings, says why.",
+      message: "It is kept on this phone.",
+      action: { label: "See why", onPress: onOpenSyncQueue },
     },
     history.sync_state === "waiting" && {
       icon: "cloud-upload-outline",

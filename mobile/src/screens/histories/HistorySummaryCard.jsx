@@ -7,7 +7,7 @@ import DetailItem from "../../components/ui/DetailItem.jsx";
 import IconTile from "../../components/ui/IconTile.jsx";
 import { useSession } from "../../hooks/useSession.js";
 import { OUTCOME_APPEARANCE, SPACING } from "../../styles/index.js";
-import FindingList from "./FindingList.jsx";
+import FindingList from "../pins/FindingList.jsx";
 
 export default function HistorySummaryCard({ history, template }) {
   const { timeZone } = useSession();
@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   titles: { flex: 1 },
   details: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
-  detail: { flexGrow: 1, flexBasis: 140 },
+  detail: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
 });

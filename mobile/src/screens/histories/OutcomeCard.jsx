@@ -11,7 +11,7 @@ import FieldCard from "../../components/form/FieldCard.jsx";
 import ControlledTextField from "../../components/inputs/ControlledTextField.jsx";
 import SegmentedControl from "../../components/ui/SegmentedControl.jsx";
 import { OUTCOME_APPEARANCE } from "../../styles/index.js";
-import FindingList from "./FindingList.jsx";
+import FindingList from "../pins/FindingList.jsx";
 
 const OUTCOME_OPTIONS = OUTCOMES.map((value) => ({
   ...OUTCOME_APPEARANCE[value],
@@ -52,6 +52,7 @@ export default function OutcomeCard({ control, template, pin, registerView }) {
         <SegmentedControl
           label="Outcome"
           options={OUTCOME_OPTIONS}
+          columnCount={2}
           value={outcome}
           onChange={field.onChange}
         />

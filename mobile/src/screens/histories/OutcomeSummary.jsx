@@ -1,4 +1,9 @@
-import { formatCount, getDraftOutcome, listMissingFields } from "@threadmark/domain";
+import {
+  formatCount,
+  formatMediaCount,
+  getDraftOutcome,
+  listMissingFields,
+} from "@threadmark/domain";
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -11,7 +16,7 @@ function summarizeDraft(template, draft) {
   const missingCount = outcome === "no_access" ? 0 : listMissingFields(template, draft).length;
   const texts = [
     missingCount > 0 && `${formatCount(missingCount, "required answer")} left`,
-    draft.media.length > 0 && `${draft.media.length} attached`,
+    formatMediaCount(draft.media),
   ];
   return { outcome, text: texts.filter(Boolean).join(" · ") };
 }
@@ -21,24 +26,23 @@ function SummaryLine({ control, template }) {
     control,
     compute: (draft) => summarizeDraft(template, draft),
   });
-  if (!outcome) return null;
   return (
     <View style={styles.row}>
       <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.text}>
-        {text || "Outcome"}
+        {text || (outcome ? "Outcome" : "Choose an outcome")}
       </AppText>
-      <OutcomeBadge outcome={outcome} />
+      {outcome && <OutcomeBadge outcome={outcome} />}
     </View>
   );
 }
 
-/** What Submit will record, since the outcome is often off screen. It gives way to the keyboard. */
+/** What is left to answer, and the outcome that Submit will record. It gives way to the keyboard. */
 export default function OutcomeSummary(props) {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return isKeyboardVisible ? null : <SummaryLine {...props} />;
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  row: { minHeight: 24, flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   text: { flex: 1 },
 });

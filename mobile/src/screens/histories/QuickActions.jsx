@@ -6,10 +6,13 @@ import {
 } from "@threadmark/domain";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 import MenuSheet from "../../components/dialogs/MenuSheet.jsx";
+import FormButtons from "../../components/form/FormButtons.jsx";
 import AppText from "../../components/ui/AppText.jsx";
+import Button from "../../components/ui/Button.jsx";
 import { useServices } from "../../hooks/useServices.js";
-import FormButtons from "./FormButtons.jsx";
+import { SPACING } from "../../styles/index.js";
 
 const NO_ACCESS_REASONS = [
   { label: "No answer", icon: "bell-off-outline" },
@@ -55,30 +58,32 @@ export default function QuickActions({
     onOtherReason();
   }
 
+  const passAllButton = {
+    label: "All checks pass",
+    variant: "outline",
+    tone: "success",
+    icon: "check-all",
+    disabled: !hasOpenChecks,
+    onPress: handlePassAll,
+  };
+  const noAccessButton = {
+    label: "No access",
+    variant: "outline",
+    tone: "neutral",
+    onPress: () => setIsSheetVisible(true),
+  };
+
   return (
     <>
-      <FormButtons
-        buttons={[
-          canPassAll && {
-            label: "All checks pass",
-            variant: "outline",
-            tone: "success",
-            icon: "check-all",
-            disabled: !hasOpenChecks,
-            onPress: handlePassAll,
-          },
-          {
-            label: "No access",
-            variant: "outline",
-            tone: "neutral",
-            onPress: () => setIsSheetVisible(true),
-          },
-        ]}
-      />
-      {isWithheld && (
-        <AppText variant="caption" tone="secondary">
-          This pin has a defect, so answer each check yourself.
-        </AppText>
+      {isWithheld ? (
+        <View style={styles.withheldRow}>
+          <AppText variant="caption" tone="secondary" style={styles.explanation}>
+            This pin has a defect, so answer each check yourself.
+          </AppText>
+          <Button {...noAccessButton} />
+        </View>
+      ) : (
+        <FormButtons buttons={[canPassAll && passAllButton, noAccessButton]} />
       )}
       <MenuSheet
         visible={isSheetVisible}
@@ -96,3 +101,8 @@ export default function QuickActions({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  withheldRow: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  explanation: { flex: 1 },
+});

@@ -1,17 +1,22 @@
-import { describeValidationError, formatCount, formatDateTime } from "@threadmark/domain";
+import {
+  describeValidationError,
+  formatCount,
+  formatDateTime,
+  listFindings,
+} from "@threadmark/domain";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../components/ui/AppText.jsx";
 import Badge from "../../components/ui/Badge.jsx";
 import Card from "../../components/ui/Card.jsx";
-import Icon from "../../components/ui/Icon.jsx";
-import OutcomeBadge from "../../components/ui/OutcomeBadge.jsx";
-import { OUTCOME_APPEARANCE, RADIUS, SPACING, useAppTheme } from "../../styles/index.js";
+import { OUTCOME_APPEARANCE, SPACING, useAppTheme } from "../../styles/index.js";
 import { getUploadState } from "../capture/getUploadState.js";
 import MediaThumbnail from "../capture/MediaThumbnail.jsx";
-import CardHeading from "./CardHeading.jsx";
+import FindingList from "./FindingList.jsx";
+import HistoryHeading from "./HistoryHeading.jsx";
 import { summarizeHistory } from "./summarizeHistory.js";
 
 const MAX_THUMBNAIL_COUNT = 2;
+const MAX_FINDING_COUNT = 3;
 
 function listBadges(history, shownMediaCount) {
   const hiddenMedia = history.media.slice(shownMediaCount);
@@ -44,39 +49,25 @@ function listBadges(history, shownMediaCount) {
   ].filter(Boolean);
 }
 
-function HistoryNumber({ number, isSuperseded }) {
-  const { tones } = useAppTheme();
-  return (
-    <View
-      style={[
-        styles.number,
-        { backgroundColor: tones[isSuperseded ? "neutral" : "primary"].solid },
-      ]}
-    >
-      {number ? (
-        <AppText variant="captionStrong" tone="onSolid" maxFontSizeMultiplier={1.3}>
-          {number}
-        </AppText>
-      ) : (
-        <Icon name="history" size={16} tone="onSolid" />
-      )}
-    </View>
-  );
-}
-
 /** `number` is null when earlier histories are missing. `showsMedia` adds the first thumbnails. */
-export default function HistoryCard({ history, number, templates, timeZone, showsMedia, onPress }) {
+export default function HistoryCard({
+  history,
+  number,
+  templates,
+  timeZone,
+  isFirst,
+  showsMedia,
+  onPress,
+}) {
+  const { colors } = useAppTheme();
+  const template = templates.find((row) => row.id === history.template_id);
   const { tone, label } = OUTCOME_APPEARANCE[history.outcome];
   const time = formatDateTime(history.effective_at, timeZone);
   const summary = summarizeHistory(history, templates);
   const shownMedia = showsMedia ? history.media.slice(0, MAX_THUMBNAIL_COUNT) : [];
   const badges = listBadges(history, shownMedia.length);
   const errorText =
-    history.validation_error &&
-    describeValidationError(
-      history.validation_error,
-      templates.find((row) => row.id === history.template_id),
-    );
+    history.validation_error && describeValidationError(history.validation_error, template);
   const accessibleParts = [
     history.template_name,
     label,
@@ -88,54 +79,52 @@ export default function HistoryCard({ history, number, templates, timeZone, show
   ];
 
   return (
-    <Card
-      tone={history.is_superseded ? "neutral" : tone}
-      accessibilityLabel={accessibleParts.filter(Boolean).join(", ")}
-      onPress={onPress}
-    >
-      <CardHeading
-        leading={<HistoryNumber number={number} isSuperseded={history.is_superseded} />}
-        title={history.template_name}
-        subtitle={[time, history.created_by_name].filter(Boolean).join("\n")}
-        badge={<OutcomeBadge outcome={history.outcome} />}
-      />
-      {Boolean(summary) && (
-        <AppText variant="label" numberOfLines={4}>
-          {summary}
-        </AppText>
-      )}
-      {Boolean(errorText) && (
-        <AppText variant="label" tone="danger">
-          {`Needs attention. ${errorText}`}
-        </AppText>
-      )}
-      {shownMedia.length > 0 && (
-        <View style={styles.thumbnails}>
-          {shownMedia.map((media) => (
-            <MediaThumbnail key={media.id} media={media} showLabels style={styles.thumbnail} />
-          ))}
-        </View>
-      )}
-      {badges.length > 0 && (
-        <View style={styles.badges}>
-          {badges.map((badge) => (
-            <Badge key={badge.label} outlined {...badge} />
-          ))}
-        </View>
-      )}
-    </Card>
+    <View>
+      {!isFirst && <View style={[styles.connector, { backgroundColor: colors.borderStrong }]} />}
+      <Card
+        tone={history.is_superseded ? "neutral" : tone}
+        accessibilityLabel={accessibleParts.filter(Boolean).join(", ")}
+        onPress={onPress}
+      >
+        <HistoryHeading history={history} number={number} timeText={time} />
+        {template && (
+          <FindingList
+            findings={listFindings(template, history.answers)}
+            maxCount={MAX_FINDING_COUNT}
+          />
+        )}
+        {Boolean(history.outcome_reason) && (
+          <AppText variant="label" numberOfLines={3}>
+            {history.outcome_reason}
+          </AppText>
+        )}
+        {Boolean(errorText) && (
+          <AppText variant="label" tone="danger">
+            {`Needs attention. ${errorText}`}
+          </AppText>
+        )}
+        {shownMedia.length > 0 && (
+          <View style={styles.thumbnails}>
+            {shownMedia.map((media) => (
+              <MediaThumbnail key={media.id} media={media} showLabels style={styles.thumbnail} />
+            ))}
+          </View>
+        )}
+        {badges.length > 0 && (
+          <View style={styles.badges}>
+            {badges.map((badge) => (
+              <Badge key={badge.label} outlined {...badge} />
+            ))}
+          </View>
+        )}
+      </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  number: {
-    minWidth: 28,
-    minHeight: 28,
-    alignItems: "center",
-    justifyContent: "center",
-    paddingHorizontal: SPACING.xs,
-    borderRadius: RADIUS.pill,
-  },
+  // Bridges the gap to the card above, in line with the numbers.
+  connector: { position: "absolute", top: -SPACING.md, left: 28, width: 2, height: SPACING.md },
   thumbnails: { flexDirection: "row", justifyContent: "space-between" },
   thumbnail: { width: "48.5%", aspectRatio: 3 / 2 },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs },

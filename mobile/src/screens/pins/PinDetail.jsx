@@ -34,7 +34,7 @@ export default function PinDetail({ pin, pinList, hierarchy }) {
   const drafts = useDrafts(pin.id);
   const templates = useList(templatesQuery);
   const tags = usePinTags({ ...scope, pin_id: pin.id });
-  const { menuItems, dialogs, restorePin } = usePinMenu({ pin, canChange });
+  const { menuItems, dialogs, restorePin, showOnPlan } = usePinMenu({ pin, canChange });
 
   const openRoute = (routeName, params) =>
     navigation.navigate(routeName, { ...scope, pin_id: pin.id, ...params });
@@ -54,6 +54,7 @@ export default function PinDetail({ pin, pinList, hierarchy }) {
       number={isComplete ? histories.rows.length - index : null}
       templates={templates.rows}
       timeZone={timeZone}
+      isFirst={index === 0}
       showsMedia={index === 0 || history.id === pin.last_history_id}
       onPress={() => openRoute(ROUTES.HistoryDetail, { history_id: history.id })}
     />
@@ -93,7 +94,9 @@ export default function PinDetail({ pin, pinList, hierarchy }) {
             />
             <PinSummaryCard
               pin={pin}
+              drawing={drawing}
               today={today}
+              onOpenPlan={showOnPlan}
               tags={tags}
               onAttachTag={canChange && !pin.archived ? () => openRoute(ROUTES.ScanTag) : null}
               onAddTask={canAddTask ? () => openRoute(ROUTES.TaskForm) : null}

@@ -9,7 +9,7 @@ import { usePinActions } from "../../hooks/usePinActions.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import PinDetailsDialog from "./PinDetailsDialog.jsx";
 
-/** Pin detail's `menuItems`, the `dialogs` that they open, and `restorePin`. */
+/** Pin detail's `menuItems`, the `dialogs` that they open, `restorePin` and `showOnPlan`. */
 export function usePinMenu({ pin, canChange }) {
   const navigation = useNavigation();
   const showToast = useToast();
@@ -37,12 +37,9 @@ export function usePinMenu({ pin, canChange }) {
     else navigation.navigate(ROUTES.DrawingViewer, params);
   }
 
+  const showOnPlan = () => openPlan({ is_moving: false });
   const menuItems = [
-    {
-      label: "Show on plan",
-      icon: "crosshairs-gps",
-      onPress: () => openPlan({ is_moving: false }),
-    },
+    { label: "Show on the plan", icon: "crosshairs-gps", onPress: showOnPlan },
     canEdit && { label: "Edit pin", icon: "pencil-outline", onPress: () => setOpenDialog("edit") },
     canEdit && {
       label: "Move pin",
@@ -87,5 +84,5 @@ export function usePinMenu({ pin, canChange }) {
     </>
   );
 
-  return { menuItems, dialogs, restorePin };
+  return { menuItems, dialogs, restorePin, showOnPlan };
 }

@@ -1,10 +1,11 @@
 import { DUE_SOON_DAYS, EMPTY_PIN_FILTER, formatCount, PIN_STATUSES } from "@threadmark/domain";
-import { xor } from "es-toolkit";
+import { countBy, xor } from "es-toolkit";
 import { View } from "react-native";
 import BottomSheet from "../../components/dialogs/BottomSheet.jsx";
 import CheckboxRow from "../../components/inputs/CheckboxRow.jsx";
 import Field from "../../components/inputs/Field.jsx";
 import SwitchRow from "../../components/inputs/SwitchRow.jsx";
+import AppText from "../../components/ui/AppText.jsx";
 import Button from "../../components/ui/Button.jsx";
 import ButtonRow from "../../components/ui/ButtonRow.jsx";
 import SegmentedControl from "../../components/ui/SegmentedControl.jsx";
@@ -21,7 +22,7 @@ const STATUS_OPTIONS = PIN_STATUSES.map((value) => ({
   label: STATUS_APPEARANCE[value].label,
 }));
 
-function CheckboxGroup({ label, options, values, onChange }) {
+function CheckboxGroup({ label, options, counts, values, onChange }) {
   return (
     <Field label={label}>
       <View>
@@ -29,6 +30,11 @@ function CheckboxGroup({ label, options, values, onChange }) {
           <CheckboxRow
             key={option.value}
             label={option.label}
+            trailing={
+              <AppText variant="label" tone="secondary">
+                {(counts[option.value] ?? 0).toLocaleString("en-GB")}
+              </AppText>
+            }
             value={values.includes(option.value)}
             onChange={() => onChange(xor(values, [option.value]))}
           />
@@ -41,6 +47,7 @@ function CheckboxGroup({ label, options, values, onChange }) {
 export default function FilterSheet({ pins, filter, matchCount, onChange, onDismiss }) {
   const disciplineOptions = listDisciplineOptions(pins);
   const archivedCount = pins.filter((pin) => pin.archived).length;
+  const countablePins = pins.filter((pin) => pin.archived === filter.archived);
   const createSetter = (field) => (value) => onChange({ ...filter, [field]: value });
 
   return (
@@ -69,6 +76,7 @@ export default function FilterSheet({ pins, filter, matchCount, onChange, onDism
       <CheckboxGroup
         label="Status"
         options={STATUS_OPTIONS}
+        counts={countBy(countablePins, (pin) => pin.status)}
         values={filter.statuses}
         onChange={createSetter("statuses")}
       />
@@ -76,6 +84,7 @@ export default function FilterSheet({ pins, filter, matchCount, onChange, onDism
         <CheckboxGroup
           label="Discipline"
           options={disciplineOptions}
+          counts={countBy(countablePins, (pin) => pin.discipline)}
           values={filter.disciplines}
           onChange={createSetter("disciplines")}
         />

@@ -1,5 +1,9 @@
 import { compareText, formatCount, isDrawingInUse } from "@threadmark/domain";
+import { countBy } from "es-toolkit";
+import { StyleSheet, View } from "react-native";
 import OptionSheet from "../../components/dialogs/OptionSheet.jsx";
+import AttentionBadges from "../../components/ui/AttentionBadges.jsx";
+import IconTile from "../../components/ui/IconTile.jsx";
 import { usePinSummaries } from "../../hooks/usePinSummaries.js";
 
 /** `{ floor, drawing }` for each drawing in use in the open drawing's building, top floor first. */
@@ -17,18 +21,33 @@ export function listBuildingDrawings({ drawing: openDrawing, drawings, floors })
 
 export default function FloorSheet({ building, rows, drawing, onSelect, onDismiss }) {
   const { getSummary } = usePinSummaries(drawing.site_id);
+  const drawingCounts = countBy(rows, (row) => row.floor.id);
 
   function buildOption(row) {
     const summary = getSummary("drawing_id", row.drawing.id);
-    const details = [
-      row.drawing.name,
-      summary?.defect > 0 && formatCount(summary.defect, "defect"),
-      summary?.overdue > 0 && `${summary.overdue} overdue`,
-    ];
+    const isOpen = row.drawing.id === drawing.id;
     return {
       value: row.drawing.id,
       label: row.floor.name,
-      description: details.filter(Boolean).join(" · "),
+      description: drawingCounts[row.floor.id] > 1 ? row.drawing.name : undefined,
+      accessibilityHint: [
+        row.drawing.name,
+        summary && `${formatCount(summary.defect, "defect")}, ${summary.overdue} overdue`,
+      ]
+        .filter(Boolean)
+        .join(", "),
+      leading: (
+        <IconTile
+          text={String(row.floor.level)}
+          tone={isOpen ? "primary" : "neutral"}
+          solid={isOpen}
+        />
+      ),
+      trailing: summary && (
+        <View style={styles.badges}>
+          <AttentionBadges summary={summary} />
+        </View>
+      ),
     };
   }
 
@@ -44,3 +63,5 @@ export default function FloorSheet({ building, rows, drawing, onSelect, onDismis
     />
   );
 }
+
+const styles = StyleSheet.create({ badges: { maxWidth: "55%", alignItems: "flex-end", gap: 2 } });

@@ -34,16 +34,15 @@ function getEmptyState({ isSearching, isFiltered, onClearFilter }) {
   };
 }
 
-function RowButton({ pin, icon, label, onPress }) {
+function ResultButton({ pin, label, ...buttonProps }) {
   return (
     <Button
       variant="text"
-      icon={icon}
       label={label}
       maxFontScale={1.2}
       accessibilityLabel={`${label} ${pin.asset_ref}`}
-      style={styles.rowButton}
-      onPress={() => onPress(pin)}
+      style={styles.resultButton}
+      {...buttonProps}
     />
   );
 }
@@ -77,21 +76,26 @@ export default function PinList({
     onLocatePin(pin);
   }
 
-  const renderRow = (pin) => (
-    <PinRow
-      pin={pin}
-      today={today}
-      onPress={() => onOpenPin(pin)}
-      action={
-        <View>
-          <RowButton pin={pin} icon="crosshairs-gps" label="Locate" onPress={handleLocate} />
-          {isSearching && (
-            <RowButton pin={pin} icon="arrow-right" label="Open" onPress={onOpenPin} />
-          )}
-        </View>
-      }
-    />
-  );
+  function renderRow(pin) {
+    const locateAction = { icon: "crosshairs-gps", onPress: () => handleLocate(pin) };
+    const action = isSearching ? (
+      <View>
+        <ResultButton pin={pin} label="Locate" {...locateAction} />
+        <ResultButton pin={pin} label="Open" icon="arrow-right" onPress={() => onOpenPin(pin)} />
+      </View>
+    ) : (
+      <IconButton tone="primary" label={`Locate ${pin.asset_ref}`} {...locateAction} />
+    );
+    return (
+      <PinRow
+        pin={pin}
+        today={today}
+        showsIcon={!isSearching}
+        action={action}
+        onPress={() => onOpenPin(pin)}
+      />
+    );
+  }
 
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.page }]}>
@@ -127,6 +131,6 @@ export default function PinList({
 const styles = StyleSheet.create({
   controls: { gap: SPACING.sm, paddingTop: SPACING.md, paddingHorizontal: SPACING.gutter },
   filters: { flexDirection: "row", alignItems: "center" },
-  rowButton: { justifyContent: "flex-start" },
+  resultButton: { justifyContent: "flex-start" },
   chips: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,40 +1,26 @@
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import FloatingAction from "../../components/ui/FloatingAction.jsx";
 import RoundButton from "../../components/ui/RoundButton.jsx";
 import { SIZES, SPACING } from "../../styles/index.js";
+import ZoomButtons from "./ZoomButtons.jsx";
 
-const ZOOM_STEP = 2;
-
-/** Everything that floats over the plan. Touches between the controls reach the plan. */
+/**
+ * Everything that floats over the plan. A `panel` replaces the `notice`, and a button is left out
+ * when its handler is. Touches between the controls reach the plan.
+ */
 export default function PlanControls({
   planRef,
   chips,
   notice,
   panel,
   isFiltered,
-  isPlacingPin,
   onDropPin,
   onSearch,
   onOpenFilters,
   onSwitchFloor,
 }) {
   const { bottom } = useSafeAreaInsets();
-  const zoomButtons = (
-    <>
-      <RoundButton
-        icon="fit-to-screen-outline"
-        label="Fit plan to screen"
-        onPress={() => planRef.current?.fitPlan()}
-      />
-      <RoundButton
-        icon="minus"
-        label="Zoom out"
-        onPress={() => planRef.current?.zoomBy(1 / ZOOM_STEP)}
-      />
-      <RoundButton icon="plus" label="Zoom in" onPress={() => planRef.current?.zoomBy(ZOOM_STEP)} />
-    </>
-  );
-
   return (
     <View style={styles.overlay}>
       <View style={styles.chips}>{chips}</View>
@@ -51,25 +37,19 @@ export default function PlanControls({
         {onSwitchFloor && (
           <RoundButton icon="layers-outline" label="Switch floor" onPress={onSwitchFloor} />
         )}
-        {isPlacingPin && zoomButtons}
       </View>
-      {panel || (
-        <>
-          <View style={styles.notice}>{notice}</View>
-          <View style={[styles.bottomRow, { marginBottom: bottom }]}>
-            {zoomButtons}
-            {onDropPin && (
-              <RoundButton
-                selected
-                icon="map-marker-plus-outline"
-                label="Drop a pin"
-                style={styles.dropButton}
-                onPress={onDropPin}
-              />
-            )}
-          </View>
-        </>
-      )}
+      <View style={styles.bottomRow}>
+        <ZoomButtons planRef={planRef} />
+        {onDropPin && (
+          <FloatingAction
+            icon="map-marker-plus-outline"
+            label="Drop a pin"
+            maxFontScale={1.5}
+            onPress={onDropPin}
+          />
+        )}
+      </View>
+      {panel || <View style={[styles.notice, { marginBottom: bottom }]}>{notice}</View>}
     </View>
   );
 }
@@ -96,12 +76,12 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: "box-none",
   },
-  notice: { paddingHorizontal: SPACING.md, pointerEvents: "box-none" },
-  dropButton: { marginLeft: "auto" },
   bottomRow: {
     flexDirection: "row",
-    gap: SPACING.sm,
+    alignItems: "flex-end",
+    justifyContent: "space-between",
     padding: SPACING.md,
     pointerEvents: "box-none",
   },
+  notice: { paddingHorizontal: SPACING.md, pointerEvents: "box-none" },
 });

@@ -1,6 +1,7 @@
 import { EMPTY_PIN_FILTER, getErrorMessage } from "@threadmark/domain";
+import { StyleSheet } from "react-native";
 import Banner from "../../components/ui/Banner.jsx";
-import { SHADOWS } from "../../styles/index.js";
+import { SHADOWS, SPACING } from "../../styles/index.js";
 
 function getNotice({
   pinList,
@@ -13,7 +14,7 @@ function getNotice({
 }) {
   if (addedPin) {
     const action = { label: "Add history", onPress: () => onAddHistory(addedPin) };
-    return { icon: "check", title: `${addedPin.asset_ref} added`, action };
+    return { tone: "success", icon: "check", title: `${addedPin.asset_ref} added`, action };
   }
   const retryAction = { label: "Retry", onPress: () => pinList.refresh() };
   if (pinList.status === "loading") return { icon: "map-marker-outline", message: "Loading pins" };
@@ -48,5 +49,7 @@ function getNotice({
 /** Confirms a new pin, or says why the plan shows no pins or not all of them. */
 export default function PlanNotice(props) {
   const notice = getNotice(props);
-  return notice && <Banner rounded tone="primary" style={SHADOWS.control} {...notice} />;
+  return notice && <Banner rounded tone="primary" style={styles.banner} {...notice} />;
 }
+
+const styles = StyleSheet.create({ banner: { marginBottom: SPACING.md, ...SHADOWS.control } });

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Button from "../../components/ui/Button.jsx";
+import FormButtons from "../../components/form/FormButtons.jsx";
 import { RADIUS, SHADOWS, SPACING, useAppTheme } from "../../styles/index.js";
 
 /** A sheet at the foot of the plan. It has no backdrop, so the plan above it stays in use. */
@@ -16,11 +16,7 @@ export default function PlanPanel({ actions, children }) {
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
-      <View style={styles.buttons}>
-        {actions.filter(Boolean).map((action) => (
-          <Button key={action.label} style={styles.button} {...action} />
-        ))}
-      </View>
+      <FormButtons buttons={actions} style={styles.buttons} />
     </View>
   );
 }
@@ -32,12 +28,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
     ...SHADOWS.floating,
   },
-  content: { gap: SPACING.sm, padding: SPACING.gutter, paddingBottom: SPACING.md },
-  buttons: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.gutter,
-  },
-  button: { flexGrow: 1, maxWidth: "100%" },
+  content: { gap: SPACING.sm, padding: SPACING.gutter, paddingBottom: 0 },
+  buttons: { paddingTop: SPACING.md, paddingHorizontal: SPACING.gutter },
 });

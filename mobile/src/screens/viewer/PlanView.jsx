@@ -108,7 +108,8 @@ export default function PlanView({
       />
       <PlanControls
         planRef={planRef}
-        chips={canFilter && <QuickFilters raised {...filterProps} style={styles.chips} />}
+        // Beside a panel, a small phone has room for the chips or the zoom buttons, not both.
+        chips={canFilter && !mode && <QuickFilters raised {...filterProps} style={styles.chips} />}
         notice={
           <PlanNotice
             pinList={pinList}
@@ -120,7 +121,6 @@ export default function PlanView({
             onChangeFilter={onChangeFilter}
           />
         }
-        isPlacingPin={isPlacingPin}
         panel={mode && renderPanel()}
         isFiltered={isFiltered}
         onDropPin={

@@ -25,7 +25,7 @@ export default function SelectedPinPanel({ pin, today, overline, onOpen, onAddHi
   return (
     <PlanPanel
       actions={[
-        { variant: onAddHistory ? "outline" : "primary", label: "Open", onPress: onOpen },
+        { variant: onAddHistory ? "outline" : undefined, label: "Open", onPress: onOpen },
         onAddHistory && { icon: "plus", label: "Add history", onPress: onAddHistory },
       ]}
     >

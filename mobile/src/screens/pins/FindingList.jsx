@@ -3,11 +3,12 @@ import AppText from "../../components/ui/AppText.jsx";
 import Icon from "../../components/ui/Icon.jsx";
 import { SPACING } from "../../styles/index.js";
 
-export default function FindingList({ findings }) {
+/** Findings past `maxCount` are counted and not listed. */
+export default function FindingList({ findings, maxCount = Infinity }) {
   if (findings.length === 0) return null;
   return (
     <View style={styles.list}>
-      {findings.map((finding, index) => (
+      {findings.slice(0, maxCount).map((finding, index) => (
         <View key={index} style={styles.row}>
           <Icon name="exclamation-thick" size={16} tone="danger" style={styles.icon} />
           <AppText variant="label" tone="danger" style={styles.text}>
@@ -15,6 +16,12 @@ export default function FindingList({ findings }) {
           </AppText>
         </View>
       ))}
+      {findings.length > maxCount && (
+        <AppText
+          variant="caption"
+          tone="secondary"
+        >{`And ${findings.length - maxCount} more`}</AppText>
+      )}
     </View>
   );
 }
