@@ -2,6 +2,8 @@ import { DISCIPLINE_LABELS, formatCount, renumberAssetReference } from "@threadm
 import { countBy, xor } from "es-toolkit";
 import CheckboxRow from "../../components/inputs/CheckboxRow.jsx";
 import SwitchRow from "../../components/inputs/SwitchRow.jsx";
+import AppText from "../../components/ui/AppText.jsx";
+import SectionHeading from "../../components/ui/SectionHeading.jsx";
 import ChoiceCard from "../shared/ChoiceCard.jsx";
 
 function describeRenumbering(pins, level) {
@@ -16,6 +18,7 @@ export default function CopyOptionsCard({ pins, level, options, disabled, onChan
   const renumberingExample = describeRenumbering(pins, level);
   return (
     <>
+      <SectionHeading title="Pins to copy" />
       <ChoiceCard>
         {Object.entries(countBy(pins, (pin) => pin.discipline)).map(([discipline, pinCount]) => (
           <CheckboxRow
@@ -28,6 +31,10 @@ export default function CopyOptionsCard({ pins, level, options, disabled, onChan
           />
         ))}
       </ChoiceCard>
+      <AppText variant="caption" tone="secondary">
+        Each copy starts as Not inspected, with no histories or tag.
+      </AppText>
+      <SectionHeading title="Options" />
       <ChoiceCard>
         {renumberingExample && (
           <SwitchRow

@@ -5,9 +5,10 @@ import { useState } from "react";
 import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
 import CheckboxRow from "../../components/inputs/CheckboxRow.jsx";
 import ActionFooter from "../../components/ui/ActionFooter.jsx";
-import AppText from "../../components/ui/AppText.jsx";
 import Button from "../../components/ui/Button.jsx";
+import IconTile from "../../components/ui/IconTile.jsx";
 import ListBody from "../../components/ui/ListBody.jsx";
+import SectionHeading from "../../components/ui/SectionHeading.jsx";
 import { useNow } from "../../hooks/useClock.js";
 import { combineLists, useList } from "../../hooks/useList.js";
 import { usePinCopying } from "../../hooks/usePinCopying.js";
@@ -73,6 +74,7 @@ export default function CopyPinsScreen({ route }) {
       <CheckboxRow
         label={target.label}
         description={describeTarget(target, copying.copiedCounts[target.id])}
+        trailing={<IconTile text={String(target.level)} size={36} />}
         value={targetIds.includes(target.id)}
         disabled={target.is_expired || copying.isRunning}
         onChange={() => setTargetIds(xor(targetIds, [target.id]))}
@@ -102,9 +104,6 @@ export default function CopyPinsScreen({ route }) {
         header={
           hasTargets && (
             <>
-              <AppText variant="label" tone="secondary">
-                Each copy starts as Not inspected, with no histories or tag.
-              </AppText>
               <CopyOptionsCard
                 pins={pins}
                 level={floor.level}
@@ -113,16 +112,19 @@ export default function CopyPinsScreen({ route }) {
                 onChange={(changes) => setOptions({ ...options, ...changes })}
               />
               {buildingTargetIds.length > 1 && (
-                <ChoiceCard>
-                  <CheckboxRow
-                    label={`Every floor of ${sections[0].title}`}
-                    value={isBuildingChosen}
-                    disabled={copying.isRunning}
-                    onChange={(isChosen) =>
-                      setTargetIds((isChosen ? union : difference)(targetIds, buildingTargetIds))
-                    }
-                  />
-                </ChoiceCard>
+                <>
+                  <SectionHeading title="Copy to" />
+                  <ChoiceCard>
+                    <CheckboxRow
+                      label={`Every floor of ${sections[0].title}`}
+                      value={isBuildingChosen}
+                      disabled={copying.isRunning}
+                      onChange={(isChosen) =>
+                        setTargetIds((isChosen ? union : difference)(targetIds, buildingTargetIds))
+                      }
+                    />
+                  </ChoiceCard>
+                </>
               )}
             </>
           )

@@ -1,4 +1,4 @@
-import { canManageSite, formatDateTime, listRevisions } from "@threadmark/domain";
+import { canManageSite, formatDateTime, isDrawingInUse, listRevisions } from "@threadmark/domain";
 import { useState } from "react";
 import ActionFooter from "../../components/ui/ActionFooter.jsx";
 import AppText from "../../components/ui/AppText.jsx";
@@ -23,15 +23,11 @@ export default function DrawingRevisionsScreen({ navigation, route }) {
   const file = useFileOpener();
   const [openPlan, setOpenPlan] = useState(null);
   const canReplace =
-    drawing &&
-    canManageSite(membership, drawing) &&
-    !isReadOnly &&
-    !drawing.archived &&
-    !drawing.has_archived_parent;
+    drawing && canManageSite(membership, drawing) && !isReadOnly && isDrawingInUse(drawing);
 
   function renderRevision(revision, index) {
     const title = `Revision ${revision.revision_number}`;
-    const subtitle = `${revision.uploaded_by_name}, ${formatDateTime(revision.uploaded_at, timeZone)}`;
+    const subtitle = `${formatDateTime(revision.uploaded_at, timeZone)} · ${revision.uploaded_by_name}`;
     const isCurrent = index === 0;
     return (
       <ListRow
@@ -39,6 +35,7 @@ export default function DrawingRevisionsScreen({ navigation, route }) {
           <IconTile
             text={String(revision.revision_number)}
             tone={isCurrent ? "primary" : "neutral"}
+            solid={isCurrent}
           />
         }
         title={title}

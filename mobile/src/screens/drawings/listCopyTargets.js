@@ -1,4 +1,9 @@
-import { compareText, hasSameAspectRatio, isDrawingExpired } from "@threadmark/domain";
+import {
+  compareText,
+  hasSameAspectRatio,
+  isDrawingExpired,
+  isDrawingInUse,
+} from "@threadmark/domain";
 import { keyBy } from "es-toolkit";
 
 /**
@@ -9,8 +14,8 @@ export function listCopyTargets({ buildings, floors, drawings, drawing: source }
   const floorsById = keyBy(floors, (floor) => floor.id);
   const targets = drawings
     .filter(
-      ({ id, archived, has_archived_parent, floor_id }) =>
-        id !== source.id && !archived && !has_archived_parent && floorsById[floor_id],
+      (drawing) =>
+        drawing.id !== source.id && isDrawingInUse(drawing) && floorsById[drawing.floor_id],
     )
     .map((drawing) => ({
       id: drawing.id,

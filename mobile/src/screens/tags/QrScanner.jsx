@@ -6,7 +6,7 @@ import TorchButton from "../../components/media/TorchButton.jsx";
 import EmptyState from "../../components/ui/EmptyState.jsx";
 import { useCameraPermission } from "../../hooks/useCameraPermission.js";
 import { useServices } from "../../hooks/useServices.js";
-import { FIXED_COLORS, SPACING } from "../../styles/index.js";
+import { FIXED_COLORS, SIZES, SPACING } from "../../styles/index.js";
 
 const SCANNER_SETTINGS = { barcodeTypes: ["qr"] };
 const RETICLE_PATH =
@@ -81,9 +81,14 @@ export default function QrScanner({
           onMountError={() => setHasMountError(true)}
         />
       )}
-      <ScrimLabel label={hint} style={styles.hint} />
-      <Reticle isBusy={isBusy} />
-      <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
+      {/* The controls are at the top, since toasts cover the bottom. */}
+      <View style={styles.controls}>
+        <ScrimLabel label={hint} style={styles.hint} />
+        <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
+      </View>
+      <View style={styles.reticleArea}>
+        <Reticle isBusy={isBusy} />
+      </View>
     </View>
   );
 }
@@ -91,14 +96,24 @@ export default function QrScanner({
 const styles = StyleSheet.create({
   scanner: {
     flex: 1,
-    alignItems: "center",
-    justifyContent: "space-between",
     gap: SPACING.md,
     padding: SPACING.lg,
     overflow: "hidden",
     backgroundColor: FIXED_COLORS.black,
   },
-  hint: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md },
+  controls: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.md,
+  },
+  reticleArea: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingBottom: SIZES.target,
+  },
+  hint: { flexShrink: 1, paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md },
   reticle: { flexShrink: 1, width: 240, height: 240 },
   notice: { flexGrow: 1, justifyContent: "center", padding: SPACING.gutter },
 });

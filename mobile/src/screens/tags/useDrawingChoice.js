@@ -1,5 +1,5 @@
 import { sitesQuery } from "@threadmark/api";
-import { compareText } from "@threadmark/domain";
+import { compareText, isDrawingInUse } from "@threadmark/domain";
 import { keyBy } from "es-toolkit";
 import { useState } from "react";
 import { useList } from "../../hooks/useList.js";
@@ -15,7 +15,7 @@ function listDrawingOptions({ buildings, floors, drawings }) {
   const buildingsById = keyBy(buildings, ({ id }) => id);
   const floorsById = keyBy(floors, ({ id }) => id);
   return drawings
-    .filter((drawing) => !drawing.archived && !drawing.has_archived_parent)
+    .filter(isDrawingInUse)
     .map((drawing) => ({
       drawing,
       building: buildingsById[drawing.building_id],

@@ -1,6 +1,6 @@
+import { MAX_LABELS_PER_JOB } from "@threadmark/domain";
 import SelectField from "../../../components/inputs/SelectField.jsx";
 import SwitchRow from "../../../components/inputs/SwitchRow.jsx";
-import { MAX_LABELS_PER_JOB } from "@threadmark/domain";
 
 export default function DrawingLabelFields({ choice, job: { options, setOption, parts } }) {
   const partOptions = parts.map((pins, index) => ({

@@ -36,9 +36,8 @@ export default function LabelPreview({ label, sheet }) {
 
 const styles = StyleSheet.create({
   label: {
-    width: "100%",
+    flex: 1,
     maxWidth: 260,
-    alignSelf: "center",
     borderWidth: 1,
     borderRadius: RADIUS.button,
     backgroundColor: FIXED_COLORS.white,

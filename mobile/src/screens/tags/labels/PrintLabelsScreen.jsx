@@ -1,22 +1,23 @@
-import { formatCount, getErrorMessage } from "@threadmark/domain";
+import { formatCount } from "@threadmark/domain";
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import SelectField from "../../../components/inputs/SelectField.jsx";
-import ActionFooter from "../../../components/ui/ActionFooter.jsx";
 import AppText from "../../../components/ui/AppText.jsx";
 import Banner from "../../../components/ui/Banner.jsx";
-import Button from "../../../components/ui/Button.jsx";
 import Card from "../../../components/ui/Card.jsx";
 import ListStateView from "../../../components/ui/ListStateView.jsx";
-import ProgressBar from "../../../components/ui/ProgressBar.jsx";
 import ScrollBody from "../../../components/ui/ScrollBody.jsx";
 import SegmentedControl from "../../../components/ui/SegmentedControl.jsx";
 import { combineLists } from "../../../hooks/useList.js";
 import { useSession } from "../../../hooks/useSession.js";
+import { SPACING } from "../../../styles/index.js";
 import AppScreen from "../../shared/AppScreen.jsx";
 import { useDrawingChoice } from "../useDrawingChoice.js";
 import DrawingLabelFields from "./DrawingLabelFields.jsx";
+import LabelJobFooter from "./LabelJobFooter.jsx";
 import LabelPreview from "./LabelPreview.jsx";
 import SheetFields from "./SheetFields.jsx";
+import SheetPreview from "./SheetPreview.jsx";
 import { useLabelJob } from "./useLabelJob.js";
 
 const EXAMPLE_CODE = "XXXXXXXXX";
@@ -32,49 +33,22 @@ const BLANK_PAGE_OPTIONS = [1, 2, 5, 10, 20].map((count) => ({
 function describeCodes({ isBlank, newCodeCount }) {
   if (isBlank)
     return "Each label gets a new code. Stick one on an asset, scan it and choose its pin.";
-  if (newCodeCount === 0)
-    return "These are reprints, so labels already in drawingScope keep working.";
+  if (newCodeCount === 0) return "These are reprints, so labels already in place keep working.";
   return `${formatCount(newCodeCount, "pin")} will get a new QR tag, which needs a connection.`;
 }
 
-function JobFooter({ job: { labelCount, pageCount, progress, output }, isReady }) {
-  const summary = (
-    <>
-      {output.error && (
-        <Banner
-          rounded
-          tone="danger"
-          icon="alert-circle-outline"
-          message={getErrorMessage(output.error)}
-        />
-      )}
-      {isReady && (
-        <AppText variant="label" tone="secondary" aria-live="polite">
-          {formatCount(labelCount, "label")} on {formatCount(pageCount, "sheet")}
-        </AppText>
-      )}
-      {output.isRunning && <ProgressBar progress={progress} label="Preparing labels" />}
-    </>
-  );
-
-  return (
-    <ActionFooter summary={summary}>
-      <Button
-        label="Share PDF"
-
-        variant="outline"
-        disabled={!isReady || output.isRunning}
-        onPress={() => output.run("share")}
-      />
-      <Button
-        label="Print"
-        icon="printer-outline"
-        disabled={!isReady}
-        loading={output.isRunning}
-        onPress={() => output.run("print")}
-      />
-    </ActionFooter>
-  );
+function getEmptyState({ drawingScope, isUnlabelledOnly }) {
+  if (!drawingScope) {
+    return {
+      icon: "floor-plan",
+      title: "Choose a drawing",
+      message: "Each of its pins gets a label.",
+    };
+  }
+  const message = isUnlabelledOnly
+    ? "Every pin here has a label. To reprint them, turn off the switch above."
+    : "Drop pins on this drawing first, or print a blank batch.";
+  return { icon: "tag-off-outline", title: "No pins to label", message };
 }
 
 /** Labels for the pin or the drawing in `route.params`, or with neither, a blank batch. */
@@ -87,15 +61,13 @@ export default function PrintLabelsScreen({ route: { params = {} } }) {
   const job = useLabelJob({ drawingScope, pinId: pin_id, isBlank });
   const list = isBlank || pin_id ? job.list : combineLists(choice.list, job.list);
   const [firstPin] = job.selectedPins;
-  const empty = drawingScope
-    ? { icon: "tag-off-outline", title: "No pins to label" }
-    : { icon: "floor-plan", title: "Choose a drawing", message: "Each of its pins gets a label." };
+  const empty = getEmptyState({ drawingScope, ...job.options });
 
   return (
     <AppScreen
       title={pin_id ? "Print a label" : "Print labels"}
       subtitle={pin_id && firstPin?.asset_ref}
-      footer={<JobFooter job={job} isReady={list.status === "ready" && job.labelCount > 0} />}
+      footer={<LabelJobFooter job={job} isReady={list.status === "ready" && job.labelCount > 0} />}
     >
       <ScrollBody>
         {!pin_id && (
@@ -131,14 +103,21 @@ export default function PrintLabelsScreen({ route: { params = {} } }) {
           empty={{ compact: true, ...empty }}
         >
           <Card>
-            <LabelPreview
-              sheet={job.sheet}
-              label={{
-                code: firstPin?.code ?? EXAMPLE_CODE,
-                asset_ref: firstPin?.asset_ref,
-                company_name: company.name,
-              }}
-            />
+            <View style={styles.previews}>
+              <LabelPreview
+                sheet={job.sheet}
+                label={{
+                  code: firstPin?.code ?? EXAMPLE_CODE,
+                  asset_ref: firstPin?.asset_ref,
+                  company_name: company.name,
+                }}
+              />
+              <SheetPreview
+                sheet={job.sheet}
+                usedCount={job.options.usedCount}
+                labelCount={job.labelCount}
+              />
+            </View>
             <AppText variant="caption" tone="secondary">
               {describeCodes({ isBlank, newCodeCount: job.newCodeCount })}
             </AppText>
@@ -149,3 +128,12 @@ export default function PrintLabelsScreen({ route: { params = {} } }) {
     </AppScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  previews: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.md,
+  },
+});
