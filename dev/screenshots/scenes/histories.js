@@ -1,3 +1,5 @@
+import { stallReads } from "../interceptReads.js";
+
 async function openFloor(phone) {
   await phone.signIn("siteAdmin");
   await phone.tapEach("Sites", "Riverside Estate", "Alder House", "Floor 4");
@@ -48,6 +50,29 @@ export default {
     await phone.capture("save for later");
     await phone.tapEach("Save for later", "Back", "Back", "Back", "Back");
     await phone.capture("carry on");
+  },
+
+  async "the end of a round"(phone) {
+    await openFloor(phone);
+    await phone.tap("Start a round");
+    await phone.tap("Start with 3 pins");
+    await phone.waitFor("No access");
+    await phone.goOffline();
+    await phone.tapEach("No access", "No answer");
+    await phone.waitFor("1 of 3 done");
+    await phone.tapEach("More options", "Skip this pin", "No access", "Locked, no key");
+    await phone.waitFor("Round finished");
+    await phone.capture("round finished");
+  },
+
+  async "a form whose template loads slowly"(phone) {
+    await openFloor(phone);
+    await stallReads(phone, "templates");
+    await phone.tapEach("General arrangement", /^FD-407/, "Add history");
+    await phone.capture("form loading");
+    await phone.goOffline();
+    await phone.waitFor("Retry");
+    await phone.capture("form not on this phone");
   },
 
   async "a full survey"(phone) {

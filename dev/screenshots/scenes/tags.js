@@ -62,14 +62,24 @@ export default {
     await phone.signIn("siteAdmin");
     await phone.tapEach("Scan tag", "Print labels");
     await phone.capture("blank labels");
-    await phone.tapEach(
-      "For a drawing",
-      "Site",
-      "Riverside Estate",
-      "Drawing",
-      "Alder House · Floor 4",
-    );
+    await phone.tap("For a drawing");
+    await phone.capture("labels with no drawing");
+    await phone.tapEach("Site", "Riverside Estate", "Drawing", "Alder House · Floor 4");
     await phone.waitFor("will get a new QR tag");
     await phone.capture("labels for a drawing");
+    await phone.tapEach("Start at", "Label 5");
+    await phone.goOffline();
+    await phone.tap("Print");
+    await phone.scrollTo("Start at");
+    await phone.capture("labels offline");
+  },
+
+  async "printing one pin's label"(phone) {
+    await phone.signIn("siteAdmin");
+    await phone.tap("Scan tag");
+    await scanCode(phone, "7K4-M2Q");
+    await phone.tapEach("More options", "Print label");
+    await phone.waitFor("These are reprints");
+    await phone.capture("label for a pin");
   },
 };

@@ -23,6 +23,8 @@ export default {
   async "uploading a drawing"(phone) {
     await openAlderHouse(phone, "companyAdmin");
     await phone.tapEach("Roof", "Upload drawing");
+    await phone.waitFor("Choose the floor plan");
+    await phone.capture("upload start");
     await chooseFile(phone, "Roof.pdf", Buffer.from("%PDF-1.7 truncated"));
     await phone.waitFor(/That file is damaged/);
     await phone.capture("upload corrupt file");
@@ -34,6 +36,9 @@ export default {
     );
     await phone.waitFor("Save drawing");
     await phone.capture("upload preview");
+    await phone.page.route(/renderDrawing/, () => {});
+    await phone.tap("Rotate");
+    await phone.capture("upload rendering");
   },
 
   async "revising a drawing"(phone) {
@@ -51,50 +56,22 @@ export default {
     await openDrawingMenuItem(phone, "Floor 4", "Copy pins to other floors");
     await phone.tap("Every floor of Alder House");
     await phone.capture("copy pins");
+    await phone.scrollTo("Birch Court");
+    await phone.capture("copy targets");
+    await phone.tap(/^Copy \d+ pins/);
+    await phone.capture("copy confirmation");
+    await phone.goOffline();
+    await phone.tap("Copy pins");
+    await phone.capture("copy offline");
   },
 
-  async "downloading a building"(phone) {
-    await openAlderHouse(phone, "operative");
-    await phone.waitFor("Download to work offline");
-    await phone.capture("download offered");
-    await phone.tap("Download");
-    await phone.waitFor("Ready to work offline");
-    await phone.capture("download ready");
-    await phone.tapEach("Back", "Back", "Back", "Settings", "Downloads and storage");
-    await phone.waitFor("Plans");
-    await phone.capture("downloads");
-  },
-
-  async "the document library"(phone) {
-    await phone.signIn("companyAdmin");
-    await phone.tap("Documents");
-    await phone.waitFor("By type");
-    await phone.capture("documents");
-    await phone.tapEach("Certificates", "Fire door installer certificate", "Keep offline");
-    await phone.waitFor(/It opens with no signal/);
-    await phone.capture("document");
-    await phone.tap("Back");
-    await phone.capture("document folder");
-    await phone.tap("Upload document");
-    await phone.capture("document upload start");
-    await chooseFile(phone, "Emergency lighting certificate.pdf", Buffer.alloc(480_000));
-    await phone.waitFor("Save document");
-    await phone.capture("document upload");
-  },
-
-  async "an image document"(phone) {
-    await phone.signIn("guest");
-    await phone.tapEach("Documents", "Guidance", "Example of a good door photo", "Open");
-    await phone.waitFor("Close");
-    await phone.capture("document image");
-  },
-
-  async "a company with no files"(phone) {
-    await phone.signIn("emptyAdmin", "Harbourside Surveys");
-    await phone.tap("Documents");
-    await phone.waitFor("No documents yet");
-    await phone.capture("no documents");
-    await phone.tapEach("Back", "Settings", "Downloads and storage");
-    await phone.capture("no downloads");
+  async "a drawing with one revision"(phone) {
+    await openAlderHouse(phone, "guest");
+    await phone.tapEach("Floor 4", "General arrangement");
+    await phone.waitFor("Show list");
+    await phone.tapEach("More options", "Revisions");
+    await phone.goOffline();
+    await phone.tap(/^Share the original file/);
+    await phone.capture("revisions for a guest offline");
   },
 };
