@@ -10,6 +10,7 @@ import { addLocalDownloads, createFakeMediaStore } from "./fakeMediaStore.js";
 import { getApiSettings } from "./getApiSettings.js";
 import { getPorts } from "./runner/backendSettings.js";
 import { createReminderStandIns } from "./standIns/createReminderStandIns.js";
+import { followBrowserFontSize } from "./standIns/followBrowserFontSize.js";
 
 const isBrowser = Platform.OS === "web";
 const host = process.env.EXPO_PUBLIC_THREADMARK_HOST || "127.0.0.1";
@@ -20,6 +21,7 @@ const settings = getApiSettings(ports, host);
 // Each set of modules throws on import on the other platform, so it is required only where it runs.
 function createBrowserServices() {
   const { createBrowserStandIns } = require("./standIns/createBrowserStandIns.js");
+  followBrowserFontSize();
   const api = createApi({ settings, persistence: browserLocalPersistence });
   return { ...createBrowserStandIns(), ...createReminderStandIns({ api }), api };
 }

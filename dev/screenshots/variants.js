@@ -1,5 +1,7 @@
+import { scaleText, setFontScale } from "./textScaling.js";
+
 const PHONE_VIEWPORT = { width: 390, height: 844 };
-const DEFAULTS = { viewport: PHONE_VIEWPORT, colorScheme: "light", textScale: 1 };
+const DEFAULTS = { viewport: PHONE_VIEWPORT, colorScheme: "light", fontScale: 1 };
 const IDLE_MS = 300;
 const IDLE_TIMEOUT_MS = 5000;
 
@@ -8,27 +10,8 @@ export const VARIANTS = {
   light: DEFAULTS,
   dark: { ...DEFAULTS, colorScheme: "dark" },
   narrow: { ...DEFAULTS, viewport: { width: 320, height: 640 } },
-  "large-text": { ...DEFAULTS, textScale: 2 },
+  "large-text": { ...DEFAULTS, fontScale: 2 },
 };
-
-/** Runs in the page. A browser has no system text size, so each text is scaled by its own style. */
-function scaleText(textScale) {
-  // Icons are characters of the Private Use Area, and keep their size.
-  const texts = [...document.querySelectorAll("[dir=auto], [dir=auto] span, input, textarea")]
-    .filter((element) => !/^\p{Private_Use}+$/u.test(element.textContent))
-    .map((element) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontSize, lineHeight };
-    });
-  const scale = (length) => (length === "normal" ? length : `${parseFloat(length) * textScale}px`);
-  // An animation overrides inline styles without changing them, so cancelling it restores the text.
-  return texts.map(({ element, fontSize, lineHeight }) =>
-    element.animate(
-      { fontSize: scale(fontSize), lineHeight: scale(lineHeight) },
-      { fill: "forwards" },
-    ),
-  );
-}
 
 /** Runs in the page. Resolves when the DOM stops changing, or after `timeoutMs` of an animation. */
 function waitForIdleDocument({ idleMs, timeoutMs }) {
@@ -52,9 +35,10 @@ function waitForIdleDocument({ idleMs, timeoutMs }) {
   });
 }
 
-export async function applyVariant(page, { viewport, colorScheme }) {
+export async function applyVariant(page, { viewport, colorScheme, fontScale }) {
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
+  await page.evaluate(setFontScale, fontScale);
 }
 
 /** Saves the page as `variant` shows it. */
@@ -63,11 +47,11 @@ export async function captureVariant(page, variant, filePath) {
   const waitForIdle = () =>
     page.evaluate(waitForIdleDocument, { idleMs: IDLE_MS, timeoutMs: IDLE_TIMEOUT_MS });
   await waitForIdle();
-  if (variant.textScale === 1) {
+  if (variant.fontScale === 1) {
     await page.screenshot({ path: filePath });
     return;
   }
-  const animations = await page.evaluateHandle(scaleText, variant.textScale);
+  const animations = await page.evaluateHandle(scaleText, variant.fontScale);
   await waitForIdle();
   await page.screenshot({ path: filePath });
   await animations.evaluate((list) => list.forEach((animation) => animation.cancel()));
