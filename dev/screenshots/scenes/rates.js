@@ -1,3 +1,5 @@
+import { captureListStates } from "../captureListStates.js";
+
 const UPDATED_SCHEDULE = [
   "Fire protection rates 2027,,,",
   "Item code,Description,UOM,Rate (£)",
@@ -7,6 +9,19 @@ const UPDATED_SCHEDULE = [
   "FS-410,Specialist glazing,each,POA",
   "GE-400,Out-of-hours uplift,item,25%",
 ].join("\r\n");
+
+const HIERARCHICAL_SCHEDULE = [
+  "Code,Description,Unit,Rate",
+  '4.7,"Seal a cable tray through a masonry wall with two layers of coated batt and intumescent mastic, including making good, labelling and photographs, complete as required:",,',
+  "4.7.1,up to 600 mm,each,96.00",
+  '4.7.2,over 600 mm,per linear metre,"12,480.00"',
+].join("\r\n");
+
+async function openRepairedDoor(phone) {
+  await phone.signIn("operative");
+  await phone.tapEach("Sites", "Riverside Estate", "Alder House", "Floor 4");
+  await phone.tapEach("General arrangement", "Show list", "Locate FD-406", "Open");
+}
 
 async function uploadFile(phone, name, text) {
   const fileChooser = phone.page.waitForEvent("filechooser");
@@ -44,24 +59,56 @@ export default {
   },
 
   async "pricing a repair"(phone) {
-    await phone.signIn("operative");
-    await phone.tapEach("Sites", "Riverside Estate", "Alder House", "Floor 4");
-    await phone.tapEach(
-      "General arrangement",
-      "Show list",
-      "Locate FD-406",
-      "Open",
-      "Door repair record",
-    );
+    await openRepairedDoor(phone);
+    await phone.tap("Door repair record");
     await phone.scrollTo("Ease and adjust");
     await phone.capture("price of a history");
     await phone.tapEach("Back", "Add history");
     await phone.tap("Add rate");
-    await phone.type("Search by code or description", "seal");
+    await phone.type("Search rates", "seal");
     await phone.capture("rate picker");
     await phone.tap("Replace intumescent and smoke seals");
     await phone.type("Quantity of FD-210", "5.1");
     await phone.scrollTo("Quantity of FD-100");
     await phone.capture("price section");
+  },
+
+  async "the schedule before it loads"(phone) {
+    await phone.signIn("companyAdmin");
+    await phone.tap("Settings");
+    await captureListStates(phone, "Schedule of rates", "schedule");
+  },
+
+  async "mistakes in a rate and a file"(phone) {
+    await phone.signIn("companyAdmin");
+    await phone.tapEach("Settings", "Schedule of rates", "Add rate", "Save");
+    await phone.capture("add rate errors");
+    await phone.tapEach("Cancel", "DA-100", "Retire this rate");
+    await phone.capture("retire rate");
+    await phone.tapEach("Cancel", "Cancel", "Upload file");
+    await uploadFile(phone, "Framework agreement 2027 schedule of rates (signed).pdf", "%PDF-1.7");
+    await phone.waitFor("Nothing was imported");
+    await phone.capture("upload unsupported file");
+  },
+
+  async "a schedule with headings"(phone) {
+    await phone.signIn("companyAdmin");
+    await phone.tapEach("Settings", "Schedule of rates", "Upload file");
+    await uploadFile(phone, "Framework rates.csv", HIERARCHICAL_SCHEDULE);
+    await phone.waitFor("2 rates found");
+    await phone.scrollTo("4.7.2");
+    await phone.capture("upload long descriptions");
+  },
+
+  async "pricing offline with no rates on the phone"(phone) {
+    await openRepairedDoor(phone);
+    await phone.waitFor("Door repair record");
+    await phone.goOffline();
+    await phone.tap("Add history");
+    await phone.scrollTo("Quantity of FD-100");
+    await phone.capture("price without rates");
+    await phone.tap("Add rate");
+    await phone.waitFor("The rates are not on this phone");
+    await phone.capture("rate picker offline");
   },
 };

@@ -33,7 +33,7 @@ export default function HistoryPriceCard({ history }) {
   const lines = price.price_total ? price.priced_lines : price.rate_lines;
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <PriceSummary lineCount={lines.length} total={price.price_total} />
       {price.priced_lines.map((line, index) => (
         <PricedLine key={index} line={line} />
@@ -56,7 +56,6 @@ export default function HistoryPriceCard({ history }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
   line: { flexDirection: "row", gap: SPACING.md, paddingTop: SPACING.md, borderTopWidth: 1 },
   titles: { flex: 1 },
 });

@@ -8,14 +8,12 @@ import {
   setRateLineQuantity,
 } from "@threadmark/domain";
 import { memo, useState } from "react";
-import { StyleSheet } from "react-native";
 import FieldError from "../../components/inputs/FieldError.jsx";
 import Banner from "../../components/ui/Banner.jsx";
 import Button from "../../components/ui/Button.jsx";
 import Card from "../../components/ui/Card.jsx";
 import { useLinkedRates } from "../../hooks/useLinkedRates.js";
 import { useHasRates } from "../../hooks/useRates.js";
-import { SPACING } from "../../styles/index.js";
 import PriceSummary from "./PriceSummary.jsx";
 import RateLineEditor from "./RateLineEditor.jsx";
 import RatePickerSheet from "./RatePickerSheet.jsx";
@@ -53,7 +51,7 @@ function PriceSection({
   const missingCodes = isLinked ? linkedRates.missingCodeKeys : [];
 
   return (
-    <Card outlined tone={showsErrors && message ? "danger" : "neutral"} style={styles.card}>
+    <Card outlined tone={showsErrors && message ? "danger" : "neutral"}>
       <PriceSummary lineCount={lines.length} total={total} />
       {showsErrors && <FieldError message={message} />}
       {missingCodes.length > 0 && (
@@ -93,5 +91,3 @@ function PriceSection({
 }
 
 export default memo(PriceSection);
-
-const styles = StyleSheet.create({ card: { gap: SPACING.md } });

@@ -60,7 +60,7 @@ function RateList({ addedCodeKeys = [], onSelect }) {
     <>
       {rates.rows.length > 0 && (
         <SearchField
-          label="Search by code or description"
+          label="Search rates"
           value={search.searchText}
           onChangeText={search.changeSearchText}
           style={styles.search}

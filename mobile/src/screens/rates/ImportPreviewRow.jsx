@@ -5,9 +5,9 @@ import RateRow from "./RateRow.jsx";
 
 function describePreviousRate(before, after) {
   const previousValues = [
+    formatUnitPrice(before),
     before.code !== after.code && before.code,
     before.description !== after.description && `"${before.description}"`,
-    formatUnitPrice(before),
   ];
   return `Was ${previousValues.filter(Boolean).join(", ")}`;
 }

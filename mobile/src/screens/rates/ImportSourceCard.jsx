@@ -7,6 +7,7 @@ import AppText from "../../components/ui/AppText.jsx";
 import Banner from "../../components/ui/Banner.jsx";
 import Button from "../../components/ui/Button.jsx";
 import Card from "../../components/ui/Card.jsx";
+import IconButton from "../../components/ui/IconButton.jsx";
 import IconTile from "../../components/ui/IconTile.jsx";
 import { SPACING } from "../../styles/index.js";
 
@@ -60,7 +61,7 @@ function ColumnFields({ columns, columnIndexes, disabled, onChange }) {
 
 /** The file, and the sheet and columns that are read from it. */
 export default function ImportSourceCard({ rateImport }) {
-  const { file, preview, columnIndexes, isBusy } = rateImport;
+  const { file, preview, columnIndexes, isBusy, picking } = rateImport;
   const [isExpanded, setIsExpanded] = useState(false);
   const showsColumns = preview && (isExpanded || !hasRequiredColumns(columnIndexes));
   const priceColumn = preview?.columns.find(({ index }) => index === columnIndexes.unit_price);
@@ -71,7 +72,7 @@ export default function ImportSourceCard({ rateImport }) {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <View style={styles.file}>
         <IconTile icon="file-table-outline" />
         <View style={styles.titles}>
@@ -81,6 +82,14 @@ export default function ImportSourceCard({ rateImport }) {
             {priceColumn && ` · Prices from ${buildColumnOption(priceColumn).label}`}
           </AppText>
         </View>
+        <IconButton
+          icon="swap-horizontal"
+          tone="primary"
+          label="Change file"
+          disabled={isBusy}
+          style={styles.change}
+          onPress={() => picking.run()}
+        />
       </View>
       {preview?.sheet_names.length > 1 && (
         <SelectField
@@ -120,7 +129,7 @@ export default function ImportSourceCard({ rateImport }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
   file: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   titles: { flex: 1 },
+  change: { marginHorizontal: -SPACING.sm },
 });

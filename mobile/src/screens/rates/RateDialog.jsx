@@ -3,15 +3,15 @@ import { RATE_FIELDS, rateSchema } from "@threadmark/domain";
 import { pick } from "es-toolkit";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
 import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
 import FormDialog from "../../components/dialogs/FormDialog.jsx";
 import ControlledTextField from "../../components/inputs/ControlledTextField.jsx";
+import FieldRow from "../../components/inputs/FieldRow.jsx";
 import Button from "../../components/ui/Button.jsx";
 import { useToast } from "../../components/ui/useToast.js";
 import { useCommand } from "../../hooks/useCommand.js";
-import { SPACING } from "../../styles/index.js";
 
+const PRICE_AND_UNIT_WIDTHS = [140, 96];
 const BLANK_RATE = { code: "", description: "", unit: "each", unit_price: "" };
 
 /** Changes or retires `rate`, or adds a rate when it is null. */
@@ -39,7 +39,7 @@ export default function RateDialog({ rate, onDismiss }) {
   return (
     <>
       <FormDialog
-        visible
+        visible={!isConfirmingRetire}
         title={rate ? "Change rate" : "Add rate"}
         message={rate && "Work that is already priced keeps its price."}
         isDirty={formState.isDirty}
@@ -57,7 +57,7 @@ export default function RateDialog({ rate, onDismiss }) {
           autoCorrect={false}
         />
         <ControlledTextField control={control} name="description" label="Description" multiline />
-        <View style={styles.row}>
+        <FieldRow minWidths={PRICE_AND_UNIT_WIDTHS}>
           <ControlledTextField
             control={control}
             name="unit_price"
@@ -65,16 +65,9 @@ export default function RateDialog({ rate, onDismiss }) {
             prefix="£"
             help="Before VAT"
             keyboardType="decimal-pad"
-            style={styles.price}
           />
-          <ControlledTextField
-            control={control}
-            name="unit"
-            label="Unit"
-            autoCapitalize="none"
-            style={styles.unit}
-          />
-        </View>
+          <ControlledTextField control={control} name="unit" label="Unit" autoCapitalize="none" />
+        </FieldRow>
         {rate && (
           <Button
             variant="text"
@@ -99,9 +92,3 @@ export default function RateDialog({ rate, onDismiss }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
-  price: { flexGrow: 3, flexBasis: 140 },
-  unit: { flexGrow: 2, flexBasis: 96 },
-});

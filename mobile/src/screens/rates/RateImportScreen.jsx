@@ -12,6 +12,13 @@ import ImportSourceCard from "./ImportSourceCard.jsx";
 import ImportStatus from "./ImportStatus.jsx";
 import ImportSummary, { listPreviewGroups } from "./ImportSummary.jsx";
 
+const START_STATE = {
+  icon: "file-table-outline",
+  title: "Upload your schedule",
+  message:
+    "A CSV or XLSX file of up to 10 MB, with a code, a description and a price for each rate. You check the changes first.",
+};
+
 function describeImport({ added_count, changed_count, retired_count }) {
   const counts = { added: added_count, changed: changed_count, retired: retired_count };
   return Object.entries(counts)
@@ -48,14 +55,6 @@ export default function RateImportScreen({ navigation }) {
   return (
     <AppScreen
       title="Upload rates"
-      actions={[
-        file && {
-          icon: "file-replace-outline",
-          label: "Change file",
-          disabled: rateImport.isBusy,
-          onPress: () => picking.run(),
-        },
-      ]}
       banner={picking.error && <Banner tone="danger" message={getErrorMessage(picking.error)} />}
       footer={
         isReady && (
@@ -75,20 +74,32 @@ export default function RateImportScreen({ navigation }) {
         rows={rows}
         getRowKey={(_, index) => `${group}${index}`}
         renderRow={(row) => <ImportPreviewRow row={row} />}
+        empty={
+          !file && {
+            ...START_STATE,
+            action: {
+              icon: "file-search-outline",
+              label: "Choose file",
+              onPress: () => picking.run(),
+            },
+          }
+        }
         header={
-          <>
-            {file && <ImportSourceCard rateImport={rateImport} />}
-            <ImportStatus rateImport={rateImport} />
-            {isReady && (
-              <ImportSummary
-                preview={preview}
-                group={group}
-                retiresMissing={retiresMissing}
-                onGroupChange={setChosenGroup}
-                onRetiresMissingChange={(isOn) => setRetiringPreview(isOn ? preview : null)}
-              />
-            )}
-          </>
+          file && (
+            <>
+              <ImportSourceCard rateImport={rateImport} />
+              <ImportStatus rateImport={rateImport} />
+              {isReady && (
+                <ImportSummary
+                  preview={preview}
+                  group={group}
+                  retiresMissing={retiresMissing}
+                  onGroupChange={setChosenGroup}
+                  onRetiresMissingChange={(isOn) => setRetiringPreview(isOn ? preview : null)}
+                />
+              )}
+            </>
+          )
         }
         footer={
           count > rows.length && (

@@ -1,4 +1,4 @@
-import { formatMoney } from "@threadmark/domain";
+import { formatMoney, formatUnit } from "@threadmark/domain";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../components/ui/AppText.jsx";
 import Card from "../../components/ui/Card.jsx";
@@ -9,23 +9,19 @@ export default function RateRow({ rate, note, onPress }) {
   return (
     <Card style={styles.card} onPress={onPress}>
       <View style={styles.row}>
-        <View style={styles.titles}>
-          <AppText variant="captionStrong" tone="primary">
-            {rate.code}
+        <AppText variant="captionStrong" tone="primary" style={styles.code}>
+          {rate.code}
+        </AppText>
+        <AppText variant="bodyStrong">{formatMoney(rate.unit_price)}</AppText>
+        {Boolean(rate.unit) && (
+          <AppText variant="caption" tone="secondary" style={styles.unit}>
+            {formatUnit(rate.unit)}
           </AppText>
-          <AppText numberOfLines={3}>{rate.description}</AppText>
-        </View>
-        <View style={styles.price}>
-          <AppText variant="bodyStrong">{formatMoney(rate.unit_price)}</AppText>
-          {Boolean(rate.unit) && (
-            <AppText variant="caption" tone="secondary">
-              {rate.unit}
-            </AppText>
-          )}
-        </View>
+        )}
       </View>
+      <AppText numberOfLines={3}>{rate.description}</AppText>
       {Boolean(note) && (
-        <AppText variant="caption" tone="warning">
+        <AppText variant="caption" tone="warning" numberOfLines={3}>
           {note}
         </AppText>
       )}
@@ -35,7 +31,7 @@ export default function RateRow({ rate, note, onPress }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
-  row: { flexDirection: "row", gap: SPACING.md },
-  titles: { flex: 1, gap: 2 },
-  price: { maxWidth: "50%", alignItems: "flex-end" },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACING.xs },
+  code: { flexGrow: 1, flexShrink: 1, marginRight: SPACING.sm },
+  unit: { flexShrink: 1 },
 });

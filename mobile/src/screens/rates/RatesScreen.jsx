@@ -55,7 +55,7 @@ export default function RatesScreen({ navigation }) {
         header={
           hasRates && (
             <SearchField
-              label="Search by code or description"
+              label="Search rates"
               value={search.searchText}
               onChangeText={search.changeSearchText}
             />
