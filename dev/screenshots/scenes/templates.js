@@ -1,3 +1,5 @@
+import { captureListStates } from "../captureListStates.js";
+
 export default {
   async "editing a priced template"(phone) {
     await phone.signIn("companyAdmin");
@@ -39,5 +41,37 @@ export default {
     await phone.type("Choices", "Georgian wired\nClear, marked\nUnmarked");
     await phone.tapEach("Always", "Only when", "Yes");
     await phone.capture("conditional field");
+  },
+
+  async "the list before it loads"(phone) {
+    await phone.signIn("companyAdmin");
+    await phone.tap("Settings");
+    await captureListStates(phone, "Templates", "templates");
+  },
+
+  async "a starter, left unpublished"(phone) {
+    await phone.signIn("emptyAdmin", "Harbourside Surveys");
+    await phone.tapEach("Settings", "Templates");
+    await phone.tapEach("New template", "Full door survey");
+    await phone.type("Name", "Full door survey for the Harbourside and Eastern Docks framework");
+    await phone.capture("editor details");
+    await phone.tap("Pricing");
+    await phone.capture("no rate links");
+    await phone.tap("Preview");
+    await phone.capture("preview");
+    await phone.tapEach("Back", "Back");
+    await phone.waitFor("Unpublished");
+    await phone.capture("unpublished template");
+  },
+
+  async "archiving a template"(phone) {
+    await phone.signIn("companyAdmin");
+    await phone.tapEach("Settings", "Templates", "Full door survey", "More options", "Archive");
+    await phone.capture("archive");
+    await phone.tap("Archive");
+    await phone.waitFor("Restore template");
+    await phone.capture("archived template");
+    await phone.tap("Restore template");
+    await phone.waitFor("Edit template");
   },
 };

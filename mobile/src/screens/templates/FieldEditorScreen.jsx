@@ -1,6 +1,7 @@
 import { FIELD_TYPE_LABELS, formatCount } from "@threadmark/domain";
 import { useState } from "react";
 import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
+import FieldError from "../../components/inputs/FieldError.jsx";
 import SelectField from "../../components/inputs/SelectField.jsx";
 import ActionFooter from "../../components/ui/ActionFooter.jsx";
 import Button from "../../components/ui/Button.jsx";
@@ -60,7 +61,9 @@ export default function FieldEditorScreen({ navigation, route }) {
       subtitle={content.name}
       actions={[{ label: "Remove", tone: "danger", onPress: () => setIsConfirmingRemove(true) }]}
       footer={
-        <ActionFooter>
+        <ActionFooter
+          summary={showsErrors && <FieldError message={messages.get(`fields.${index}`)} />}
+        >
           <Button label="Done" onPress={handleDone} />
         </ActionFooter>
       }

@@ -34,6 +34,7 @@ export default function FieldRow({ field, message, isReordering, onPress, onMove
       title={title}
       subtitle={describeField(field)}
       action={isReordering && moveButtons}
+      showChevron={!isReordering}
       onPress={isReordering ? undefined : onPress}
     >
       <FieldError message={message} />

@@ -1,9 +1,8 @@
-import { StyleSheet } from "react-native";
 import ControlledTextField from "../../components/inputs/ControlledTextField.jsx";
+import FieldRow from "../../components/inputs/FieldRow.jsx";
 import SwitchRow from "../../components/inputs/SwitchRow.jsx";
 import AppText from "../../components/ui/AppText.jsx";
 import Card from "../../components/ui/Card.jsx";
-import { SPACING } from "../../styles/index.js";
 import ConditionCard from "./ConditionCard.jsx";
 import { useAutosavedForm } from "./useAutosavedForm.js";
 
@@ -15,7 +14,7 @@ export default function FieldSettings({ field, earlierFields, getMessage, onChan
 
   return (
     <>
-      <Card style={styles.card}>
+      <Card>
         <ControlledTextField
           {...getInputProps("label")}
           label="Label"
@@ -45,10 +44,12 @@ export default function FieldSettings({ field, earlierFields, getMessage, onChan
         )}
       </Card>
       {field.type === "number" && (
-        <Card style={styles.card}>
+        <Card>
           <ControlledTextField {...getInputProps("unit")} label="Unit" autoCapitalize="none" />
-          <ControlledTextField {...getInputProps("min")} label="Lower limit" {...limitProps} />
-          <ControlledTextField {...getInputProps("max")} label="Upper limit" {...limitProps} />
+          <FieldRow>
+            <ControlledTextField {...getInputProps("min")} label="Lower limit" {...limitProps} />
+            <ControlledTextField {...getInputProps("max")} label="Upper limit" {...limitProps} />
+          </FieldRow>
           <AppText variant="caption" tone="secondary">
             A reading outside the limits is accepted and flagged, and suggests Fail.
           </AppText>
@@ -63,5 +64,3 @@ export default function FieldSettings({ field, earlierFields, getMessage, onChan
     </>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: SPACING.md } });

@@ -23,7 +23,7 @@ export default function NewTemplateScreen({ navigation }) {
   }
 
   return (
-    <AppScreen title="New template" subtitle="Begin with a starter, or from nothing">
+    <AppScreen title="New template">
       <ListBody
         sections={groupByDiscipline(STARTER_TEMPLATES, searchText)}
         getRowKey={(starter) => starter.name}

@@ -3,9 +3,9 @@ import { useState } from "react";
 import FieldError from "../../components/inputs/FieldError.jsx";
 import AppText from "../../components/ui/AppText.jsx";
 import Button from "../../components/ui/Button.jsx";
+import EmptyState from "../../components/ui/EmptyState.jsx";
 import IconButton from "../../components/ui/IconButton.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
-import SectionHeading from "../../components/ui/SectionHeading.jsx";
 import { useToast } from "../../components/ui/useToast.js";
 import { useLinkedRates } from "../../hooks/useLinkedRates.js";
 import { useHasRates } from "../../hooks/useRates.js";
@@ -14,6 +14,9 @@ import RateLinkDialog from "./RateLinkDialog.jsx";
 import { setRateLink } from "./templateDraft.js";
 import { describeLinkQuantity } from "./templateText.js";
 
+const LINK_HELP = "A linked rate is added to each history by itself. The operative can adjust it.";
+const NO_SCHEDULE_HELP =
+  "Once you have a schedule of rates, link rates here to price each history.";
 const MISSING_RATE_MESSAGE = "This code is not in the schedule of rates, so it adds nothing.";
 
 export default function RateLinksSection({ content, getMessage, onEdit }) {
@@ -66,12 +69,18 @@ export default function RateLinksSection({ content, getMessage, onEdit }) {
 
   return (
     <>
-      <SectionHeading title="Automatic pricing" />
-      <AppText tone="secondary">
-        {hasRates
-          ? "A linked rate is added to each history by itself. The operative can adjust it."
-          : "Once you have a schedule of rates, link rates here to price each history."}
-      </AppText>
+      {links.length === 0 ? (
+        <EmptyState
+          compact
+          icon="currency-gbp"
+          title="No linked rates"
+          message={hasRates ? LINK_HELP : NO_SCHEDULE_HELP}
+        />
+      ) : (
+        <AppText variant="caption" tone="secondary">
+          {LINK_HELP}
+        </AppText>
+      )}
       {links.map(renderLink)}
       {hasRates && links.length < TEMPLATE_LIMITS.rate_link_count && (
         <Button

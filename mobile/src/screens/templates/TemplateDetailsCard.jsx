@@ -1,12 +1,11 @@
 import { DISCIPLINE_LABELS } from "@threadmark/domain";
 import { omit } from "es-toolkit";
-import { StyleSheet } from "react-native";
 import ControlledTextField from "../../components/inputs/ControlledTextField.jsx";
 import SelectField from "../../components/inputs/SelectField.jsx";
 import SwitchRow from "../../components/inputs/SwitchRow.jsx";
 import Card from "../../components/ui/Card.jsx";
-import FilterChips from "../../components/ui/FilterChips.jsx";
-import { DISCIPLINE_ICONS, SPACING } from "../../styles/index.js";
+import SegmentedControl from "../../components/ui/SegmentedControl.jsx";
+import { DISCIPLINE_ICONS } from "../../styles/index.js";
 import { FREQUENCY_OPTIONS } from "./templateText.js";
 import { useAutosavedForm } from "./useAutosavedForm.js";
 
@@ -23,7 +22,7 @@ export default function TemplateDetailsCard({ content, getMessage, onEdit }) {
   );
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <ControlledTextField control={control} name="name" label="Name" error={getMessage("name")} />
       <SelectField
         label="Discipline"
@@ -40,10 +39,10 @@ export default function TemplateDetailsCard({ content, getMessage, onEdit }) {
         keyboardType="number-pad"
         error={getMessage("frequency_days")}
       />
-      <FilterChips
+      <SegmentedControl
+        label="Usual frequencies"
         options={FREQUENCY_OPTIONS}
         value={Number(content.frequency_days)}
-        style={styles.frequencies}
         onChange={(dayCount) => setValue("frequency_days", String(dayCount))}
       />
       <ControlledTextField
@@ -63,8 +62,3 @@ export default function TemplateDetailsCard({ content, getMessage, onEdit }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
-  frequencies: { marginTop: -SPACING.sm },
-});

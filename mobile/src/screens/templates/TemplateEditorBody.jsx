@@ -1,21 +1,8 @@
-import { StyleSheet } from "react-native";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
-import SegmentedControl from "../../components/ui/SegmentedControl.jsx";
-import { SPACING } from "../../styles/index.js";
+import EditorTabs from "./EditorTabs.jsx";
 import FieldList from "./FieldList.jsx";
 import RateLinksSection from "./RateLinksSection.jsx";
 import TemplateDetailsCard from "./TemplateDetailsCard.jsx";
-
-const TAB_OPTIONS = [
-  { value: "details", label: "Details" },
-  { value: "fields", label: "Fields" },
-  { value: "rate_links", label: "Pricing" },
-];
-
-/** The tab that holds the input at `path`, a key of `parseContent`'s messages. */
-export function getTabForPath(path) {
-  return TAB_OPTIONS.find(({ value }) => path.startsWith(value))?.value ?? "details";
-}
 
 /** `showsAllErrors` adds the errors of what has only not been filled in yet. */
 export default function TemplateEditorBody({
@@ -32,13 +19,7 @@ export default function TemplateEditorBody({
 
   return (
     <>
-      <SegmentedControl
-        label="Part of the template"
-        options={TAB_OPTIONS}
-        value={tab}
-        style={styles.tabs}
-        onChange={onTabChange}
-      />
+      <EditorTabs tab={tab} onChange={onTabChange} />
       {tab === "fields" ? (
         <FieldList
           fields={content.fields}
@@ -55,7 +36,3 @@ export default function TemplateEditorBody({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-});

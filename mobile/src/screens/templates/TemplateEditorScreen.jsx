@@ -9,10 +9,11 @@ import { useCanManageCompany } from "../../hooks/useCanManageCompany.js";
 import { useTemplateDrafts } from "../../hooks/useTemplateDrafts.js";
 import { useTemplateVersions } from "../../hooks/useTemplateVersions.js";
 import AppScreen from "../shared/AppScreen.jsx";
+import { getTabForPath } from "./EditorTabs.jsx";
 import PublishDialog from "./PublishDialog.jsx";
 import { TEMPLATE_ROUTES } from "./routeNames.js";
 import { describeFirstError, parseContent } from "./templateDraft.js";
-import TemplateEditorBody, { getTabForPath } from "./TemplateEditorBody.jsx";
+import TemplateEditorBody from "./TemplateEditorBody.jsx";
 
 function TemplateEditor({ navigation, draft, onEdit, onClose }) {
   const { id: draft_id, template_family_id, content } = draft;
@@ -52,7 +53,7 @@ function TemplateEditor({ navigation, draft, onEdit, onClose }) {
 
   return (
     <AppScreen
-      title={template_family_id ? "Edit template" : "New template"}
+      title={content.name.trim() || "Untitled template"}
       subtitle={draft.is_edited ? "Saved, not published" : "No changes yet"}
       actions={[
         draft.is_edited && {

@@ -14,7 +14,7 @@ export default function TemplateSummaryCard({ template, versions, onVersionChang
     `${published_by_name}, ${formatDateTime(published_at, timeZone)}`;
 
   return (
-    <Card style={styles.card}>
+    <Card>
       {versions.length > 1 && (
         <SelectField
           label="Version"
@@ -28,7 +28,11 @@ export default function TemplateSummaryCard({ template, versions, onVersionChang
         />
       )}
       <View style={styles.details}>
-        <DetailItem label="Discipline" value={DISCIPLINE_LABELS[template.discipline]} />
+        <DetailItem
+          label="Discipline"
+          value={DISCIPLINE_LABELS[template.discipline]}
+          style={styles.detail}
+        />
         <DetailItem label="Frequency" value={formatFrequency(template.frequency_days)} />
       </View>
       <DetailItem label="Published by" value={describePublication(template)} />
@@ -51,6 +55,6 @@ export default function TemplateSummaryCard({ template, versions, onVersionChang
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
   details: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.md, columnGap: SPACING.xxl },
+  detail: { flexShrink: 1 },
 });

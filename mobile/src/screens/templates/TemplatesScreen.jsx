@@ -2,7 +2,6 @@ import { templatesQuery } from "@threadmark/api";
 import { matchesSearch } from "@threadmark/domain";
 import { partition } from "es-toolkit";
 import { useState } from "react";
-import Badge from "../../components/ui/Badge.jsx";
 import FilterChips from "../../components/ui/FilterChips.jsx";
 import FloatingAction from "../../components/ui/FloatingAction.jsx";
 import ListBody from "../../components/ui/ListBody.jsx";
@@ -41,9 +40,10 @@ function TemplateRow({ template, onPress }) {
         `Version ${template.version}`,
         formatFieldCount(template),
         formatFrequency(template.frequency_days),
-      ].join(" · ")}
-      showChevron
-      trailing={template.rate_links.length > 0 && <Badge tone="success" label="Priced" />}
+        template.rate_links.length > 0 && "Priced",
+      ]
+        .filter(Boolean)
+        .join(" · ")}
       onPress={onPress}
     />
   );

@@ -18,7 +18,7 @@ export const FIELD_TYPE_APPEARANCE = {
   date: { icon: "calendar-outline", description: "A day from the calendar" },
   photo: { icon: "camera-outline", description: "A named photo, such as Before or After" },
   signature: { icon: "draw", description: "Signed on the screen" },
-  section: { icon: "format-header-pound", description: "Groups the fields below it" },
+  section: { icon: "format-title", description: "Groups the fields below it" },
 };
 
 export function formatFrequency(dayCount) {
