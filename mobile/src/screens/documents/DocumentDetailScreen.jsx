@@ -132,7 +132,7 @@ export default function DocumentDetailScreen({ navigation, route }) {
                 description={
                   kept.isOnPhone(document)
                     ? "On this phone. It opens with no signal."
-                    : "Store it on this phone for site."
+                    : "Store it, to open with no signal."
                 }
                 value={kept.isKept(document)}
                 disabled={file.isRunning}

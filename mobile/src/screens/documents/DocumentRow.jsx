@@ -17,6 +17,7 @@ export default function DocumentRow({ document, isOnPhone }) {
       iconTone="neutral"
       title={document.title}
       subtitle={`${document.site_name} · ${fileType.label}, ${formatByteCount(document.size_bytes)}`}
+      showChevron
       onPress={() => navigation.navigate(DOCUMENT_ROUTES.Detail, { document_id: document.id })}
     >
       {(document.expiry_state || isOnPhone) && (
