@@ -1,3 +1,5 @@
+import { captureListStates } from "../captureListStates.js";
+
 export default {
   async "an operative's tasks"(phone) {
     await phone.signIn("operative");
@@ -24,6 +26,9 @@ export default {
     await phone.capture("team tasks");
     await phone.tapEach("Add task", "Save task");
     await phone.capture("task form");
+    await phone.tap("Assign to");
+    await phone.waitFor("Company admin");
+    await phone.capture("assignees");
   },
 
   async "no tasks"(phone) {
@@ -37,5 +42,11 @@ export default {
     await phone.signIn("operative");
     await phone.tapEach("Settings", "Notifications");
     await phone.capture("notifications");
+  },
+
+  async "the team's list before it loads"(phone) {
+    await phone.signIn("siteAdmin");
+    await phone.tap("Tasks");
+    await captureListStates(phone, "Team", "team tasks");
   },
 };

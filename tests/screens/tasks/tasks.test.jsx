@@ -9,6 +9,7 @@ import {
   writeDocuments,
 } from "../../support/emulatorClient.js";
 import { createCompany, createScenario } from "../../support/fixtures.js";
+import { getPinParams } from "../../support/historyFormActions.js";
 import { renderAppAs } from "../../support/renderApp.jsx";
 import { pressButton, pressText, typeInto } from "../../support/screenActions.js";
 import { waitUntil } from "../../support/waitUntil.js";
@@ -55,8 +56,7 @@ describe("tasks", () => {
   });
 
   test("an admin assigns a task about a pin", async () => {
-    const pin = await scenario.addPin();
-    const pinIds = { site_id: pin.site_id, drawing_id: pin.drawing_id, pin_id: pin.id };
+    const pinIds = getPinParams(await scenario.addPin());
     const phone = await renderAppAs(scenario.admin);
     phone.navigate("TaskForm", { ...pinIds, title: "Repair FD-401" });
 
@@ -69,6 +69,17 @@ describe("tasks", () => {
       title: "Repair FD-401",
       assignee_id: operative.user_id,
     });
+  });
+
+  test("the form warns of an assignee who lacks the pin's drawing", async () => {
+    await scenario.addMember("operative", { display_name: "Ada Byrne", drawing_ids: [] });
+    const phone = await renderAppAs(scenario.admin);
+    phone.navigate("TaskForm", getPinParams(await scenario.addPin()));
+
+    await pressButton("Assign to");
+    await pressText("Ada Byrne");
+
+    expect(await screen.findByText(/^Ada Byrne has no access/)).toBeOnTheScreen();
   });
 
   test("the owner's edit shows on the task", async () => {

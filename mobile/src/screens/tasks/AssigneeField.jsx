@@ -9,6 +9,7 @@ import {
 import { useState } from "react";
 import OptionSheet from "../../components/dialogs/OptionSheet.jsx";
 import PickerField from "../../components/inputs/PickerField.jsx";
+import Avatar from "../../components/ui/Avatar.jsx";
 import { useNow } from "../../hooks/useClock.js";
 import { useList } from "../../hooks/useList.js";
 import { useMember } from "../../hooks/usePeople.js";
@@ -36,6 +37,7 @@ function AssigneeSheet({ value, onSelect, onDismiss }) {
     value: member.user_id,
     label: member.display_name,
     description: ROLE_LABELS[member.role],
+    leading: <Avatar name={member.display_name} />,
   }));
 
   return (
