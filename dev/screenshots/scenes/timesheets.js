@@ -1,3 +1,5 @@
+import { captureListStates } from "../captureListStates.js";
+
 async function openTimesheets(phone, loginKey) {
   await phone.signIn(loginKey);
   await phone.tapEach("Settings", "Timesheets");
@@ -32,7 +34,17 @@ export default {
 
   async "an admin's approval"(phone) {
     await openTimesheets(phone, "companyAdmin");
-    await phone.tapEach("Team hours", "Previous week", "Megan Price");
+    await phone.tap("Team hours");
+    await phone.capture("team hours this week");
+    await phone.tapEach("Previous week", "Megan Price");
     await phone.capture("team hours");
+    await phone.tap("Approve the week");
+    await phone.capture("approve");
+  },
+
+  async "the week before it loads"(phone) {
+    await phone.signIn("operative");
+    await phone.tap("Settings");
+    await captureListStates(phone, "Timesheets", "week");
   },
 };

@@ -1,10 +1,11 @@
-import { sitesQuery, userPeriodTimesheetsQuery, userRecentTimesheetsQuery } from "@threadmark/api";
+import { userPeriodTimesheetsQuery, userRecentTimesheetsQuery } from "@threadmark/api";
 import { formatDateTime, getEntryStartRange, isEntryOpen } from "@threadmark/domain";
 import { sortBy } from "es-toolkit";
 import { buildTimesheetItem, buildTimesheetUpdateItem } from "../sync/items/timesheetItems.js";
 import { useEnqueue } from "./useEnqueue.js";
 import { useList } from "./useList.js";
 import { useSession } from "./useSession.js";
+import { useSiteOptions } from "./useSiteOptions.js";
 
 /**
  * The user's `entries` that can have time from `startDate` to `endDate`, earliest first, with their
@@ -42,11 +43,10 @@ export function useOwnTimesheets(startDate, endDate) {
 export function useTimesheetActions() {
   const enqueue = useEnqueue();
   const { company, timeZone } = useSession();
-  const sites = useList(sitesQuery);
+  const { getSiteName } = useSiteOptions();
 
   function describeEntry({ site_id, start_at }) {
-    const siteName = sites.rows.find((site) => site.id === site_id)?.name;
-    return [siteName, formatDateTime(start_at, timeZone)].filter(Boolean).join(", ");
+    return [getSiteName(site_id), formatDateTime(start_at, timeZone)].filter(Boolean).join(", ");
   }
 
   return {

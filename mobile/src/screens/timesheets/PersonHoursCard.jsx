@@ -2,7 +2,6 @@ import { formatCount, formatHours, isEntryCounted, summarizeWeek } from "@thread
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../components/ui/AppText.jsx";
-import Avatar from "../../components/ui/Avatar.jsx";
 import Card from "../../components/ui/Card.jsx";
 import Icon from "../../components/ui/Icon.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
@@ -39,7 +38,6 @@ export default function PersonHoursCard({
     <Card padded={false}>
       <ListRow
         plain
-        leading={<Avatar name={name} />}
         title={name}
         subtitle={describeEntries(entries)}
         trailing={

@@ -14,9 +14,9 @@ function describeShift(entry, now, timeZone) {
     return {
       tone: "danger",
       icon: "clock-alert-outline",
-      overline: "Did you forget to clock out?",
-      title: `Clocked in ${formatDateTime(entry.start_at, timeZone)}`,
-      detail: "These hours do not count until you enter when you finished.",
+      overline: `Since ${formatDateTime(entry.start_at, timeZone)}`,
+      title: "Did you forget to clock out?",
+      detail: "Not counted yet",
     };
   }
   const breakMinutes = countBreakMinutes(entry, now);

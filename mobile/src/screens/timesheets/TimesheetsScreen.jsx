@@ -18,8 +18,15 @@ import WeekSummary from "./WeekSummary.jsx";
 const EMPTY_STATE = {
   compact: true,
   icon: "clock-outline",
-  title: "No shifts in this week",
+  title: "No finished shifts",
   message: "A shift is listed here when you clock out or add its hours.",
+};
+const OFFLINE_STATE = {
+  compact: true,
+  icon: "cloud-off-outline",
+  tone: "warning",
+  title: "Your hours are not on this phone",
+  message: "You can still clock in or add hours. They sync when you have a signal.",
 };
 
 export default function TimesheetsScreen({ navigation }) {
@@ -29,6 +36,7 @@ export default function TimesheetsScreen({ navigation }) {
   const { getSiteName } = useSiteOptions();
   const clock = useOwnTimesheets(week.startDate, week.endDate);
   const { list, entries, openEntry } = clock;
+  const isUnavailable = list.status === "unavailable";
   const rows = entries
     .filter((entry) => entry !== openEntry && hasTimeInPeriod(entry, week, timeZone))
     .reverse();
@@ -73,7 +81,6 @@ export default function TimesheetsScreen({ navigation }) {
   );
   const actions = [
     isAdmin(membership) && {
-      icon: "account-multiple-outline",
       label: "Team hours",
       onPress: () => navigation.navigate(TIMESHEET_ROUTES.TeamHours),
     },
@@ -92,10 +99,10 @@ export default function TimesheetsScreen({ navigation }) {
       }
     >
       <ListBody
-        list={list}
+        list={isUnavailable ? { ...list, status: "ready" } : list}
         sections={[{ title: "Shifts", rows }]}
         header={header}
-        empty={EMPTY_STATE}
+        empty={isUnavailable ? OFFLINE_STATE : EMPTY_STATE}
         renderRow={(entry) => (
           <EntryRow
             entry={entry}
