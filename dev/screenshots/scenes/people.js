@@ -1,3 +1,5 @@
+import { captureListStates } from "../captureListStates.js";
+
 async function openSetting(phone, login, ...names) {
   await phone.signIn(login);
   await phone.tapEach("Settings", ...names);
@@ -91,5 +93,30 @@ export default {
     await phone.capture("change password");
     await phone.tapEach("Cancel", "Delete account");
     await phone.capture("delete account");
+  },
+
+  async "the list of people before it loads"(phone) {
+    await phone.signIn("companyAdmin");
+    await phone.tap("Settings");
+    await captureListStates(phone, "People", "people");
+  },
+
+  async "the balance before it loads"(phone) {
+    await phone.signIn("companyAdmin");
+    await phone.tap("Settings");
+    await captureListStates(phone, "Credits", "credits");
+  },
+
+  async "a site admin's view of people"(phone) {
+    await openSetting(phone, "siteAdmin", "People");
+    await phone.waitFor("Company admins");
+    await phone.capture("people read-only");
+  },
+
+  async "no credits"(phone) {
+    await phone.signIn("consultant", "Pennine Housing Trust");
+    await phone.tapEach("Settings", "Credits");
+    await phone.waitFor("0 credits");
+    await phone.capture("no credits");
   },
 };

@@ -1,155 +1,22 @@
-import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
-import { randomUUID } from "node:crypto";
+import { screen, waitFor } from "@testing-library/react-native";
 import { buildDrawing, getInstantInDays } from "../../support/documentBuilders.js";
-import {
-  listDocuments,
-  readDocument,
-  TEST_PASSWORD,
-  writeDocument,
-} from "../../support/emulatorClient.js";
+import { readDocument, TEST_PASSWORD, writeDocument } from "../../support/emulatorClient.js";
 import { createScenario } from "../../support/fixtures.js";
 import { openApi } from "../../support/openApi.js";
-import { renderApp, renderAppAs, signIn } from "../../support/renderApp.jsx";
-import { scanQrCode } from "../../support/scanActions.js";
+import { renderAppAs } from "../../support/renderApp.jsx";
 import { pressButton, pressText, typeInto } from "../../support/screenActions.js";
-
-const HOME_TEXT = "Reports and exports are in the desktop area.";
+import {
+  buildOperativeAccess,
+  openScreen,
+  pressInDialog,
+  pressRole,
+  runAsAdmin,
+} from "./peopleActions.js";
 
 let scenario;
 
 beforeEach(async () => {
   scenario = await createScenario({ company: { credits: 2 } });
-});
-
-async function openScreen(member, routeName, params) {
-  const phone = await renderAppAs(member);
-  phone.navigate(routeName, params);
-  return phone;
-}
-
-async function runAsAdmin(name, input) {
-  const api = await openApi(scenario.admin);
-  return api.runCommand(name, input, { companyId: scenario.company.id, requestId: randomUUID() });
-}
-
-function buildAccess(role) {
-  const flags = { can_view_docs: true, can_edit_pins: true };
-  return { role, site_ids: [scenario.site.id], ...flags, last_access_date: null };
-}
-
-function invite(email = `${randomUUID()}@threadmark.example`) {
-  return runAsAdmin("createInvitation", { ...buildAccess("operative"), email });
-}
-
-async function pressRole(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-async function pressInDialog(name) {
-  await pressButton(name, within(await screen.findByTestId("dialog")));
-}
-
-async function enterCode(code) {
-  await pressButton("Join with an invitation");
-  await typeInto("Invitation code", code);
-  await pressButton("Continue");
-}
-
-describe("inviting", () => {
-  test("stores the chosen access and shares the code that it shows", async () => {
-    const phone = await openScreen(scenario.admin, "People");
-    await pressButton("Invite");
-    await typeInto("E-mail", " Helen@Client.example ");
-    await pressRole("radio", "Guest");
-    await pressButton("Sites");
-    await pressRole("checkbox", "Riverside Estate");
-    await pressButton("Done");
-
-    await pressButton("Create invitation");
-    const code = (await screen.findByText(/^\w{4}-\w{4}-\w{4}$/)).props.children;
-    await pressButton("Share");
-
-    expect(phone.controls.sharedTexts).toEqual([expect.stringContaining(code)]);
-    expect(await listDocuments("invitations", { company_id: scenario.company.id })).toMatchObject([
-      {
-        email: "helen@client.example",
-        role: "guest",
-        permissions: { site_ids: [scenario.site.id] },
-      },
-    ]);
-  });
-
-  test("asks before a half-filled form closes", async () => {
-    const phone = await openScreen(scenario.admin, "Invite");
-    await typeInto("E-mail", "helen@client.example");
-
-    phone.goBack();
-
-    expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
-  });
-
-  test("a revoked invitation leaves the list", async () => {
-    const { email } = await invite();
-    await openScreen(scenario.admin, "People");
-
-    await pressText(email);
-    await pressInDialog("Revoke");
-
-    await screen.findByText("Invitation revoked");
-    await waitFor(() => expect(screen.queryByText(email)).not.toBeOnTheScreen());
-  });
-});
-
-describe("joining", () => {
-  test("a scanned code creates an account and opens the company", async () => {
-    const { code } = await invite();
-    const phone = await renderApp();
-    await pressButton("Join with an invitation");
-    await pressButton("Scan the QR code");
-    await scanQrCode(phone, code, 3);
-
-    await typeInto("Your name", "Ada Byrne");
-    await typeInto("New password", "a-long-password");
-    await pressButton("Create account and join");
-
-    await screen.findByText(HOME_TEXT);
-    expect(screen.getByText("Operative")).toBeOnTheScreen();
-  });
-
-  test("a wrong code says so", async () => {
-    await renderApp();
-
-    await enterCode("0000-0000-0000");
-
-    expect(await screen.findByText(/That code is not right/)).toBeOnTheScreen();
-  });
-
-  test("an existing account joins with its password", async () => {
-    const { admin: user } = await createScenario({ company: { name: "Another Ltd" } });
-    const { code } = await invite(user.email);
-    await renderApp();
-    await enterCode(code);
-
-    await typeInto("Your password", TEST_PASSWORD);
-    await pressButton("Join");
-
-    await screen.findByText(HOME_TEXT);
-    expect(screen.getByText("Northgate Fire Services")).toBeOnTheScreen();
-  });
-
-  test("a signed-in user joins from the company picker with the code alone", async () => {
-    const { admin: user } = await createScenario({ company: { name: "Another Ltd" } });
-    const { code } = await invite(user.email);
-    await renderApp();
-    await signIn(user);
-    await screen.findByText("Choose a company");
-
-    await enterCode(code.toLowerCase());
-    await pressButton("Join");
-
-    await screen.findByText(HOME_TEXT);
-    expect(screen.getByText("Northgate Fire Services")).toBeOnTheScreen();
-  });
 });
 
 describe("People", () => {
@@ -162,6 +29,17 @@ describe("People", () => {
     await pressButton("Save");
 
     expect(await screen.findByRole("heading", { name: "Site admins" })).toBeOnTheScreen();
+  });
+
+  test("opens a listed member while offline", async () => {
+    await scenario.addMember("operative");
+    const phone = await openScreen(scenario.admin, "People");
+    await screen.findByText("Sam Okafor");
+    phone.goOffline();
+
+    await pressText("Sam Okafor");
+
+    expect(await screen.findByRole("radio", { name: "Operative" })).toBeChecked();
   });
 
   test("says why the last company admin cannot be removed", async () => {
@@ -225,7 +103,7 @@ describe("an open app", () => {
     await openScreen(member, "Credits");
     await screen.findByText("2 credits");
 
-    await runAsAdmin("updateMember", { ...buildAccess("operative"), user_id });
+    await runAsAdmin(scenario, "updateMember", { ...buildOperativeAccess(scenario), user_id });
 
     expect(await screen.findByText("Your access has changed")).toBeOnTheScreen();
   });
@@ -236,7 +114,10 @@ describe("an open app", () => {
     await openScreen(operative, "Floor", { site_id: site.id, floor_id: floor.id });
     await screen.findByText("General arrangement");
 
-    await runAsAdmin("revokeDrawingAccess", { user_id: operative.user_id, site_id: site.id });
+    await runAsAdmin(scenario, "revokeDrawingAccess", {
+      user_id: operative.user_id,
+      site_id: site.id,
+    });
 
     expect(await screen.findByText("No drawings yet")).toBeOnTheScreen();
   });
@@ -245,7 +126,7 @@ describe("an open app", () => {
     const operative = await scenario.addMember("operative");
     await renderAppAs(operative);
 
-    await runAsAdmin("removeMember", { user_id: operative.user_id });
+    await runAsAdmin(scenario, "removeMember", { user_id: operative.user_id });
 
     expect(await screen.findByText("No companies yet")).toBeOnTheScreen();
   });

@@ -11,10 +11,13 @@ import { useDrawingLabel } from "./useDrawingLabel.js";
 
 export default function ExpiringDrawingRow({ drawing, onExtend }) {
   const { timeZone, isReadOnly } = useSession();
-  const { location, fullName } = useDrawingLabel(drawing);
+  const { siteName, location, fullName } = useDrawingLabel(drawing);
   const now = useNow();
   return (
-    <ListRow overline={location} title={drawing.name}>
+    <ListRow
+      title={location ?? drawing.name}
+      subtitle={[siteName, drawing.name].filter(Boolean).join(" · ")}
+    >
       <View style={styles.status}>
         <Badge
           {...EXPIRY_APPEARANCE[getExpiryState(drawing, now)]}

@@ -11,8 +11,8 @@ export default function LedgerRow({ entry }) {
     <ListRow
       icon={isAddition ? "ticket-outline" : "calendar-arrow-right"}
       iconTone={isAddition ? "success" : "neutral"}
-      overline={entry.drawing_location}
-      title={isAddition ? "Credits added" : entry.drawing_name}
+      overline={entry.drawing_name}
+      title={isAddition ? "Credits added" : entry.drawing_location}
       subtitle={`${formatDateTime(entry.created_at, timeZone)} · ${entry.created_by_name}`}
       trailing={
         <View style={styles.amounts}>

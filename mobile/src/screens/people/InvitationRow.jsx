@@ -15,7 +15,6 @@ export default function InvitationRow({ invitation, onOpen }) {
       iconTone="neutral"
       title={invitation.email}
       subtitle={`${ROLE_LABELS[invitation.role]} · ${describeAccess(invitation, timeZone)}`}
-      showChevron={Boolean(onOpen)}
       onPress={onOpen && (() => onOpen(invitation))}
     >
       <Badge

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { invitationSchema, isCompanyAdmin } from "@threadmark/domain";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import Card from "../../components/ui/Card.jsx";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
 import { useCommand } from "../../hooks/useCommand.js";
@@ -30,6 +30,9 @@ function InviteForm({ navigation, siteId }) {
     },
   });
   const { allowExit, discardPrompt } = useDiscardPrompt(formState.isDirty);
+  const [email, role, siteIds] = useWatch({ control, name: ["email", "role", "site_ids"] });
+  // The Sites field starts below the fold, so it is easily missed.
+  const lacksSites = email !== "" && !isCompanyAdmin({ role }) && siteIds.length === 0;
 
   const handleInvite = handleSubmit(async (values) => {
     const { result } = await creation.run(values);
@@ -44,7 +47,12 @@ function InviteForm({ navigation, siteId }) {
       subtitle={company.name}
       footer={
         !isReadOnly && (
-          <CommandFooter action={creation} label="Create invitation" onPress={handleInvite} />
+          <CommandFooter
+            action={creation}
+            note={lacksSites && "No sites are chosen yet, under Access."}
+            label="Create invitation"
+            onPress={handleInvite}
+          />
         )
       }
     >

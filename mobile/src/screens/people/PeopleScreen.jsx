@@ -29,6 +29,7 @@ export default function PeopleScreen({ navigation }) {
   const [openInvitation, setOpenInvitation] = useState(null);
   if (!isAdmin(membership)) return <RestrictedScreen title="People" />;
 
+  const hasMembers = members.length > 0;
   const canManage = isCompanyAdmin(membership) && !isReadOnly;
   const matches = ({ display_name, email, role }) =>
     matchesSearch(searchText, display_name, email, ROLE_LABELS[role]);
@@ -52,9 +53,10 @@ export default function PeopleScreen({ navigation }) {
   return (
     <AppScreen
       title="People"
-      subtitle={members.length > 0 ? formatCount(members.length, "person", "people") : undefined}
+      subtitle={hasMembers ? formatCount(members.length, "person", "people") : undefined}
       floatingAction={
-        canManage && (
+        canManage &&
+        hasMembers && (
           <FloatingAction
             label="Invite"
             icon="account-plus-outline"
@@ -68,12 +70,9 @@ export default function PeopleScreen({ navigation }) {
         sections={sections}
         renderRow={(row, _index, section) => section.renderRow(row)}
         header={
-          <SearchField
-            label="Search people"
-            placeholder="Name, e-mail or role"
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          hasMembers && (
+            <SearchField label="Search people" value={searchText} onChangeText={setSearchText} />
+          )
         }
         empty={{
           icon: "account-search-outline",

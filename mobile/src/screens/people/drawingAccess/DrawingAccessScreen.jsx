@@ -70,7 +70,7 @@ export default function DrawingAccessScreen({ navigation, route }) {
         tone="primary"
         icon="floor-plan"
         title={`${formatCount(drawings.length, "drawing")}.`}
-        message="Operatives need a grant for each, and for later uploads. The site's admins and guests do not."
+        message="Operatives see only what you grant, so grant later uploads too. The site's admins and guests see them all."
       />
       {grantable.length >= MIN_SEARCHABLE_OPERATIVE_COUNT && (
         <SearchField label="Search operatives" value={searchText} onChangeText={setSearchText} />

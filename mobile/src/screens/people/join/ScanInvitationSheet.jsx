@@ -8,7 +8,7 @@ export default function ScanInvitationSheet({ onScan, onDismiss }) {
     <BottomSheet visible title="Scan the QR code" onDismiss={onDismiss}>
       <View style={styles.viewfinder}>
         <QrScanner
-          hint="It is on your company admin's screen"
+          hint="It is on your admin's screen"
           permissionMessage="Threadmark needs it to read the QR code. You can close this and type the code instead."
           onScan={onScan}
         />
