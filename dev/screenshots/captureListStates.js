@@ -1,11 +1,8 @@
-const QUERY_URL_PATTERN = /documents:runQuery/;
-const LISTENER_URL_PATTERN = /Listen\/channel/;
-// The SDK reports a 500 as it does a dead link, so the error is an exhausted quota.
-const SERVER_ERROR_RESPONSE = {
-  status: 429,
-  headers: { "Access-Control-Allow-Origin": "*" },
-  json: { error: { code: 429, status: "RESOURCE_EXHAUSTED", message: "Quota exceeded" } },
-};
+import {
+  LISTENER_URL_PATTERN,
+  QUERY_URL_PATTERN,
+  SERVER_ERROR_RESPONSE,
+} from "./interceptReads.js";
 
 /**
  * Taps `controlName` and captures the list that it opens as loading, failed and offline. The list
