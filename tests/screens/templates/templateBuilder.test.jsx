@@ -63,7 +63,7 @@ test("a template is built from nothing and published", async () => {
   await typeInto("Name", "Outlet temperature");
   await pressButton("Discipline");
   await pressText("Water management");
-  await pressButton("Monthly");
+  await pressText("Monthly");
   await pressText("Fields");
   await pressButton("Add field");
   await pressText("Number");
