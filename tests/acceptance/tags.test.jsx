@@ -240,6 +240,17 @@ describe("labels", () => {
     await expectPinDetail("FD-402");
   });
 
+  test("one pin's label is a reprint of its code", async () => {
+    const { phone, taggedPin } = await signInToTaggedDrawing();
+    phone.navigate("PrintLabels", getPinParams(taggedPin));
+    await screen.findByText("These are reprints, so labels already in place keep working.");
+
+    await pressButton("Print");
+
+    const uri = await waitUntil(() => phone.controls.printedUris[0]);
+    expect(await decodeFirstLabel(phone, uri)).toBe("TAG-1");
+  });
+
   test("a pin whose tag a colleague detaches needs a label again", async () => {
     const { phone, scenario, taggedPin } = await signInToTaggedDrawing();
     phone.navigate("PrintLabels", { site_id: taggedPin.site_id, drawing_id: taggedPin.drawing_id });

@@ -65,7 +65,7 @@ export default {
     await phone.capture("copy offline");
   },
 
-  async "a drawing with one revision"(phone) {
+  async "revisions for a guest"(phone) {
     await openAlderHouse(phone, "guest");
     await phone.tapEach("Floor 4", "General arrangement");
     await phone.waitFor("Show list");

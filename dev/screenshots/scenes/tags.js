@@ -47,6 +47,36 @@ export default {
     await phone.capture("move tag");
   },
 
+  async "scanning in a round"(phone) {
+    await phone.signIn("operative");
+    await phone.tapEach("Sites", "Riverside Estate", "Alder House", "Floor 4", "Start a round");
+    await phone.tapEach("Scan each tag", "Start with 3 pins", "Nearest pin");
+    await phone.waitFor("No access");
+    await phone.goOffline();
+    await phone.tapEach("No access", "No answer");
+    await phone.waitFor("1 of 3 done");
+    await phone.capture("scanner in a round");
+    await scanCode(phone, "NG-9999");
+    await phone.waitFor("Not in your downloaded data");
+    await phone.capture("tag not downloaded");
+  },
+
+  async "a tag attached offline that is in use"(phone) {
+    await phone.signIn("operative");
+    await phone.tap("Scan tag");
+    await scanCode(phone, "7K4-M2Q");
+    await phone.tap("Attach tag");
+    await phone.waitFor("2 tags on this pin");
+    await phone.goOffline();
+    await phone.waitFor(/^Offline/);
+    await scanCode(phone, "NG-1044");
+    await phone.waitFor("Tag attached to FD-402");
+    await phone.goOnline();
+    await phone.tapEach("Back", "Back");
+    await phone.waitFor("Move the tag?");
+    await phone.capture("tag conflict");
+  },
+
   async "scanning with nothing allowed"(phone) {
     await phone.signIn("operative");
     await controlDevice(phone, "setCameraPermission", false);

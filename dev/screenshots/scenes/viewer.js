@@ -72,6 +72,22 @@ export default {
     await phone.capture("moving a pin");
   },
 
+  async "an archived pin with long names"(phone) {
+    await openDrawing(phone, "operative");
+    await phone.tapEach(/^FD-404/, "More options", "Edit pin");
+    await phone.type("Asset reference", "ALD-04-FD-404-CROSS-CORRIDOR");
+    await phone.type(
+      "Description",
+      "Double door between the east lift lobby and the refuse chute room",
+    );
+    await phone.goOffline();
+    await phone.tapEach("Save", "More options", "Show on the plan");
+    await phone.capture("long names on the plan");
+    await phone.tapEach("Open", "More options", "Archive pin", "Archive");
+    await phone.waitFor("Restore");
+    await phone.capture("archived pin with long names");
+  },
+
   async "pins that overlap"(phone) {
     await openDrawing(phone, "operative", "Alder House", "Floor 3");
     await phone.waitFor("Drop a pin");

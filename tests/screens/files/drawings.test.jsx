@@ -204,6 +204,7 @@ describe("copying pins", () => {
     await pressButton("Copy pins");
 
     expect(await screen.findByText(/1 pin added/)).toBeOnTheScreen();
+    expect(await screen.findByText("Finished. 1 new pin in all.")).toBeOnTheScreen();
     expect(await listDocuments("pins", { drawing_id: target.id })).toMatchObject([
       { asset_ref: "FD-501" },
     ]);

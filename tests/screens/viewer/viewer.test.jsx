@@ -219,6 +219,13 @@ describe("finding a pin", () => {
     expect(await screen.findByRole("heading", { name: "FD-402" })).toBeOnTheScreen();
   });
 
+  test("the plan excerpt on Pin detail leads back to the plan with that pin selected", async () => {
+    await openDrawing();
+    await activateMarker(/^FD-402/);
+    await pressButton("Show on the plan");
+    expect(within(await screen.findByTestId("plan-panel")).getByText("FD-402")).toBeOnTheScreen();
+  });
+
   test("pins at one position open a chooser", async () => {
     const { drawing } = await openDrawing({ pins: DOORS.map((door) => ({ ...door, ...CENTER })) });
     await tapPlan(drawing, CENTER);

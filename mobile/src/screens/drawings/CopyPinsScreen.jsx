@@ -6,9 +6,9 @@ import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
 import CheckboxRow from "../../components/inputs/CheckboxRow.jsx";
 import ActionFooter from "../../components/ui/ActionFooter.jsx";
 import Button from "../../components/ui/Button.jsx";
-import IconTile from "../../components/ui/IconTile.jsx";
 import ListBody from "../../components/ui/ListBody.jsx";
 import SectionHeading from "../../components/ui/SectionHeading.jsx";
+import { useToast } from "../../components/ui/useToast.js";
 import { useNow } from "../../hooks/useClock.js";
 import { combineLists, useList } from "../../hooks/useList.js";
 import { usePinCopying } from "../../hooks/usePinCopying.js";
@@ -48,6 +48,7 @@ export default function CopyPinsScreen({ route }) {
   const { floor, drawing } = hierarchy;
   const pinList = useList(drawingPinsQuery, { site_id, drawing_id });
   const now = useNow();
+  const showToast = useToast();
   const [options, setOptions] = useState(INITIAL_OPTIONS);
   const [targetIds, setTargetIds] = useState([]);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -64,9 +65,10 @@ export default function CopyPinsScreen({ route }) {
     .map((target) => target.id);
   const isBuildingChosen = buildingTargetIds.every((id) => targetIds.includes(id));
 
-  function handleCopy() {
+  async function handleCopy() {
     setIsConfirming(false);
-    copying.run(targetIds, options);
+    const { result: addedCount, error } = await copying.run(targetIds, options);
+    if (!error) showToast(`Finished. ${formatCount(addedCount, "new pin")} in all.`);
   }
 
   const renderTarget = (target) => (
@@ -74,7 +76,6 @@ export default function CopyPinsScreen({ route }) {
       <CheckboxRow
         label={target.label}
         description={describeTarget(target, copying.copiedCounts[target.id])}
-        trailing={<IconTile text={String(target.level)} size={36} />}
         value={targetIds.includes(target.id)}
         disabled={target.is_expired || copying.isRunning}
         onChange={() => setTargetIds(xor(targetIds, [target.id]))}

@@ -4,6 +4,7 @@ import ListStateView from "../../components/ui/ListStateView.jsx";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
 import { useRoundNavigation } from "../rounds/useRoundNavigation.js";
 import AppScreen from "../shared/AppScreen.jsx";
+import FormSkeleton from "./FormSkeleton.jsx";
 
 /** Stands in for the form while its pin or its template is loading or cannot be had. */
 export default function HistoryFormPlaceholder({ context, params, onRoundFinish }) {
@@ -27,6 +28,7 @@ export default function HistoryFormPlaceholder({ context, params, onRoundFinish 
         <ListStateView
           isEmpty
           list={list}
+          skeleton={<FormSkeleton />}
           empty={{
             icon: "clipboard-alert-outline",
             title: pin ? "Its template is not on this phone" : "This pin is not available",

@@ -8,16 +8,17 @@ import { useFileUri } from "../../hooks/useFileUri.js";
 import { FIXED_COLORS, RADIUS, SPACING, useAppTheme } from "../../styles/index.js";
 
 const PLAN_LONG_SIDE = 640;
-// In a shorter window, the plan would push the content below it off the screen.
+// In a shorter window, or with larger text, the plan would push the content below it off the screen.
 const MIN_WINDOW_HEIGHT = 720;
 
 /** The part of the plan around a pin, which is at its centre. Absent when the plan cannot be had. */
 export default function PlanExcerpt({ drawing, pin, onPress }) {
   const { colors } = useAppTheme();
   const today = useToday();
-  const { uri, status } = useFileUri(drawing.file_path);
-  const { height: windowHeight } = useWindowDimensions();
-  if (windowHeight < MIN_WINDOW_HEIGHT || (!uri && status !== "loading")) return null;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const hasRoom = windowHeight / fontScale >= MIN_WINDOW_HEIGHT;
+  const { uri, status } = useFileUri(hasRoom ? drawing.file_path : null);
+  if (!hasRoom || (!uri && status !== "loading")) return null;
 
   const scale = PLAN_LONG_SIDE / Math.max(drawing.width_px, drawing.height_px);
   const [width, height] = [drawing.width_px * scale, drawing.height_px * scale];

@@ -59,10 +59,12 @@ export default function PinList({
 }) {
   const { pins, filteredPins, today, onChangeFilter, onOpenFilters } = filterProps;
   const { colors } = useAppTheme();
-  const tags = useDrawingTags({ site_id: drawing.site_id, drawing_id: drawing.id });
   const [typedText, setTypedText] = useState("");
   const searchText = useDeferredValue(typedText.trim());
   const isSearching = searchText !== "";
+  const tags = useDrawingTags(
+    isSearching ? { site_id: drawing.site_id, drawing_id: drawing.id } : null,
+  );
 
   const candidatePins = isSearching ? pins : filteredPins;
   const sortedPins = useMemo(() => sortPinsByReference(candidatePins), [candidatePins]);

@@ -9,6 +9,20 @@ import { useCommand } from "../../../hooks/useCommand.js";
 import { useDrawingPins } from "../../../hooks/useDrawingPins.js";
 import { useDrawingTags } from "../../../hooks/useDrawingTags.js";
 import { combineLists } from "../../../hooks/useList.js";
+import { usePinRecord } from "../../../hooks/usePinRecord.js";
+import { usePinTags } from "../../../hooks/usePinTags.js";
+
+/** The `pinList` and `tagList` of a drawing, or of its pin `pinId` alone. */
+function usePinAndTagLists(drawingScope, pinId) {
+  const drawingPins = useDrawingPins(pinId ? null : drawingScope);
+  const drawingTags = useDrawingTags(pinId ? null : drawingScope);
+  const { pin, list } = usePinRecord({ ...drawingScope, pin_id: pinId });
+  const pinTags = usePinTags({ ...drawingScope, pin_id: pinId });
+  const rows = useMemo(() => (pin ? [pin] : []), [pin]);
+  return pinId
+    ? { pinList: { ...list, rows }, tagList: pinTags }
+    : { pinList: drawingPins, tagList: drawingTags };
+}
 
 /**
  * The pins of `drawingScope` (or its one pin `pinId`) that can be labelled, in reference order,
@@ -16,8 +30,7 @@ import { combineLists } from "../../../hooks/useList.js";
  * with a code.
  */
 export function useLabelPins(drawingScope, pinId) {
-  const pinList = useDrawingPins(drawingScope);
-  const tagList = useDrawingTags(drawingScope);
+  const { pinList, tagList } = usePinAndTagLists(drawingScope, pinId);
   const issuePinLabels = useCommand("issuePinLabels");
   const [issuedCodes, setIssuedCodes] = useState({});
 
@@ -27,7 +40,7 @@ export function useLabelPins(drawingScope, pinId) {
       (tag) => tag.pin_id,
     );
     const candidates = pinList.rows
-      .filter((pin) => !pin.archived && (!pinId || pin.id === pinId))
+      .filter((pin) => !pin.archived)
       .map((pin) => ({
         ...pin,
         code: issuedCodes[pin.id] ?? findPrintableTag(tagsByPin[pin.id] ?? [])?.code ?? null,
@@ -40,7 +53,7 @@ export function useLabelPins(drawingScope, pinId) {
       pins: sortPinsByReference(readyPins),
       unsyncedCount: candidates.length - readyPins.length,
     };
-  }, [pinList.rows, tagList.rows, pinId, issuedCodes]);
+  }, [pinList.rows, tagList.rows, issuedCodes]);
 
   async function issueCodes(selectedPins, onProgress) {
     const codes = {};
