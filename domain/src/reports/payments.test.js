@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { calculatePriceTotal, sumMoney } from "../pricing/index.js";
 import { buildPayroll } from "./payroll.js";
-import { buildValuation } from "./valuation.js";
+import { buildValuation, formatMoneyDifference } from "./valuation.js";
 
 /** Each of `works` is `{ lines, site_id, price_error }` and any fields of its history. */
 function valueWork(works) {
@@ -70,6 +70,29 @@ describe("valuation", () => {
     expect(valuation).toMatchObject({ total: "0.00", rejected_items: [{ id: "history-0" }] });
   });
 
+  test("a rate's quantity is the sum of its lines", () => {
+    const { sites } = valueWork([
+      { lines: [buildLine("0.1", "10")] },
+      { lines: [buildLine("0.2", "10")] },
+    ]);
+    expect(sites[0].rates).toMatchObject([{ quantity: "0.3" }]);
+  });
+
+  test("each site has its own total", () => {
+    const { sites } = valueWork([
+      { site_id: "south", lines: [buildLine("2", "10")] },
+      { site_id: "north", lines: [buildLine("1", "10")] },
+    ]);
+    expect(sites).toMatchObject([
+      { name: "north", total: "10.00" },
+      { name: "south", total: "20.00" },
+    ]);
+  });
+
+  test("a rounding difference is shown with its sign", () => {
+    expect(["0.01", "-0.02"].map(formatMoneyDifference)).toEqual(["+£0.01", "−£0.02"]);
+  });
+
   test("a code whose price changed has a row for each price", () => {
     const { sites } = valueWork([
       { lines: [buildLine("1", "10")] },
@@ -99,6 +122,16 @@ describe("payroll", () => {
       { week_start_on: "2027-01-11", worked_min: 360 },
       { week_start_on: "2027-01-04", worked_min: 120 },
     ]);
+  });
+
+  test("hours are under the weekday on which they were worked", () => {
+    const [, sundayRow] = buildJanuaryPayroll(SUNDAY_NIGHT_SHIFT).rows;
+    expect(sundayRow.weekday_minutes).toEqual([0, 0, 0, 0, 0, 0, 120]);
+  });
+
+  test("an open shift that starts after the period is not listed", () => {
+    const payroll = buildJanuaryPayroll({ ...SUNDAY_NIGHT_SHIFT, end_at: null }, "2027-01-09");
+    expect(payroll.uncounted_entries).toEqual([]);
   });
 
   test("hours after the end of the period are left for the next", () => {

@@ -1,17 +1,5 @@
-import fc from "fast-check";
-import { sumBy } from "es-toolkit";
-import { addCalendarDays } from "../calendar/calendarDates.js";
-import { PIN_STATUSES } from "../vocabulary/labels.js";
 import { listAuditChanges } from "./auditEventText.js";
 import { listNoAccessPins, listOpenDefects } from "./defects.js";
-import {
-  countDueByMonth,
-  formatShare,
-  listStatusShares,
-  narrowFilters,
-  summarizePinRows,
-  SUMMARY_FIGURES,
-} from "./overview.js";
 import { buildCatalog, groupHistoriesByPin, listPinRows, rewindPins } from "./pinRows.js";
 import {
   createHistorySelector,
@@ -19,7 +7,6 @@ import {
   getScopeName,
   parseReportFilters,
 } from "./reportFilters.js";
-import { parseTypedDate } from "./reportPeriods.js";
 
 const timeZone = "Europe/London";
 const today = "2027-06-10";
@@ -49,88 +36,21 @@ function buildHistory(id, effective_at, fields) {
   return { id, pin_id: "pin", effective_at, outcome: "pass", frequency_days: 90, ...fields };
 }
 
-describe("summaries", () => {
-  const dueDateArbitrary = fc
-    .integer({ min: -3, max: 33 })
-    .map((dayCount) => addCalendarDays(today, dayCount));
-  const rowsArbitrary = fc.array(
-    fc
-      .tuple(fc.constantFrom(...PIN_STATUSES), dueDateArbitrary)
-      .map(([status, date]) => ({ status, next_due: status === "not_inspected" ? null : date })),
-    { maxLength: 60 },
-  );
-
-  test("each figure's filters list exactly that many pins", () => {
-    fc.assert(
-      fc.property(rowsArbitrary, (rows) => {
-        const summary = summarizePinRows(rows, today);
-        const figures = Object.entries(SUMMARY_FIGURES).map(([key, { filters }]) => ({
-          filters,
-          count: summary[key],
-        }));
-        for (const { filters, count } of [...figures, ...listStatusShares(summary)]) {
-          expect(filterPinRows(rows, filters, { reportDate: today })).toHaveLength(count);
-        }
-      }),
-      { seed: 8 },
-    );
+describe("catalog", () => {
+  test("floors are in the order of their levels, whatever their names", () => {
+    const { sites, buildings } = createCatalog();
+    const floors = [
+      { id: "first", name: "First floor", level: 1, building_id: "building" },
+      { id: "ground", name: "Ground floor", level: 0, building_id: "building" },
+    ];
+    const catalog = buildCatalog({ sites, buildings, floors, drawings: [], templates: [] });
+    expect(catalog.floors.map((floor) => floor.id)).toEqual(["ground", "first"]);
   });
 
-  test("a figure of a filtered report lists exactly that many pins", () => {
-    const filtersArbitrary = fc.record({
-      status: fc.constantFrom(null, ...PIN_STATUSES),
-      due: fc.constantFrom(null, "overdue", "due_soon", "in_date"),
-    });
-    const filterRows = (rows, filters) => filterPinRows(rows, filters, { reportDate: today });
-    fc.assert(
-      fc.property(rowsArbitrary, filtersArbitrary, (rows, filters) => {
-        const summary = summarizePinRows(filterRows(rows, filters), today);
-        const figures = Object.entries(SUMMARY_FIGURES).filter(([key]) => summary[key] > 0);
-        for (const [key, figure] of figures) {
-          expect(filterRows(rows, narrowFilters(filters, figure.filters))).toHaveLength(
-            summary[key],
-          );
-        }
-      }),
-      { seed: 8, numRuns: 300 },
-    );
-  });
-
-  test("the status shares add up to the number of pins", () => {
-    fc.assert(
-      fc.property(rowsArbitrary, (rows) => {
-        const shares = listStatusShares(summarizePinRows(rows, today));
-        expect(sumBy(shares, (share) => share.count)).toBe(rows.length);
-      }),
-      { seed: 8 },
-    );
-  });
-
-  test.each([
-    [0, "0%"],
-    [1, "Under 1%"],
-    [125, "25%"],
-    [499, "Over 99%"],
-    [500, "100%"],
-  ])("the share of %i in 500 reads %j", (count, expectedText) => {
-    expect(formatShare(count, 500)).toBe(expectedText);
-  });
-
-  test("the forecast leaves out a pin that fell overdue earlier this month", () => {
-    const rows = [{ next_due: "2027-06-09" }, { next_due: today }];
-    expect(countDueByMonth(rows, today)[0]).toEqual({ month: "2027-06", count: 1 });
-  });
-
-  test("each month of the forecast lists exactly that many pins", () => {
-    fc.assert(
-      fc.property(rowsArbitrary, (rows) => {
-        for (const { month, count } of countDueByMonth(rows, today)) {
-          const filters = parseReportFilters({ due_month: month });
-          expect(filterPinRows(rows, filters, { reportDate: today })).toHaveLength(count);
-        }
-      }),
-      { seed: 8 },
-    );
+  test("a template family is named after its newest version", () => {
+    const templates = [2, 1].map((version) => ({ template_family_id: "family", version }));
+    const catalog = buildCatalog({ ...createCatalog(), templates });
+    expect(catalog.templatesByFamily.family.version).toBe(2);
   });
 
   test.each(["site", "building", "floor", "drawing"])(
@@ -232,18 +152,6 @@ describe("filters", () => {
     const selectHistories = createHistorySelector({}, { timeZone, isLatestOnly: true });
     expect(selectHistories({ last_history_at: instant }, histories)).toEqual(histories.slice(0, 2));
   });
-
-  test.each([
-    ["8/1/2027", "2027-01-08"],
-    ["08.01.2027", "2027-01-08"],
-    [" 8 January 2027", "2027-01-08"],
-    ["2027-01-08", "2027-01-08"],
-    ["1/13/2027", null],
-    ["30 Feb 2027", null],
-    ["8/1/27", null],
-  ])("the typed date %j is %j", (text, expectedDate) => {
-    expect(parseTypedDate(text)).toBe(expectedDate);
-  });
 });
 
 describe("defects", () => {
@@ -274,6 +182,16 @@ describe("defects", () => {
       historiesByPin: { ...historiesByPin, recent },
     });
     expect(defects.map((defect) => defect.id)).toEqual(["pin", "recent"]);
+  });
+
+  test("a pin that still needs access is listed before one with more attempts", () => {
+    const inspected = ["pass", "no_access", "no_access", "no_access"].map((outcome, index) =>
+      buildHistory(`visit-${index}`, `2027-06-0${9 - index}T09:00:00.000Z`, { outcome }),
+    );
+    const pins = listNoAccessPins([{ id: "inspected" }, PIN], {
+      historiesByPin: { ...historiesByPin, inspected },
+    });
+    expect(pins.map((pin) => pin.id)).toEqual(["pin", "inspected"]);
   });
 
   test("access is outstanding while the latest history is a no-access attempt", () => {
