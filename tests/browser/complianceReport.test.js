@@ -1,4 +1,9 @@
-import { chooseOption, clickButton, signIn } from "@threadmark/dev/desktop/desktopActions.js";
+import {
+  chooseOption,
+  clickButton,
+  goToReport,
+  signIn,
+} from "@threadmark/dev/desktop/desktopActions.js";
 import { addCalendarDays, getCalendarDate } from "@threadmark/domain";
 import { unzipSync } from "fflate";
 import { createHash, randomUUID } from "node:crypto";
@@ -7,6 +12,7 @@ import { getInstantInDays } from "../support/documentBuilders.js";
 import { readDocument, TEST_PASSWORD, writeDocument } from "../support/emulatorClient.js";
 import { writeObject } from "../support/objectStoreClient.js";
 import { readPdfPages, readPdfText } from "../support/readPdfPages.js";
+import { runCommandAs } from "../support/runCommandAs.js";
 import { createReportScenario } from "./support/createReportScenario.js";
 import { downloadBytes, downloadCsvRows, openDesktop, readAssets } from "./support/openDesktop.js";
 
@@ -20,9 +26,18 @@ const downloadArchive = async (page) =>
 let scenario;
 let defectPin;
 
+async function addDocument(title, site_id) {
+  const id = randomUUID();
+  const company_id = scenario.company.id;
+  const file_path = `${company_id}/documents/${id}/file-1.pdf`;
+  await writeObject(file_path, Buffer.from(title));
+  const fields = { title, file_path, version: 1, earlier_versions: [], archived: false };
+  await writeDocument("documents", { id, company_id, site_id, ...fields });
+}
+
 beforeAll(async () => {
   scenario = await createReportScenario();
-  const { addPin, addHistory, admin, company, site } = scenario;
+  const { addPin, addHistory, admin, site } = scenario;
   defectPin = await addPin({ asset_ref: "FD-2" });
   await addHistory(defectPin, { ageDays: 60 });
   await addHistory(defectPin, {
@@ -37,21 +52,12 @@ beforeAll(async () => {
     created_by: admin.user_id,
   });
   await addPin({ asset_ref: "FD-11" });
-  await addPin({ asset_ref: "SCHOOL-1", ...(await scenario.addOtherSite()) });
+  const otherScope = await scenario.addOtherSite();
+  await addPin({ asset_ref: "SCHOOL-1", ...otherScope });
 
-  const documentId = randomUUID();
-  const file_path = `${company.id}/documents/${documentId}/file-1.pdf`;
-  await writeObject(file_path, Buffer.from("certificate bytes"));
-  await writeDocument("documents", {
-    id: documentId,
-    company_id: company.id,
-    site_id: site.id,
-    title: "Door certificate",
-    file_path,
-    version: 1,
-    earlier_versions: [],
-    archived: false,
-  });
+  await addDocument("Door certificate", site.id);
+  await addDocument("Insurance", null);
+  await addDocument("School permit", otherScope.site_id);
 }, 120_000);
 
 describe("filters", () => {
@@ -65,6 +71,18 @@ describe("filters", () => {
     const page = await openDesktop(scenario.admin);
     await page.getByRole("link", { name: /^Due in \w+ \d{4}: 1 pin$/ }).click();
     expect(await readAssets(page, 1)).toEqual(["FD-2"]);
+  });
+
+  test("the overview leaves out the pins of an archived site", async () => {
+    const { admin, site, addPin } = await createReportScenario();
+    await addPin();
+    await runCommandAs(admin, "setLocationArchived", {
+      collection: "sites",
+      id: site.id,
+      archived: true,
+    });
+    const page = await openDesktop(admin);
+    expect(await page.getByRole("main").innerText()).toContain("No pins yet");
   });
 
   test("filters survive a reload", async () => {
@@ -115,6 +133,17 @@ describe("filters", () => {
     await page.unroute(QUERY_URL_PATTERN);
     await clickButton(page, "Retry");
     expect(await readAssets(page, 4)).toHaveLength(4);
+  });
+
+  test("Retry also loads the filters of a page that never loaded", async () => {
+    const page = await openDesktop(scenario.admin);
+    await page.route(QUERY_URL_PATTERN, (route) => route.abort());
+    await goToReport(page, "Compliance report");
+    await page.getByText("This did not load").waitFor();
+    await page.unroute(QUERY_URL_PATTERN);
+    await clickButton(page, "Retry");
+    await chooseOption(page, "Building", "Main block, Moorfield School");
+    expect(await readAssets(page, 1)).toEqual(["SCHOOL-1"]);
   });
 });
 
@@ -197,6 +226,7 @@ describe("exports", () => {
       "Plans/Floor 4/General arrangement/Revision 1.png",
       "Plans/Floor 4/General arrangement/Revision 1 as uploaded.png",
       expect.stringMatching(/^Media\/Floor 4\/FD-2\/.*\.jpg$/),
+      "Documents/Insurance/Version 1.pdf",
       "Documents/Door certificate/Version 1.pdf",
     ]);
     expect(manifest.missing_files).toHaveLength(1);

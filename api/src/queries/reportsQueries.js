@@ -44,7 +44,13 @@ export const reportSummariesQuery = {
 export const reportBuildingsQuery = { name: "reportBuildings", collection: "buildings" };
 export const reportFloorsQuery = { name: "reportFloors", collection: "floors" };
 export const reportDrawingsQuery = { name: "reportDrawings", collection: "drawings" };
-export const reportDocumentsQuery = { name: "reportDocuments", collection: "documents" };
+
+/** A null `site_id` gives the company-wide documents. */
+export const reportDocumentsQuery = {
+  name: "reportDocuments",
+  collection: "documents",
+  parameters: ["site_id"],
+};
 
 export const reportOpenTasksQuery = {
   name: "reportOpenTasks",

@@ -3,7 +3,7 @@ import { buildSearch } from "../hooks/useFilters.js";
 import TwoLineCell from "./TwoLineCell.jsx";
 
 /** Opens a pin in the compliance report. */
-export function PinLink({ pin }) {
+function PinLink({ pin }) {
   const { id: pin_id, site_id, building_id, floor_id, asset_ref: search } = pin;
   return (
     <Link

@@ -1,6 +1,7 @@
 import * as queries from "@threadmark/api";
 import { parseReportFilters } from "@threadmark/domain";
 import { uniq } from "es-toolkit";
+import { readForSites } from "./readCatalog.js";
 import { readComplianceReport } from "./readComplianceReport.js";
 import { readForBuildings } from "./readPinDocuments.js";
 
@@ -22,7 +23,7 @@ export async function readHandover(context, building, { withPrices }) {
     readBuilding(queries.buildingMediaQuery),
     readBuilding(queries.buildingTagsQuery),
     withPrices ? readBuilding(queries.buildingPricesQuery) : [],
-    readList(queries.reportDocumentsQuery),
+    readForSites(readList, queries.reportDocumentsQuery, [null, site_id]),
     ...drawings.map(({ id }) => readList(queries.drawingEventsQuery, { site_id, drawing_id: id })),
   ]);
   const templateIds = uniq([...pins, ...histories].map((document) => document.template_id));
@@ -42,9 +43,7 @@ export async function readHandover(context, building, { withPrices }) {
       media,
       ...(withPrices && { history_prices: prices }),
       audit_events: eventLists.flat(),
-      documents: documents.filter(
-        (document) => !document.archived && [null, site_id].includes(document.site_id),
-      ),
+      documents: documents.filter((document) => !document.archived),
     },
   };
 }

@@ -120,6 +120,15 @@ describe("PDF", () => {
     );
   });
 
+  test("a key's long heading is on the same page as its first row", async () => {
+    const reportFields = buildReportData();
+    const name =
+      "General arrangement of the north wing, with its risers, lobbies, stair cores and roof access";
+    Object.assign(reportFields.catalog.drawings[0], { name, width_px: 1200, height_px: 1350 });
+    const pages = await readPdfPages((await writePdf({ reportFields })).bytes);
+    expect(pages.find((page) => page.text.includes("Key to")).text).toContain("FD-1");
+  });
+
   test("the record of a pass that is overdue does not say Compliant", async () => {
     const { bytes } = await writePdf({ reportFields: { reportDate: "2030-01-01" } });
     expect((await readPdfPages(bytes)).at(-1).text).toMatch(/^Passed, now overdue/);

@@ -20,7 +20,8 @@ export default function SideNavigation({ pages }) {
       <div className="account">
         <p>
           <strong>{company.name}</strong>
-          {membership.display_name} · {ROLE_LABELS[membership.role]}
+          <span>{membership.display_name}</span>
+          <span>{ROLE_LABELS[membership.role]}</span>
         </p>
         {changeCompany && (
           <button className="navigation-item" title="Change company" onClick={changeCompany}>

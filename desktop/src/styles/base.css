@@ -118,3 +118,10 @@ button {
   color: var(--danger-text);
   font-weight: 600;
 }
+@media (prefers-reduced-motion: reduce) {
+  *,
+  ::before,
+  ::after {
+    animation: none !important;
+  }
+}

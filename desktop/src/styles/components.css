@@ -10,6 +10,9 @@
 .notice > .pi {
   margin-top: 3px;
 }
+.notice summary {
+  cursor: pointer;
+}
 .empty-state {
   display: flex;
   flex-direction: column;
@@ -70,6 +73,7 @@
   padding: 16px 20px;
   color: inherit;
   container-type: inline-size;
+  overflow-wrap: anywhere;
 }
 a.metric-card:hover {
   border-color: var(--primary);
@@ -93,15 +97,24 @@ a.metric-card:hover {
 .filter-row {
   display: grid;
   grid-column: 1 / -1;
-  grid-template-columns: repeat(auto-fit, minmax(132px, 1fr));
-  gap: 12px;
+  grid-template-columns: subgrid;
+  row-gap: 12px;
 }
 .filter-bar .p-button {
   min-height: 40px;
 }
-@media (width >= 900px) {
+@media (900px <= width < 1160px) {
   .filter-bar-with-action {
     grid-template-columns: repeat(6, minmax(0, 1fr)) 72px;
+  }
+  .filter-row {
+    grid-template-columns: repeat(4, minmax(0, 1fr));
+    gap: 12px;
+  }
+}
+@media (width >= 1160px) {
+  .filter-bar-with-action {
+    grid-template-columns: minmax(0, 1.15fr) repeat(6, minmax(0, 1fr));
   }
 }
 .link-button {

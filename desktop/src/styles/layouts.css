@@ -112,8 +112,10 @@
   font-size: 0.93rem;
   overflow-wrap: anywhere;
 }
-.account strong {
+.account p > * {
   display: block;
+}
+.account strong {
   color: var(--card);
   font-size: 1rem;
 }

@@ -1,6 +1,6 @@
 .chart-cards {
   display: grid;
-  grid-template-columns: minmax(0, 2fr) minmax(0, 3fr);
+  grid-template-columns: minmax(410px, 2fr) minmax(0, 3fr);
   gap: 16px;
 }
 .chart {
@@ -10,7 +10,7 @@
 }
 .status-chart {
   display: grid;
-  grid-template-columns: minmax(0, 160px) minmax(190px, 1fr);
+  grid-template-columns: minmax(0, 160px) minmax(208px, 1fr);
   align-items: center;
   gap: 20px;
 }
@@ -101,10 +101,12 @@ a.due-bar:hover {
   padding: 8px 0 8px 16px;
   font-weight: 600;
 }
-@media (width < 1100px) {
+@media (width < 1000px) {
   .chart-cards {
     grid-template-columns: minmax(0, 1fr);
   }
+}
+@media (width < 1100px) {
   .share-bar {
     min-width: 110px;
   }

@@ -15,6 +15,10 @@
 .pin-panel > header {
   padding: 14px 14px 6px;
 }
+.pin-panel > header .row {
+  flex-wrap: wrap;
+  row-gap: 4px;
+}
 .pin-record {
   display: flex;
   flex: auto;

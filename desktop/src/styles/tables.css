@@ -115,8 +115,20 @@ a.asset-link:hover,
 .narrow-column {
   width: 56px;
 }
-.changes-column {
-  width: 32%;
+/* The columns keep their widths whatever they hold, so one long name cannot squeeze the others. */
+.fixed-table table {
+  table-layout: fixed;
+  min-width: 820px;
+}
+.pin-table {
+  container-type: inline-size;
+}
+.truncated-text {
+  display: block;
+  max-width: 16cqi;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 .findings {
   max-width: 32em;

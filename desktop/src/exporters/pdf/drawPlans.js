@@ -8,6 +8,7 @@ import {
   drawTable,
   drawText,
   LEFT,
+  measureText,
   reserveHeight,
   TEXT_STYLES,
 } from "./pageLayout.js";
@@ -15,7 +16,8 @@ import { buildDueCell, buildStatusCell, describePinStatus } from "./pinStatusTex
 
 const CROWDED_PLAN_PIN_COUNT = 120;
 const MISSING_PLAN_TEXT = "Plan missing: its image could not be read from storage";
-const KEY_HEAD_HEIGHT = 62;
+// The space under the heading, and the header row.
+const KEY_HEADER_HEIGHT = 50;
 const KEY_ROW_HEIGHT = 19;
 const KEY_COLUMNS = [
   { header: "No.", width: 42 },
@@ -71,9 +73,11 @@ export function drawPlan(document, { drawing, image, records, reportDate }) {
 
   // The key shares the page only if it is upright and has room for all of it.
   document.y = box.y + box.height + 14;
+  const heading = `Key to ${title}`;
+  const headingHeight = measureText(document, heading, TEXT_STYLES.subheading, CONTENT_WIDTH);
   if (layout === "landscape") document.addPage();
-  else reserveHeight(document, KEY_HEAD_HEIGHT + KEY_ROW_HEIGHT * records.length);
-  drawText(document, `Key to ${title}`, TEXT_STYLES.subheading, { paragraphGap: 6 });
+  else reserveHeight(document, headingHeight + KEY_HEADER_HEIGHT + KEY_ROW_HEIGHT * records.length);
+  drawText(document, heading, TEXT_STYLES.subheading, { paragraphGap: 6 });
   const keyRows = records.map((record) => [
     String(record.number),
     { text: record.row.asset_ref, style: TEXT_STYLES.strong, goTo: getRecordAnchor(record) },

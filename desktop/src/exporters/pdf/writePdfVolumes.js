@@ -15,8 +15,8 @@ const IMAGE_BATCH_SIZE = 100;
 const listMedia = (records) =>
   records.flatMap(({ histories }) => histories.flatMap((history) => history.media));
 
-/** Consecutive runs of `records`, each within `limits` unless one record alone exceeds them. */
-export function splitIntoVolumes(records, drawingsById, limits = VOLUME_LIMITS) {
+/** Consecutive runs of `records`, each within `VOLUME_LIMITS` unless one record alone exceeds them. */
+function splitIntoVolumes(records, drawingsById) {
   const volumes = [{ records: [], drawingIds: new Set(), byteCount: 0 }];
   for (const record of records) {
     const { id: drawingId, size_bytes: planByteCount } = drawingsById[record.row.drawing_id];
@@ -26,7 +26,8 @@ export function splitIntoVolumes(records, drawingsById, limits = VOLUME_LIMITS) 
       byteCount + photoByteCount + (drawingIds.has(drawingId) ? 0 : planByteCount);
     const recordCount = volumes.at(-1).records.length;
     const isFull =
-      recordCount === limits.recordCount || getByteCountWith(volumes.at(-1)) > limits.byteCount;
+      recordCount === VOLUME_LIMITS.recordCount ||
+      getByteCountWith(volumes.at(-1)) > VOLUME_LIMITS.byteCount;
     if (isFull && recordCount > 0)
       volumes.push({ records: [], drawingIds: new Set(), byteCount: 0 });
     const volume = volumes.at(-1);

@@ -10,14 +10,19 @@ export default function AuditEventTable({ events, catalog, onVerify }) {
     {
       header: "When and who",
       field: "occurred_at",
-      className: "no-wrap",
+      style: { width: 168 },
       body: (event) => (
         <TwoLineCell caption={event.actor_name}>
           {formatDateTime(event.occurred_at, timeZone)}
         </TwoLineCell>
       ),
     },
-    { header: "Action", field: "action", body: (event) => formatAuditAction(event.action) },
+    {
+      header: "Action",
+      field: "action",
+      style: { width: "16%" },
+      body: (event) => formatAuditAction(event.action),
+    },
     {
       header: "Record",
       field: "entity_label",
@@ -29,7 +34,7 @@ export default function AuditEventTable({ events, catalog, onVerify }) {
     },
     {
       header: "Changes",
-      className: "changes-column",
+      style: { width: "30%" },
       body: (event) => (
         <span className="caption">
           {listAuditChanges(event, { catalog, timeZone }).join(" · ")}
@@ -39,6 +44,7 @@ export default function AuditEventTable({ events, catalog, onVerify }) {
     {
       header: "Chain",
       align: "right",
+      style: { width: 140 },
       body: (event) =>
         event.pin_id && (
           <Button
@@ -52,7 +58,7 @@ export default function AuditEventTable({ events, catalog, onVerify }) {
     },
   ];
   return (
-    <div className="card table-card page-table">
+    <div className="card table-card page-table fixed-table">
       <ReportTable label="Audit trail" rows={events} columns={columns} />
     </div>
   );

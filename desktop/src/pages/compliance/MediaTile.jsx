@@ -1,9 +1,9 @@
 import { describeMediaCapture, getMarkupPaths, getThumbnailPath } from "@threadmark/domain";
-import { Dialog } from "primereact/dialog";
 import { useState } from "react";
 import Icon from "../../components/Icon.jsx";
 import { useFileUrl } from "../../hooks/useFileUrl.js";
 import { useSession } from "../../hooks/useSession.js";
+import ImageDialog from "./ImageDialog.jsx";
 import StoredImage from "./StoredImage.jsx";
 
 function MarkedPhoto({ media, path, alt }) {
@@ -52,23 +52,18 @@ export default function MediaTile({ media, template }) {
         <MarkedPhoto media={media} path={getThumbnailPath(media)} alt="" />
       </button>
       {isEnlarged && (
-        <Dialog
-          visible
-          dismissableMask
-          draggable={false}
-          className="wide-dialog"
-          header={title}
-          onHide={() => setIsEnlarged(false)}
+        <ImageDialog
+          title={title}
+          caption={detail}
+          aspectRatio={media.width_px / media.height_px}
+          onClose={() => setIsEnlarged(false)}
         >
-          <div className="enlarged-image" style={{ "--aspect": media.width_px / media.height_px }}>
-            {media.kind === "video" ? (
-              <VideoPlayer media={media} />
-            ) : (
-              <MarkedPhoto media={media} path={media.storage_path} alt={title} />
-            )}
-          </div>
-          <p className="secondary enlarged-caption">{detail}</p>
-        </Dialog>
+          {media.kind === "video" ? (
+            <VideoPlayer media={media} />
+          ) : (
+            <MarkedPhoto media={media} path={media.storage_path} alt={title} />
+          )}
+        </ImageDialog>
       )}
     </>
   );

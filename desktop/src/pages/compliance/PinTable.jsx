@@ -7,6 +7,7 @@ import {
 } from "@threadmark/domain";
 import ReportTable from "../../components/ReportTable.jsx";
 import StatusBadge from "../../components/StatusBadge.jsx";
+import TruncatedText from "../../components/TruncatedText.jsx";
 import TwoLineCell from "../../components/TwoLineCell.jsx";
 import { useSession } from "../../hooks/useSession.js";
 
@@ -16,15 +17,16 @@ export default function PinTable({ rows, selectedRow, reportDate, filters, onCha
     {
       header: "Asset",
       field: "asset_ref",
-      className: "no-wrap",
-      body: (row) => <span className="asset-link">{row.asset_ref}</span>,
+      body: (row) => <TruncatedText className="asset-link">{row.asset_ref}</TruncatedText>,
     },
     {
       header: "Floor",
       field: "floor_level",
       body: (row) => (
-        <TwoLineCell caption={!filters.building_id && row.building_name}>
-          {row.floor_name}
+        <TwoLineCell
+          caption={!filters.building_id && <TruncatedText>{row.building_name}</TruncatedText>}
+        >
+          <TruncatedText>{row.floor_name}</TruncatedText>
         </TwoLineCell>
       ),
     },
@@ -55,7 +57,7 @@ export default function PinTable({ rows, selectedRow, reportDate, filters, onCha
     },
   ];
   return (
-    <div className="card table-card">
+    <div className="card table-card pin-table">
       <ReportTable
         label="Pins"
         rows={rows}

@@ -1,8 +1,8 @@
-import { Dialog } from "primereact/dialog";
 import { useState } from "react";
 import { ToneGlyph } from "../../components/Badge.jsx";
 import { getPlanCrop } from "../../components/getPlanCrop.js";
 import { STATUS_TONES } from "../../styles/colors.js";
+import ImageDialog from "./ImageDialog.jsx";
 import StoredImage from "./StoredImage.jsx";
 
 const VIEWPORT = { width: 100, height: 50 };
@@ -49,18 +49,13 @@ export default function PlanCrop({ row, drawing }) {
         <MarkedPlan row={row} drawing={drawing} style={cropStyle} />
       </button>
       {isEnlarged && (
-        <Dialog
-          visible
-          dismissableMask
-          draggable={false}
-          className="wide-dialog"
-          header={`${row.floor_name}: ${drawing.name}`}
-          onHide={() => setIsEnlarged(false)}
+        <ImageDialog
+          title={`${row.floor_name}: ${drawing.name}`}
+          aspectRatio={width / height}
+          onClose={() => setIsEnlarged(false)}
         >
-          <div className="enlarged-image" style={{ "--aspect": width / height }}>
-            <MarkedPlan row={row} drawing={drawing} />
-          </div>
-        </Dialog>
+          <MarkedPlan row={row} drawing={drawing} />
+        </ImageDialog>
       )}
     </>
   );

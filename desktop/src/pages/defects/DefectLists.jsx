@@ -35,11 +35,15 @@ export function OpenDefectList({ defects }) {
   const columns = [
     ASSET_COLUMN,
     LOCATION_COLUMN,
-    { header: "Failed checks", body: (defect) => <Findings findings={defect.findings} /> },
+    {
+      header: "Failed checks",
+      style: { width: "31%" },
+      body: (defect) => <Findings findings={defect.findings} />,
+    },
     {
       header: "Open for",
       field: "age_days",
-      className: "no-wrap",
+      style: { width: 144 },
       body: (defect) => (
         <TwoLineCell caption={`Since ${formatDate(defect.opened_on)}`}>
           <strong>{formatCount(defect.age_days, "day")}</strong>
@@ -63,10 +67,11 @@ export function NoAccessList({ pins }) {
   const columns = [
     ASSET_COLUMN,
     LOCATION_COLUMN,
-    { header: "Attempts", field: "attempt_count" },
+    { header: "Attempts", field: "attempt_count", style: { width: 112 } },
     {
       header: "When and why",
       field: "last_attempt_at",
+      style: { width: "34%" },
       body: ({ attempts }) =>
         attempts.map(({ id, effective_at, created_by_name, outcome_reason }) => (
           <TwoLineCell
@@ -80,6 +85,7 @@ export function NoAccessList({ pins }) {
     {
       header: "Access",
       field: "is_access_outstanding",
+      style: { width: 164 },
       body: (pin) =>
         pin.is_access_outstanding ? (
           <Badge tone="warning" icon="lock">

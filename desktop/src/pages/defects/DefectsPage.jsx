@@ -82,7 +82,7 @@ export default function DefectsPage() {
     return (
       <>
         <DefectMetrics defects={defects} noAccessPins={noAccessPins} />
-        <section className="card table-card page-table">
+        <section className="card table-card page-table fixed-table">
           <div className="row table-card-header">
             <h2>{VIEW_LABELS[view]}</h2>
             <ViewTabs label="Show" views={VIEW_LABELS} value={view} onChange={setView} />

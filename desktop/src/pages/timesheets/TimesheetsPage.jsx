@@ -2,20 +2,15 @@ import {
   addCalendarDays,
   buildPayroll,
   canApproveEntry,
-  formatCount,
-  formatDateTime,
-  formatHours,
   formatPeriod,
   getWeekStart,
   isSubscriptionActive,
   resolvePeriod,
 } from "@threadmark/domain";
-import { uniq, uniqBy } from "es-toolkit";
+import { uniq } from "es-toolkit";
 import { Button } from "primereact/button";
 import { useMemo, useState } from "react";
 import EmptyState from "../../components/EmptyState.jsx";
-import MetricCard from "../../components/MetricCard.jsx";
-import Notice from "../../components/Notice.jsx";
 import PageHeader from "../../components/PageHeader.jsx";
 import PeriodFilters from "../../components/PeriodFilters.jsx";
 import QueryResult from "../../components/QueryResult.jsx";
@@ -27,56 +22,11 @@ import { useFilters } from "../../hooks/useFilters.js";
 import { useReportQuery } from "../../hooks/useReportQuery.js";
 import { useSession } from "../../hooks/useSession.js";
 import ApprovalDialog from "./ApprovalDialog.jsx";
+import PayrollMetrics from "./PayrollMetrics.jsx";
 import PayrollTable from "./PayrollTable.jsx";
-import { buildPayrollTables, describeUncountedEntry } from "./payrollTables.js";
+import { buildPayrollTables } from "./payrollTables.js";
 import { readTimesheets } from "./readTimesheets.js";
-
-function PayrollMetrics({ payroll: { totals, days }, isExtended }) {
-  const personCount = uniqBy(days, (day) => day.entry.user_id).length;
-  const shiftCount = uniq(days.map((day) => day.entry)).length;
-  return (
-    <div className="metric-cards">
-      <MetricCard
-        label="Hours worked"
-        value={formatHours(totals.worked_min)}
-        caption="After breaks"
-      />
-      <MetricCard
-        label="Shifts"
-        value={shiftCount}
-        caption={`By ${formatCount(personCount, "person", "people")}`}
-      />
-      {isExtended && (
-        <>
-          <MetricCard
-            label="Overtime hours"
-            value={formatHours(totals.overtime_min)}
-            caption={`And ${formatHours(totals.travel_min)} of travel`}
-          />
-          <MetricCard
-            label="Hours to approve"
-            value={formatHours(totals.worked_min - totals.approved_min)}
-            caption={`${formatHours(totals.approved_min)} approved`}
-          />
-        </>
-      )}
-    </div>
-  );
-}
-
-function UncountedNotice({ entries, timeZone }) {
-  return (
-    <Notice tone="warning">
-      <strong>{formatCount(entries.length, "shift is", "shifts are")} not counted</strong>
-      {entries.map((entry) => (
-        <p key={entry.id}>
-          {entry.person_name}, {formatDateTime(entry.start_at, timeZone)}:{" "}
-          {describeUncountedEntry(entry)}
-        </p>
-      ))}
-    </Notice>
-  );
-}
+import UncountedNotice from "./UncountedNotice.jsx";
 
 export default function TimesheetsPage() {
   const { company, membership, timeZone, today } = useSession();
