@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { getScope } from "@threadmark/domain";
+import { Dimensions } from "react-native";
 import { buildFloor, buildTemplate, getInstantInDays } from "../../support/documentBuilders.js";
 import { listDocuments, readDocument, writeDocument } from "../../support/emulatorClient.js";
 import { createDrawing, createScenario } from "../../support/fixtures.js";
@@ -47,6 +48,8 @@ async function chooseMenuItem(name) {
   await pressButton("More options");
   await pressButton(name);
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe("dropping a pin", () => {
   test("a stray tap creates nothing", async () => {
@@ -220,6 +223,9 @@ describe("finding a pin", () => {
   });
 
   test("the plan excerpt on Pin detail leads back to the plan with that pin selected", async () => {
+    // Jest's window has a font scale of 2, which leaves no room for the excerpt.
+    const windowSize = { ...Dimensions.get("window"), fontScale: 1 };
+    jest.spyOn(Dimensions, "get").mockReturnValue(windowSize);
     await openDrawing();
     await activateMarker(/^FD-402/);
     await pressButton("Show on the plan");
