@@ -13,8 +13,11 @@ async function readUnsentIds(storageClient, owner) {
     ),
   );
   const unsentItems = items.filter((item) => item.state !== "sent");
-  // The id of a message that is being written is a stored value.
-  return new Set([...collectUnsentIds(drafts, unsentItems), ...values.map(({ value }) => value)]);
+  return collectUnsentIds(
+    drafts,
+    unsentItems,
+    values.map(({ value }) => value),
+  );
 }
 
 async function removeCachedData({ storageClient, files }, owner) {

@@ -28,7 +28,12 @@ export const selectDownloads = (state) => state.workspace.values[DOWNLOADS_KEY] 
 /** `{ progress }` while a download runs, `{ error }` after it has failed, and otherwise undefined. */
 export const selectDownloadRun = (state, id) => state.workspace.progress[getRunKey(id)];
 
-const selectUnsentIds = (state) => collectUnsentIds(selectDrafts(state), selectUnsentItems(state));
+const selectUnsentIds = (state) =>
+  collectUnsentIds(
+    selectDrafts(state),
+    selectUnsentItems(state),
+    Object.values(state.workspace.values),
+  );
 
 function getControllers(workspace) {
   if (!controllersByWorkspace.has(workspace)) controllersByWorkspace.set(workspace, new Map());

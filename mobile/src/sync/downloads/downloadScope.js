@@ -39,14 +39,13 @@ async function downloadThumbnail(fileCache, media, signal) {
   }
 }
 
-/** Resolves with the bytes that the drawing takes on this phone. */
+/** Resolves with the size in bytes of the drawing's plan and thumbnails. */
 async function downloadDrawing({ lists, fileCache }, drawing, { signal, onProgress }) {
   throwIfAborted(signal);
   const rowsByQuery = await refreshLists(lists, DRAWING_QUERIES, getDrawingParams(drawing));
-  let byteCount = JSON.stringify([...rowsByQuery.values()]).length;
 
   onProgress(LISTS_PROGRESS);
-  byteCount += await downloadFile(fileCache, drawing.file_path, {
+  let byteCount = await downloadFile(fileCache, drawing.file_path, {
     signal,
     onProgress: (fraction) =>
       onProgress(LISTS_PROGRESS + fraction * (PLAN_PROGRESS - LISTS_PROGRESS)),

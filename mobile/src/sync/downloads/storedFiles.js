@@ -4,13 +4,13 @@ import { getLocalFilePath } from "../../database/storageKeys.js";
 import { listItemsWithFollowUps } from "../queue/createQueueItem.js";
 import { DRAWING_QUERIES, getDrawingParams, isInScope } from "./downloadContents.js";
 
-// Message images are left alone: one may belong to a message that is still being written.
-const CLEARABLE_COLLECTIONS = ["drawings", "media", "documents"];
-
 const getDocumentId = (storagePath) => storagePath.split("/")[2];
 
-/** The ids that drafts and unsent queue items need: of their drawings, and of their files' owners. */
-export function collectUnsentIds(drafts, unsentItems) {
+/**
+ * The ids that unsent work needs: of its drawings, and of its files' owners. `storedValues` include
+ * the id of each message that is being written with a photo.
+ */
+export function collectUnsentIds(drafts, unsentItems, storedValues) {
   const items = listItemsWithFollowUps(unsentItems);
   const changes = items.flatMap((item) => [...item.writes, ...item.previews]);
   const storagePaths = [
@@ -21,6 +21,7 @@ export function collectUnsentIds(drafts, unsentItems) {
     ...drafts.map((draft) => draft.drawing_id),
     ...changes.map((change) => change.data.drawing_id),
     ...storagePaths.map(getDocumentId),
+    ...storedValues,
   ]);
 }
 
@@ -74,9 +75,6 @@ export async function selectClearableFiles(
   );
   const neededPaths = new Set([...keptPaths, ...downloadedPaths.flat()]);
   return storedFiles.filter(
-    ({ path, collection }) =>
-      CLEARABLE_COLLECTIONS.includes(collection) &&
-      !neededPaths.has(path) &&
-      !unsentIds.has(getDocumentId(path)),
+    ({ path }) => !neededPaths.has(path) && !unsentIds.has(getDocumentId(path)),
   );
 }

@@ -59,18 +59,30 @@ describe("removing a download", () => {
   });
 
   test.each(UNSENT_WORK)("keeps the files of %s", async (_description, drafts, items) => {
-    expect(await listRemovedPaths({ unsentIds: collectUnsentIds(drafts, items) })).toEqual([
+    expect(await listRemovedPaths({ unsentIds: collectUnsentIds(drafts, items, []) })).toEqual([
       DRAWING.file_path,
     ]);
   });
 });
 
 describe("freeing space", () => {
+  test("clears a message's photo unless the message is still being written", async () => {
+    const [readFile, unsentFile] = ["read", "unsent"].map((id) => ({
+      path: `co/messages/${id}/attachment.jpg`,
+      collection: "messages",
+    }));
+    const needs = { downloads: [], keptPaths: [], unsentIds: collectUnsentIds([], [], ["unsent"]) };
+
+    expect(await selectClearableFiles(lists, [readFile, unsentFile], needs)).toEqual([readFile]);
+  });
+
   test("keeps a download's thumbnails and not the full photos", async () => {
     expect(await listClearablePaths({ downloads: [SITE_SCOPE] })).toEqual([PHOTO_PATH]);
   });
 
   test.each(UNSENT_WORK)("keeps the files of %s", async (_description, drafts, items) => {
-    expect(await listClearablePaths({ unsentIds: collectUnsentIds(drafts, items) })).toEqual([]);
+    expect(await listClearablePaths({ unsentIds: collectUnsentIds(drafts, items, []) })).toEqual(
+      [],
+    );
   });
 });
