@@ -1,13 +1,12 @@
 import { encodeTimestamps } from "@threadmark/domain";
 
-/** A plan from `planQueries` as a query of `sdk`, which is the full or the lite Firestore module. It starts after `position`, the plan's part of a cursor. */
+/**
+ * A plan from `planQueries` as a query of `sdk`, which is the full or the lite Firestore module. It
+ * starts after `position`, the plan's part of a cursor.
+ */
 export function buildQuery(sdk, database, plan, position) {
   const constraints = plan.conditions.map(([field, operator, value]) =>
-    sdk.where(
-      field === "id" ? sdk.documentId() : field,
-      operator,
-      encodeTimestamps({ [field]: value })[field],
-    ),
+    sdk.where(field, operator, encodeTimestamps({ [field]: value })[field]),
   );
   if (plan.order) constraints.push(sdk.orderBy(...plan.order));
   if (position) {

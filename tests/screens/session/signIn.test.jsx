@@ -166,11 +166,14 @@ describe("a stored session", () => {
 
   test("survives a failed storage read", async () => {
     const phone = await renderAppAs(await createOperative());
+    // The first launch's background reads fail too, and are logged.
+    const warning = jest.spyOn(console, "warn").mockImplementation(() => {});
     phone.controls.failStorageReads(true);
     await phone.restart();
     await screen.findByText(/Nothing was deleted/);
 
     phone.controls.failStorageReads(false);
+    warning.mockRestore();
     await pressButton("Retry");
 
     expect(await screen.findByText("Northgate Fire Services")).toBeOnTheScreen();
