@@ -1,4 +1,4 @@
-import { drawingPinsQuery } from "@threadmark/api";
+import { drawingPinsQuery, siteSummariesQuery } from "@threadmark/api";
 import { DAY_MS, getScope } from "@threadmark/domain";
 import { createQueueItem } from "@threadmark/mobile/src/sync/queue/createQueueItem.js";
 import * as builders from "../support/documentBuilders.js";
@@ -17,16 +17,17 @@ const pin = builders.buildPin({
 
 /** A workspace that has sent a change to `pin` while the drawing's list was stored but not open. */
 async function sendPinChange() {
-  const server = { pin, isReachable: true };
+  const server = { pin, summary: { id: drawing.id, counts: {} }, isReachable: true };
   const api = {
     runCommand: async () => (server.pin = { ...pin, asset_ref: "FD-999" }),
-    readList: async () =>
+    readList: async ({ query }) =>
       server.isReachable
-        ? { rows: [server.pin], cursor: null }
+        ? { rows: [query.collection === "pins" ? server.pin : server.summary], cursor: null }
         : Promise.reject({ code: "timeout" }),
   };
   const workspace = await openTestWorkspace({ member, api, onError: () => {} });
   await workspace.lists.refresh(drawingPinsQuery, drawing);
+  await workspace.lists.refresh(siteSummariesQuery, drawing);
   const preview = {
     collection: "pins",
     id: pin.id,
@@ -50,6 +51,15 @@ test("a sent item is forgotten once the stored list holds its change", async () 
   expect(await workspace.lists.read(drawingPinsQuery, drawing)).toMatchObject([
     { asset_ref: "FD-999" },
   ]);
+});
+
+test("the stored pin counts are refreshed before a sent pin change is forgotten", async () => {
+  const { server, workspace } = await sendPinChange();
+  server.summary = { id: drawing.id, counts: { defect: { none: 1 } } };
+
+  await workspace.resumeSync();
+
+  expect(await workspace.lists.read(siteSummariesQuery, drawing)).toEqual([server.summary]);
 });
 
 test("a sent item is kept when the signal drops before that refresh", async () => {

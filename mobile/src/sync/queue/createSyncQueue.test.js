@@ -139,3 +139,12 @@ test("a record on a weak signal backs off and never fails", async () => {
   expect(startedIds).toHaveLength(6);
   expect(history.state).toBe("waiting");
 });
+
+test("a change to pin counts keeps the time of its first attempt over retries", async () => {
+  const startedAt = new Date().toISOString();
+  const { runItems } = createQueue(() => rejectWith("timeout"));
+
+  const items = await runItems([{ id: "history", count_change: {} }]);
+
+  expect(items.history.first_attempt_at).toBe(startedAt);
+});
