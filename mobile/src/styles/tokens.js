@@ -1,6 +1,8 @@
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, gutter: 16 };
 export const RADIUS = { input: 8, button: 10, card: 12, sheet: 20, pill: 999 };
 export const SIZES = { target: 48, control: 52, icon: 24, tile: 42, dialog: 440 };
+// Text that never scrolls, such as a header's, grows less than the body's.
+export const MAX_FIXED_FONT_SCALE = 1.4;
 export const DISABLED_OPACITY = 0.45;
 
 // Android selects a bundled weight by family name, so no style sets fontWeight.

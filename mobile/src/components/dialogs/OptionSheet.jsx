@@ -23,6 +23,7 @@ function OptionList({ options, value, emptyMessage = "Nothing to choose from yet
       aria-checked={option.value === value}
       label={option.label}
       description={option.description}
+      accessibilityHint={option.accessibilityHint ?? (option.description || undefined)}
       disabled={option.disabled}
       leading={option.leading ?? (option.icon && <IconTile icon={option.icon} />)}
       trailing={

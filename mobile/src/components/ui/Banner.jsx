@@ -1,8 +1,18 @@
-import { StyleSheet, View } from "react-native";
-import { FONT_FAMILIES, RADIUS, SPACING, useAppTheme } from "../../styles/index.js";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+  FONT_FAMILIES,
+  MAX_FIXED_FONT_SCALE,
+  RADIUS,
+  SPACING,
+  useAppTheme,
+} from "../../styles/index.js";
 import AppText from "./AppText.jsx";
 import Button from "./Button.jsx";
 import Icon from "./Icon.jsx";
+
+// With less room than this for the text, the action moves below it.
+const MIN_MESSAGE_WIDTH = 180;
+const MIN_TITLE_WIDTH = 120;
 
 export default function Banner({
   tone = "warning",
@@ -14,6 +24,11 @@ export default function Banner({
   style,
 }) {
   const { tones } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
+  // A full-width banner is outside the scrolling body.
+  const maxFontScale = rounded ? undefined : MAX_FIXED_FONT_SCALE;
+  const textProps = { tone, maxFontSizeMultiplier: maxFontScale };
+  const flexBasis = (message ? MIN_MESSAGE_WIDTH : MIN_TITLE_WIDTH) * (rounded ? fontScale : 1);
   return (
     <View
       role="alert"
@@ -25,23 +40,31 @@ export default function Banner({
         style,
       ]}
     >
-      <View style={[styles.content, !message && styles.titleOnly]}>
+      <View style={[styles.content, { flexBasis }]}>
         {icon && <Icon name={icon} size={20} tone={tone} />}
-        <AppText variant="label" tone={tone} style={styles.message}>
+        <AppText variant="label" {...textProps} style={styles.message}>
           {Boolean(title) && (
-            <AppText variant="labelStrong" tone={tone}>
+            <AppText variant="labelStrong" {...textProps}>
               {title}
             </AppText>
           )}
           {title && message ? " " : null}
           {Boolean(message) && (
-            <AppText variant="label" tone={tone} style={styles.regular}>
+            <AppText variant="label" {...textProps} style={styles.regular}>
               {message}
             </AppText>
           )}
         </AppText>
       </View>
-      {action && <Button variant="text" tone={tone} style={styles.action} {...action} />}
+      {action && (
+        <Button
+          variant="text"
+          tone={tone}
+          maxFontScale={maxFontScale}
+          style={styles.action}
+          {...action}
+        />
+      )}
     </View>
   );
 }
@@ -57,13 +80,11 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 180,
     flexDirection: "row",
     alignItems: "center",
     gap: 10,
     paddingVertical: SPACING.md,
   },
-  titleOnly: { flexBasis: 120 },
   message: { flex: 1 },
   regular: { fontFamily: FONT_FAMILIES.regular },
   action: { marginLeft: "auto", marginRight: -SPACING.md, maxWidth: "100%" },

@@ -1,5 +1,6 @@
 import { Component } from "react";
 import EmptyState from "./EmptyState.jsx";
+import Logo from "./Logo.jsx";
 import Screen from "./Screen.jsx";
 import ScrollBody from "./ScrollBody.jsx";
 
@@ -14,7 +15,7 @@ export default class ErrorBoundary extends Component {
   render() {
     if (!this.state.hasFailed) return this.props.children;
     return (
-      <Screen title="Threadmark">
+      <Screen variant="brand" title="Threadmark" leading={<Logo />}>
         <ScrollBody>
           <EmptyState
             icon="alert-circle-outline"

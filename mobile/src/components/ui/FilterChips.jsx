@@ -39,8 +39,8 @@ export default function FilterChips({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.scroller, style]}
-      contentContainerStyle={contentStyle}
+      style={[styles.scroller, !raised && styles.fullWidthScroller, style]}
+      contentContainerStyle={[!raised && styles.fullWidthContent, contentStyle]}
     >
       {options.map((option) => (
         <FilterChip
@@ -57,6 +57,9 @@ export default function FilterChips({
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.xs },
+  // Chips in a body scroll out under the screen's edge, not the gutter's.
+  fullWidthScroller: { marginHorizontal: -SPACING.gutter },
+  fullWidthContent: { paddingHorizontal: SPACING.gutter - SPACING.xs },
   target: { padding: SPACING.xs, borderRadius: RADIUS.pill },
   chip: {
     minHeight: 40,

@@ -1,11 +1,16 @@
 import { StyleSheet, View } from "react-native";
-import { SHADOWS, SPACING } from "../../styles/index.js";
+import { MAX_FIXED_FONT_SCALE, SHADOWS, SPACING } from "../../styles/index.js";
 import Button from "./Button.jsx";
 
 export default function FloatingAction({ icon = "plus", ...buttonProps }) {
   return (
     <View style={styles.shadow}>
-      <Button icon={icon} style={styles.button} {...buttonProps} />
+      <Button
+        icon={icon}
+        maxFontScale={MAX_FIXED_FONT_SCALE}
+        style={styles.button}
+        {...buttonProps}
+      />
     </View>
   );
 }

@@ -1,10 +1,13 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SIZES, SPACING } from "../../styles/index.js";
 import AppText from "./AppText.jsx";
 import Card from "./Card.jsx";
 import Icon from "./Icon.jsx";
 import IconTile from "./IconTile.jsx";
 import PressableArea from "./PressableArea.jsx";
+
+// With less room than this for the titles, `trailing` moves below them.
+const MIN_TITLE_WIDTH = 120;
 
 /**
  * `trailing` is part of the pressable area. `action` is beside it, so that a screen reader can
@@ -28,12 +31,14 @@ export default function ListRow({
   style,
   ...pressableProps
 }) {
+  const { fontScale } = useWindowDimensions();
+  const mainStyle = [styles.main, action && styles.beforeAction];
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={iconTone} />)}
       <View style={styles.body}>
         <View style={styles.summary}>
-          <View style={styles.titles}>
+          <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
             {Boolean(overline) && (
               <AppText variant="caption" tone="secondary">
                 {overline}
@@ -59,13 +64,13 @@ export default function ListRow({
         <PressableArea
           label={accessibilityLabel}
           onPress={onPress}
-          style={styles.main}
+          style={mainStyle}
           {...pressableProps}
         >
           {content}
         </PressableArea>
       ) : (
-        <View testID={pressableProps.testID} style={styles.main}>
+        <View testID={pressableProps.testID} style={mainStyle}>
           {content}
         </View>
       )}
@@ -91,6 +96,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: 14,
   },
+  beforeAction: { paddingRight: 0 },
   body: { flex: 1, gap: SPACING.sm },
   summary: {
     flexDirection: "row",
@@ -99,7 +105,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2 },
+  titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
   trailing: { maxWidth: "100%" },
   action: { flexDirection: "row", alignItems: "center", marginRight: SPACING.xs },
 });

@@ -5,14 +5,16 @@ import SkeletonList from "./SkeletonList.jsx";
 /** Shows `children` once `list` is ready and not `isEmpty`, and otherwise the state that it is in. */
 export default function ListStateView({ list, isEmpty = false, empty, skeleton, children }) {
   if (list.status === "loading") return skeleton ?? <SkeletonList />;
-  if (list.status === "error") return <ErrorState error={list.error} onRetry={list.refresh} />;
+  if (list.status === "error")
+    return <ErrorState error={list.error} onRetry={list.refresh} compact={empty?.compact} />;
   if (list.status === "unavailable") {
     return (
       <EmptyState
         icon="cloud-off-outline"
         tone="warning"
+        compact={empty?.compact}
         title="Not on this phone yet"
-        message="You are offline. Connect to load this, or download it before you next go to site."
+        message="There is no connection to the server. Once this has loaded, it is kept for when you have no signal."
         action={
           list.refresh && {
             label: "Retry",

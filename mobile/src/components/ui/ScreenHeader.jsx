@@ -1,14 +1,11 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SPACING, useAppTheme } from "../../styles/index.js";
+import { MAX_FIXED_FONT_SCALE, SPACING, useAppTheme } from "../../styles/index.js";
 import MenuSheet from "../dialogs/MenuSheet.jsx";
 import AppText from "./AppText.jsx";
 import Button from "./Button.jsx";
 import IconButton from "./IconButton.jsx";
-
-// The header never scrolls, so its text grows less than the body's.
-const MAX_HEADER_FONT_SCALE = 1.4;
 
 export default function ScreenHeader({
   title,
@@ -37,7 +34,7 @@ export default function ScreenHeader({
           tone={tone}
           role="heading"
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         >
           {title}
         </AppText>
@@ -46,7 +43,7 @@ export default function ScreenHeader({
             variant="caption"
             tone={isBrand ? "onBrandSecondary" : "secondary"}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
             {subtitle}
           </AppText>
@@ -61,7 +58,7 @@ export default function ScreenHeader({
             <Button
               key={action.label}
               variant="text"
-              maxFontScale={MAX_HEADER_FONT_SCALE}
+              maxFontScale={MAX_FIXED_FONT_SCALE}
               {...action}
             />
           ),
