@@ -6,6 +6,8 @@ import { useSession } from "../../hooks/useSession.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import RoundCard from "../rounds/RoundCard.jsx";
 import TagConflictDialog from "../tags/TagConflictDialog.jsx";
+import BrandPanel from "./BrandPanel.jsx";
+import ComplianceOverview from "./ComplianceOverview.jsx";
 import DesktopNote from "./DesktopNote.jsx";
 import HomeTiles from "./HomeTiles.jsx";
 import LeaveActions from "./LeaveActions.jsx";
@@ -26,9 +28,12 @@ export default function HomeScreen({ navigation }) {
           onPress: () => navigation.navigate(ROUTES.Settings),
         },
       ]}
-      banner={<SyncBanner onView={() => navigation.navigate(ROUTES.SyncQueue)} />}
     >
       <ScrollBody>
+        <BrandPanel>
+          <ComplianceOverview />
+        </BrandPanel>
+        <SyncBanner onView={() => navigation.navigate(ROUTES.SyncQueue)} />
         <RoundCard />
         <HomeTiles onOpen={(routeName) => navigation.navigate(routeName)} />
         <DesktopNote />

@@ -18,7 +18,7 @@ export default function SyncBanner({ onView }) {
   const { isOnline } = useNetworkStatus();
   const counts = useUnsentCounts();
   if (counts.totalCount === 0)
-    return <ConnectionBanners offlineMessage="Nothing is waiting to sync." />;
+    return <ConnectionBanners rounded offlineMessage="Nothing is waiting to sync." />;
 
   const message = describeUnsentWork(counts);
   const action = { label: "View", onPress: onView };
@@ -28,8 +28,8 @@ export default function SyncBanner({ onView }) {
       : { tone: "primary", icon: "cloud-upload-outline" };
   return (
     <>
-      <ConnectionBanners offlineMessage={message} offlineAction={action} />
-      {isOnline && <Banner {...appearance} message={message} action={action} />}
+      <ConnectionBanners rounded offlineMessage={message} offlineAction={action} />
+      {isOnline && <Banner rounded {...appearance} message={message} action={action} />}
     </>
   );
 }

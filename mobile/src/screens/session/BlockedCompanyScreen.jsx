@@ -22,10 +22,8 @@ export default function BlockedCompanyScreen() {
       leading={<Logo size={40} />}
       footer={
         <ActionFooter>
-          {hasAvailableCompany && (
-            <Button variant="outline" label="Change company" onPress={() => closeCompany()} />
-          )}
-          <Button label="Logout" onPress={() => signOut()} />
+          {hasAvailableCompany && <Button label="Change company" onPress={() => closeCompany()} />}
+          <Button variant="outline" label="Logout" onPress={() => signOut()} />
         </ActionFooter>
       }
     >

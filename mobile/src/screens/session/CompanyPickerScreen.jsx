@@ -31,6 +31,11 @@ export default function CompanyPickerScreen({ navigation }) {
   const refreshing = useAction(refreshCompanies);
   const [isDeletingAccount, setIsDeletingAccount] = useState(false);
   const error = opening.error ?? refreshing.error ?? sessionError;
+  const joinAction = {
+    icon: "plus",
+    label: "Join with an invitation",
+    onPress: () => navigation.navigate(ROUTES.JoinCompany),
+  };
 
   const renderCompany = ({ company, membership, blockingReason }) => (
     <ListRow
@@ -59,11 +64,6 @@ export default function CompanyPickerScreen({ navigation }) {
       banner={<ConnectionBanners offlineMessage="Showing the companies on this phone." />}
       footer={
         <ActionFooter>
-          <Button
-            variant="outline"
-            label="Join with an invitation"
-            onPress={() => navigation.navigate(ROUTES.JoinCompany)}
-          />
           <Button variant="outline" label="Logout" onPress={() => signOut()} />
         </ActionFooter>
       }
@@ -76,10 +76,12 @@ export default function CompanyPickerScreen({ navigation }) {
         header={
           error && <Banner rounded icon="alert-circle-outline" message={getErrorMessage(error)} />
         }
+        footer={companies.length > 0 && <Button variant="text" {...joinAction} />}
         empty={{
           icon: "domain",
           title: "No companies yet",
           message: "Ask your company admin for an invitation code, then join with it.",
+          action: joinAction,
         }}
       />
       {isDeletingAccount && <DeleteAccountDialog onDismiss={() => setIsDeletingAccount(false)} />}

@@ -8,6 +8,7 @@ import { useAction } from "../../hooks/useAction.js";
 import { useCompanies } from "../../hooks/useCompanies.js";
 import { useSessionActions } from "../../hooks/useSessionActions.js";
 import { ROUTES } from "../../navigation/routeNames.js";
+import { SPACING } from "../../styles/index.js";
 import BrandLayout from "./BrandLayout.jsx";
 import EmailField from "./EmailField.jsx";
 
@@ -47,13 +48,13 @@ export default function SignInScreen({ navigation }) {
         returnKeyType="go"
         onSubmitEditing={handleSignIn}
       />
-      <Button label="Sign in" loading={signIn.isRunning} onPress={handleSignIn} />
-      <Button
-        variant="text"
-        label="Forgot your password?"
-        onPress={() => navigation.navigate(ROUTES.ResetPassword, { email: getValues("email") })}
-      />
-      <View style={styles.secondaryAction}>
+      <View style={styles.actions}>
+        <Button label="Sign in" loading={signIn.isRunning} onPress={handleSignIn} />
+        <Button
+          variant="text"
+          label="Forgot your password?"
+          onPress={() => navigation.navigate(ROUTES.ResetPassword, { email: getValues("email") })}
+        />
         <Button
           variant="outline"
           label="Join with an invitation"
@@ -65,5 +66,5 @@ export default function SignInScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  secondaryAction: { flexGrow: 1, justifyContent: "flex-end" },
+  actions: { gap: SPACING.sm, marginTop: SPACING.xs },
 });

@@ -14,7 +14,7 @@ export default function StartScreen() {
 
   if (stage === "start_failed") {
     return (
-      <Screen title="Threadmark">
+      <Screen variant="brand" title="Threadmark" leading={<Logo />}>
         <ScrollBody>
           <ErrorState
             title="Threadmark could not start"

@@ -5,6 +5,7 @@ import { useSession } from "../../hooks/useSession.js";
 export default function ConnectionBanners({
   offlineMessage = "Your work is saved on this phone.",
   offlineAction,
+  rounded,
 }) {
   const { isOnline } = useNetworkStatus();
   const { isReadOnly } = useSession();
@@ -12,6 +13,7 @@ export default function ConnectionBanners({
     <>
       {!isOnline && (
         <Banner
+          rounded={rounded}
           icon="cloud-off-outline"
           title="Offline."
           message={offlineMessage}
@@ -20,6 +22,7 @@ export default function ConnectionBanners({
       )}
       {isReadOnly && (
         <Banner
+          rounded={rounded}
           icon="lock-outline"
           title="Read-only."
           message="Your company's subscription has lapsed."
