@@ -6,7 +6,7 @@ import { createScenario } from "../support/fixtures.js";
 import { buildMessage, buildMessages } from "../support/messageFixtures.js";
 import { readObject } from "../support/objectStoreClient.js";
 import { renderAppAs } from "../support/renderApp.jsx";
-import { pressButton, pressText, typeInto } from "../support/screenActions.js";
+import { pressButton, typeInto } from "../support/screenActions.js";
 import { waitUntil } from "../support/waitUntil.js";
 
 const listMessages = ({ site }) => listDocuments("messages", { site_id: site.id });
@@ -174,7 +174,7 @@ describe("tenders", () => {
   test("are filtered by region", async () => {
     await openTenders();
 
-    await pressText("Wales");
+    await pressButton("Wales");
 
     expect(screen.getByText(/Water hygiene monitoring/)).toBeOnTheScreen();
     expect(screen.queryByText(/Fire door inspections/)).not.toBeOnTheScreen();

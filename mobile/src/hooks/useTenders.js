@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import { useAction } from "./useAction.js";
 import { useToday } from "./useClock.js";
 import { useCommand } from "./useCommand.js";
+import { useNetworkStatus } from "./useNetworkStatus.js";
 import { useStoredValue } from "./useStoredValue.js";
 
 function getStatus(tenders, error) {
@@ -12,9 +13,10 @@ function getStatus(tenders, error) {
   return isNetworkError(error) || error.code === "connection_required" ? "unavailable" : "error";
 }
 
-/** The open tenders, soonest to close first: those on this phone, refreshed on mount. */
+/** The open tenders, soonest to close first: those on this phone, refreshed on mount and on reconnect. */
 export function useTenders() {
   const today = useToday();
+  const { isOnline } = useNetworkStatus();
   const [tenders, saveTenders] = useStoredValue("tenders");
   const command = useCommand("listTenders");
 
@@ -27,7 +29,7 @@ export function useTenders() {
   const refreshing = useAction(load);
   useEffect(() => {
     load();
-  }, [load]);
+  }, [load, isOnline]);
 
   const openTenders = (tenders ?? []).filter((tender) => tender.closes_at >= today);
   return {

@@ -87,6 +87,14 @@ describe("a pass recorded offline on one of a floor's two pins", () => {
   test("shows in the floor's percentage at once", async () => {
     await recordPassOffline();
 
+    expect(await screen.findByLabelText("50% compliant")).toBeOnTheScreen();
+  });
+
+  test("shows in Home's percentage at once", async () => {
+    const { phone } = await recordPassOffline();
+
+    phone.navigate(ROUTES.Home);
+
     expect(await screen.findByText("50%")).toBeOnTheScreen();
   });
 
@@ -100,7 +108,7 @@ describe("a pass recorded offline on one of a floor's two pins", () => {
     );
     await Promise.all([scenario.addPin(), scenario.addPin()]);
     await screen.findByText("3 not inspected");
-    expect(screen.getByText("25%")).toBeOnTheScreen();
+    expect(screen.getByLabelText("25% compliant")).toBeOnTheScreen();
   });
 });
 

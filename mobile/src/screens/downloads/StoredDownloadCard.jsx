@@ -30,8 +30,8 @@ export default function StoredDownloadCard({ download }) {
       <ConfirmDialog
         visible={isConfirming}
         destructive
-        title={`Remove ${download.title} from this phone?`}
-        message="Its plans and pins will need a connection again. Drafts and work waiting to send are kept, with the drawings they are on."
+        title="Remove this download?"
+        message={`The plans and pins of ${download.title} will need a connection again. Drafts and work waiting to send are kept, with the drawings they are on.`}
         confirmLabel="Remove"
         busy={removal.isRunning}
         error={removal.error}

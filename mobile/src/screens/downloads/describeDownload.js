@@ -1,9 +1,9 @@
-import { formatByteCount, formatCount, formatDate, getLocalDateTime } from "@threadmark/domain";
+import { formatByteCount, formatCount } from "@threadmark/domain";
 import { sumBy } from "es-toolkit";
+import { formatTimeOrDate } from "../shared/formatTimeOrDate.js";
 
-function describeContents({ drawing_count, size_bytes, completed_at }, { today, timeZone }) {
-  const { date, time } = getLocalDateTime(completed_at, timeZone);
-  const updated = date === today ? time : formatDate(date);
+function describeContents({ drawing_count, size_bytes, completed_at }, clock) {
+  const updated = formatTimeOrDate(completed_at, clock);
   return `${formatCount(drawing_count, "drawing")}, ${formatByteCount(size_bytes)}, updated ${updated}`;
 }
 

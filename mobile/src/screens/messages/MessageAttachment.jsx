@@ -65,9 +65,8 @@ export default function MessageAttachment({ path, title }) {
 
 const styles = StyleSheet.create({
   frame: {
-    width: 220,
-    maxWidth: "100%",
-    height: 165,
+    aspectRatio: 4 / 3,
+    marginVertical: SPACING.xs,
     justifyContent: "center",
     overflow: "hidden",
     borderRadius: RADIUS.input,

@@ -1,8 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import { formatDateTime, formatTime, getCalendarDate } from "@threadmark/domain";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../components/ui/AppText.jsx";
+import Button from "../../components/ui/Button.jsx";
 import { useSession } from "../../hooks/useSession.js";
+import { ROUTES } from "../../navigation/routeNames.js";
 import { RADIUS, SPACING, useAppTheme } from "../../styles/index.js";
 import SyncStateBadge from "../shared/SyncStateBadge.jsx";
 import MessageAttachment from "./MessageAttachment.jsx";
@@ -17,10 +20,11 @@ function formatWrittenTime({ created_at, received_at = created_at }, timeZone) {
 }
 
 function MessageBubble({ message, dayLabel }) {
+  const navigation = useNavigation();
   const { user, timeZone } = useSession();
   const { colors, tones } = useAppTheme();
   const isOwn = message.created_by === user.id;
-  const authorName = isOwn ? "You" : message.created_by_name;
+  const authorName = message.created_by_name;
   const bubbleColors = isOwn
     ? { backgroundColor: tones.primary.tint, borderColor: tones.primary.border }
     : { backgroundColor: colors.card, borderColor: colors.border };
@@ -32,14 +36,24 @@ function MessageBubble({ message, dayLabel }) {
           {dayLabel}
         </AppText>
       )}
-      <View style={[styles.bubble, isOwn ? styles.own : styles.others, bubbleColors]}>
+      <View
+        style={[
+          styles.bubble,
+          isOwn ? styles.own : styles.others,
+          message.attachment_path && styles.withPhoto,
+          bubbleColors,
+        ]}
+      >
         {!isOwn && Boolean(authorName) && (
           <AppText variant="captionStrong" tone="primary">
             {authorName}
           </AppText>
         )}
         {message.attachment_path && (
-          <MessageAttachment path={message.attachment_path} title={authorName} />
+          <MessageAttachment
+            path={message.attachment_path}
+            title={isOwn ? "Your photo" : `Photo from ${authorName ?? "a colleague"}`}
+          />
         )}
         {message.body !== "" && <AppText selectable>{message.body}</AppText>}
         <View style={styles.status}>
@@ -49,6 +63,15 @@ function MessageBubble({ message, dayLabel }) {
           </AppText>
         </View>
       </View>
+      {message.sync_state === "failed" && (
+        <Button
+          variant="text"
+          tone="danger"
+          label="Retry or discard"
+          style={styles.review}
+          onPress={() => navigation.navigate(ROUTES.SyncQueue)}
+        />
+      )}
     </View>
   );
 }
@@ -65,8 +88,10 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.card,
   },
+  withPhoto: { width: 280 },
   own: { alignSelf: "flex-end", borderBottomRightRadius: SPACING.xs },
   others: { alignSelf: "flex-start", borderBottomLeftRadius: SPACING.xs },
+  review: { alignSelf: "flex-end" },
   status: {
     flexDirection: "row",
     flexWrap: "wrap",

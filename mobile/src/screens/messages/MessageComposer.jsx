@@ -9,10 +9,11 @@ import IconButton from "../../components/ui/IconButton.jsx";
 import { useAction } from "../../hooks/useAction.js";
 import { useFileUri } from "../../hooks/useFileUri.js";
 import { useMessageComposer } from "../../hooks/useMessageComposer.js";
-import { RADIUS, SIZES, SPACING } from "../../styles/index.js";
+import { RADIUS, SIZES, SPACING, useAppTheme } from "../../styles/index.js";
 import { usePhotoPicker } from "../capture/usePhotoPicker.jsx";
 
 export default function MessageComposer({ scope }) {
+  const { tones } = useAppTheme();
   const composer = useMessageComposer(scope);
   const picker = usePhotoPicker({ title: "Photo for the message", onPick: composer.attachPhoto });
   const removal = useAction(composer.removeAttachment);
@@ -64,7 +65,9 @@ export default function MessageComposer({ scope }) {
             <IconButton
               icon="send"
               label="Send"
-              tone="primary"
+              tone="onSolid"
+              size={22}
+              style={[styles.send, { backgroundColor: tones.primary.solid }]}
               disabled={!composer.canSend}
               onPress={() => composer.sending.run()}
             />
@@ -81,9 +84,11 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "flex-end",
     gap: SPACING.xs,
-    marginHorizontal: -SPACING.sm,
+    marginLeft: -SPACING.md,
+    marginRight: -SPACING.xs,
   },
   field: { flex: 1 },
+  send: { marginLeft: SPACING.xs },
   input: { minHeight: SIZES.target, maxHeight: 140 },
   attachment: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   thumbnail: { width: 64, height: 64, borderRadius: RADIUS.input },

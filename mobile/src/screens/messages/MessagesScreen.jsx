@@ -74,7 +74,7 @@ export default function MessagesScreen({ navigation }) {
       <OptionSheet
         visible={isChoosingSite}
         title="Which site is it about?"
-        options={sites.options}
+        options={sites.options.map((option) => ({ ...option, icon: "office-building-outline" }))}
         emptyMessage="You have no sites yet."
         onSelect={(site_id) => openThread({ site_id })}
         onDismiss={() => setIsChoosingSite(false)}

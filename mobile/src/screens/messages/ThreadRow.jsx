@@ -18,26 +18,30 @@ export default function ThreadRow({ thread, today, onPress }) {
     <ListRow
       icon={thread.pin_id ? "map-marker-outline" : "office-building-outline"}
       title={thread.title}
-      subtitle={thread.subtitle}
       accessibilityLabel={[thread.title, isUnread && `${thread.unread_count} unread`, lastMessage]
         .filter(Boolean)
         .join(", ")}
       trailing={
-        <AppText variant="caption" tone={isUnread ? "primary" : "secondary"}>
+        <AppText
+          variant={isUnread ? "captionStrong" : "caption"}
+          tone={isUnread ? "primary" : "secondary"}
+        >
           {date === today ? time : formatMessageDay(date, today)}
         </AppText>
       }
       onPress={onPress}
     >
       <View style={styles.preview}>
-        <AppText
-          variant={isUnread ? "captionStrong" : "caption"}
-          tone={isUnread ? "default" : "secondary"}
-          numberOfLines={2}
-          style={styles.text}
-        >
-          {lastMessage}
-        </AppText>
+        <View style={styles.text}>
+          {Boolean(thread.subtitle) && (
+            <AppText variant="caption" tone="secondary" numberOfLines={1}>
+              {thread.subtitle}
+            </AppText>
+          )}
+          <AppText variant="caption" tone={isUnread ? "default" : "secondary"} numberOfLines={2}>
+            {lastMessage}
+          </AppText>
+        </View>
         <CountBadge count={thread.unread_count} tone="primary" />
       </View>
     </ListRow>
@@ -45,6 +49,6 @@ export default function ThreadRow({ thread, today, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  preview: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  text: { flex: 1 },
+  preview: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, marginTop: -6 },
+  text: { flex: 1, gap: 2 },
 });

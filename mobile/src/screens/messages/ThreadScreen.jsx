@@ -14,6 +14,7 @@ import { ROUTES } from "../../navigation/routeNames.js";
 import AppScreen from "../shared/AppScreen.jsx";
 import MessageComposer from "./MessageComposer.jsx";
 import MessageList from "./MessageList.jsx";
+import MessageSkeleton from "./MessageSkeleton.jsx";
 
 const EMPTY_PROPS = {
   icon: "message-text-outline",
@@ -57,7 +58,12 @@ export default function ThreadScreen({ navigation, route }) {
         </Animated.View>
       ) : (
         <ScrollBody>
-          <ListStateView list={messages} isEmpty empty={EMPTY_PROPS} />
+          <ListStateView
+            list={messages}
+            isEmpty
+            empty={EMPTY_PROPS}
+            skeleton={<MessageSkeleton />}
+          />
         </ScrollBody>
       )}
     </AppScreen>

@@ -9,17 +9,7 @@ import Icon from "../../components/ui/Icon.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
 import ProgressBar from "../../components/ui/ProgressBar.jsx";
 import { SPACING } from "../../styles/index.js";
-
-const ICONS_BY_KIND = {
-  pin: "map-marker-outline",
-  history: "clipboard-text-outline",
-  photo: "image-outline",
-  video: "video-outline",
-  tag: "tag-outline",
-  message: "message-text-outline",
-  task: "clipboard-check-outline",
-  timesheet: "clock-outline",
-};
+import QueueItemTile from "./QueueItemTile.jsx";
 
 function describeItem(item, isSending) {
   const fileCount = item.follow_ups.length;
@@ -46,13 +36,12 @@ export default function QueueItemRow({
   onDiscard,
   onOpenMenu,
 }) {
-  const icon = ICONS_BY_KIND[item.kind] ?? "cloud-upload-outline";
   const isSending = progress !== undefined;
 
   if (item.state !== "failed") {
     return (
       <ListRow
-        icon={icon}
+        leading={<QueueItemTile item={item} />}
         title={item.title}
         subtitle={isBlocked ? "Waiting for an item that failed" : describeItem(item, isSending)}
         trailing={<Icon name="cloud-upload-outline" tone={isSending ? "primary" : "secondary"} />}
@@ -69,8 +58,7 @@ export default function QueueItemRow({
     <Card tone="danger" outlined padded={false}>
       <ListRow
         plain
-        icon={icon}
-        iconTone="danger"
+        leading={<QueueItemTile item={item} />}
         title={item.title}
         subtitle={item.subtitle}
         trailing={<Badge tone="danger" icon="exclamation-thick" label="Failed" />}

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../components/ui/AppText.jsx";
 import Card from "../../components/ui/Card.jsx";
+import ListRow from "../../components/ui/ListRow.jsx";
 import ProgressBar from "../../components/ui/ProgressBar.jsx";
 import { SPACING } from "../../styles/index.js";
 
@@ -15,21 +16,27 @@ export default function QueueSummaryCard({ items, isOnline }) {
   const sentCount = totalCount - parts.length;
   const byteCount = sumBy(parts, (part) => part.size_bytes);
 
+  if (!isOnline) {
+    return (
+      <ListRow
+        icon="cloud-clock-outline"
+        iconTone="warning"
+        title={`${formatCount(items.length, "item")} waiting for a signal`}
+        subtitle="Sends by itself while Threadmark is open"
+      />
+    );
+  }
   return (
     <Card>
       <View style={styles.heading}>
-        <AppText variant="title">
-          {isOnline
-            ? `Sending ${sentCount + 1} of ${totalCount}`
-            : `${formatCount(items.length, "item")} waiting for a signal`}
-        </AppText>
+        <AppText variant="title">{`Sending ${sentCount + 1} of ${totalCount}`}</AppText>
         {byteCount > 0 && (
           <AppText variant="caption" tone="secondary">
             {formatByteCount(byteCount)} left
           </AppText>
         )}
       </View>
-      {isOnline && <ProgressBar progress={sentCount / totalCount} label="Sync progress" />}
+      <ProgressBar progress={sentCount / totalCount} label="Sync progress" />
     </Card>
   );
 }

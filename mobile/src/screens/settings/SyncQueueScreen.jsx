@@ -1,4 +1,4 @@
-import { formatDateTime, formatTime, getErrorMessage } from "@threadmark/domain";
+import { formatDateTime, getErrorMessage } from "@threadmark/domain";
 import { partition } from "es-toolkit";
 import { useState } from "react";
 import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
@@ -7,12 +7,14 @@ import ListBody from "../../components/ui/ListBody.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
 import { useToast } from "../../components/ui/useToast.js";
 import { useAction } from "../../hooks/useAction.js";
+import { useToday } from "../../hooks/useClock.js";
 import { useDrafts } from "../../hooks/useDrafts.js";
 import { useNetworkStatus } from "../../hooks/useNetworkStatus.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSyncQueue } from "../../hooks/useSyncQueue.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import AppScreen from "../shared/AppScreen.jsx";
+import { formatTimeOrDate } from "../shared/formatTimeOrDate.js";
 import TagConflictDialog from "../tags/TagConflictDialog.jsx";
 import QueueItemRow from "./QueueItemRow.jsx";
 import QueueSummaryCard from "./QueueSummaryCard.jsx";
@@ -23,6 +25,7 @@ export default function SyncQueueScreen({ navigation }) {
   const queue = useSyncQueue();
   const drafts = useDrafts();
   const { timeZone } = useSession();
+  const today = useToday();
   const { isOnline } = useNetworkStatus();
   const showToast = useToast();
   const syncing = useAction(queue.syncNow);
@@ -86,7 +89,8 @@ export default function SyncQueueScreen({ navigation }) {
     <AppScreen
       title="Sync queue"
       subtitle={
-        queue.lastContactAt && `Last connected ${formatTime(queue.lastContactAt, timeZone)}`
+        queue.lastContactAt &&
+        `Last connected ${formatTimeOrDate(queue.lastContactAt, { today, timeZone })}`
       }
     >
       <ListBody
@@ -125,7 +129,7 @@ export default function SyncQueueScreen({ navigation }) {
           visible
           destructive
           title="Discard for good?"
-          message={`${itemToDiscard.title} is only on this phone. Share it first if you need a copy.`}
+          message={`"${itemToDiscard.title}" is only on this phone. Share it first if you need a copy.`}
           confirmLabel="Discard"
           busy={discarding.isRunning}
           error={discarding.error}

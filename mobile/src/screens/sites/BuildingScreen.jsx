@@ -1,4 +1,3 @@
-import { formatCount } from "@threadmark/domain";
 import { orderBy } from "es-toolkit";
 import { useState } from "react";
 import IconTile from "../../components/ui/IconTile.jsx";
@@ -8,8 +7,9 @@ import { useSiteHierarchy } from "../../hooks/useSiteHierarchy.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import DownloadCard from "../downloads/DownloadCard.jsx";
 import AddLocationDialog from "./AddLocationDialog.jsx";
-import StartRoundButton from "./StartRoundButton.jsx";
+import { describeChildren } from "./describeChildren.js";
 import LocationListScreen from "./LocationListScreen.jsx";
+import StartRoundButton from "./StartRoundButton.jsx";
 import { useLocationMenuItems } from "./useLocationMenuItems.js";
 
 /** The floor above the highest, so that a tower is entered with one tap a floor. */
@@ -21,7 +21,7 @@ function suggestNextFloor([highestFloor]) {
 export default function BuildingScreen({ navigation, route }) {
   const { site_id, building_id } = route.params;
   const { site, building, floors, drawings, list } = useSiteHierarchy(route.params);
-  const { getSummary } = usePinSummaries(site_id);
+  const { list: summaryList, getSummary } = usePinSummaries(site_id);
   const menuItems = useLocationMenuItems(route.params);
   const [isAdding, setIsAdding] = useState(false);
   const buildingFloors = orderBy(
@@ -32,8 +32,8 @@ export default function BuildingScreen({ navigation, route }) {
 
   const getRowProps = ({ id, level }) => ({
     leading: <IconTile tone="neutral" text={level === 0 ? "G" : String(level)} />,
-    details: formatCount(
-      drawings.filter((drawing) => drawing.floor_id === id && !drawing.archived).length,
+    details: describeChildren(
+      drawings.filter((drawing) => drawing.floor_id === id),
       "drawing",
     ),
     summary: getSummary("floor_id", id),
@@ -48,6 +48,7 @@ export default function BuildingScreen({ navigation, route }) {
       heading="Floors"
       locations={buildingFloors}
       list={list}
+      summaryList={summaryList}
       header={
         <>
           <StatusSummaryCard summary={getSummary("building_id", building_id)}>

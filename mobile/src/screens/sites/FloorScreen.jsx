@@ -13,7 +13,7 @@ import { useLocationMenuItems } from "./useLocationMenuItems.js";
 export default function FloorScreen({ navigation, route }) {
   const { site_id, floor_id } = route.params;
   const { building, floor, drawings, list } = useSiteHierarchy(route.params);
-  const { getSummary } = usePinSummaries(site_id);
+  const { list: summaryList, getSummary } = usePinSummaries(site_id);
   const menuItems = useLocationMenuItems(route.params);
   const now = useNow();
 
@@ -35,6 +35,7 @@ export default function FloorScreen({ navigation, route }) {
       heading="Drawings"
       locations={sortByName(drawings.filter((drawing) => drawing.floor_id === floor_id))}
       list={list}
+      summaryList={summaryList}
       header={
         <StatusSummaryCard summary={getSummary("floor_id", floor_id)}>
           <StartRoundButton site_id={site_id} floor_id={floor_id} />

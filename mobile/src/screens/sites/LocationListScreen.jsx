@@ -5,22 +5,25 @@ import Button from "../../components/ui/Button.jsx";
 import FloatingAction from "../../components/ui/FloatingAction.jsx";
 import ListBody from "../../components/ui/ListBody.jsx";
 import SearchField from "../../components/ui/SearchField.jsx";
+import { combineLists } from "../../hooks/useList.js";
 import { useSession } from "../../hooks/useSession.js";
 import AppScreen from "../shared/AppScreen.jsx";
 import LocationMenu from "./LocationMenu.jsx";
 import LocationRow from "./LocationRow.jsx";
 
-// A list this short fits on the screen, so a search field would only be in the way.
-const MIN_SEARCHABLE_COUNT = 4;
+// A shorter list is quicker to scan than to search. Floors are in level order, so more of them are.
+const MIN_SEARCHABLE_COUNTS = { sites: 4, buildings: 6, floors: 15, drawings: 6 };
 
 /**
  * One level of the hierarchy: `locations` of `collection`, in order. `getRowProps(location)` gives a
- * LocationRow's props, and `empty` has a `message` for each of admins and others.
+ * LocationRow's props, and `empty` has a `message` for each of admins and others. The rows do not
+ * wait for `summaryList`, the state of their pin counts.
  */
 export default function LocationListScreen({
   collection,
   locations,
   list,
+  summaryList,
   heading,
   header,
   empty,
@@ -62,6 +65,7 @@ export default function LocationListScreen({
   const renderRow = (location) => (
     <LocationRow
       location={location}
+      isSummaryKnown={summaryList.status === "ready"}
       onPress={location.archived ? undefined : () => onOpen(location)}
       onOpenMenu={canManage ? () => setMenuLocation(location) : undefined}
       {...getRowProps(location)}
@@ -74,7 +78,7 @@ export default function LocationListScreen({
       floatingAction={canManage && isShowingRows && <FloatingAction {...addAction} />}
     >
       <ListBody
-        list={list}
+        list={{ ...combineLists(list, summaryList), status: list.status }}
         sections={sections}
         renderRow={renderRow}
         empty={emptyProps}
@@ -82,7 +86,7 @@ export default function LocationListScreen({
           isShowingRows && (
             <>
               {header}
-              {locations.length >= MIN_SEARCHABLE_COUNT && (
+              {locations.length >= MIN_SEARCHABLE_COUNTS[collection] && (
                 <SearchField
                   label={`Search ${collection}`}
                   placeholder={`Search ${collection}`}

@@ -68,8 +68,8 @@ export default function LocationMenu({ collection, location, onDismiss }) {
         <ConfirmDialog
           visible
           destructive
-          title={`Archive ${locationToArchive.name}?`}
-          message="Its pins leave the lists and the compliance figures. Nothing is deleted, and you can restore it."
+          title={`Archive this ${entity}?`}
+          message={`${locationToArchive.name} and its pins leave the lists and the compliance figures. Nothing is deleted, and you can restore it.`}
           confirmLabel="Archive"
           busy={archiveCommand.isRunning}
           error={archiveCommand.error}

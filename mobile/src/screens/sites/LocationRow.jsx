@@ -1,5 +1,6 @@
 import { formatCount } from "@threadmark/domain";
 import { StyleSheet, View } from "react-native";
+import AppText from "../../components/ui/AppText.jsx";
 import AttentionBadges from "../../components/ui/AttentionBadges.jsx";
 import IconButton from "../../components/ui/IconButton.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
@@ -10,6 +11,7 @@ import { SPACING } from "../../styles/index.js";
 export default function LocationRow({
   location,
   summary,
+  isSummaryKnown,
   details,
   badge,
   onOpenMenu,
@@ -23,7 +25,7 @@ export default function LocationRow({
   return (
     <ListRow
       title={location.name}
-      subtitle={subtitle || (location.archived ? "Archived" : "No pins yet")}
+      subtitle={subtitle || (location.archived ? "Archived" : isSummaryKnown && "No pins yet")}
       action={
         onOpenMenu && (
           <IconButton
@@ -36,7 +38,19 @@ export default function LocationRow({
       }
       {...rowProps}
     >
-      {summary.total > 0 && <StatusSummaryBar summary={summary} />}
+      {summary.total > 0 && (
+        <View style={styles.compliance}>
+          <StatusSummaryBar summary={summary} style={styles.bar} />
+          <AppText
+            variant="captionStrong"
+            tone="secondary"
+            aria-label={`${summary.compliant_percent}% compliant`}
+            style={styles.percent}
+          >
+            {`${summary.compliant_percent}%`}
+          </AppText>
+        </View>
+      )}
       {hasBadges && (
         <View style={styles.badges}>
           <AttentionBadges summary={summary} />
@@ -48,5 +62,14 @@ export default function LocationRow({
 }
 
 const styles = StyleSheet.create({
+  compliance: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.xs,
+    marginVertical: -SPACING.xs,
+  },
+  bar: { flex: 1 },
+  // As wide as "100%", so that the bars of a list end together.
+  percent: { minWidth: 38, textAlign: "right" },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs },
 });

@@ -1,4 +1,3 @@
-import { formatCount } from "@threadmark/domain";
 import { useState } from "react";
 import StatusSummaryCard from "../../components/ui/StatusSummaryCard.jsx";
 import { usePinSummaries } from "../../hooks/usePinSummaries.js";
@@ -6,6 +5,7 @@ import { useSiteHierarchy } from "../../hooks/useSiteHierarchy.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import DownloadCard from "../downloads/DownloadCard.jsx";
 import AddLocationDialog from "./AddLocationDialog.jsx";
+import { describeChildren } from "./describeChildren.js";
 import LocationListScreen from "./LocationListScreen.jsx";
 import { sortByName } from "./sortByName.js";
 import { useLocationMenuItems } from "./useLocationMenuItems.js";
@@ -13,14 +13,14 @@ import { useLocationMenuItems } from "./useLocationMenuItems.js";
 export default function SiteScreen({ navigation, route }) {
   const { site_id } = route.params;
   const { site, buildings, floors, list } = useSiteHierarchy(route.params);
-  const { getSummary } = usePinSummaries(site_id);
+  const { list: summaryList, getSummary } = usePinSummaries(site_id);
   const menuItems = useLocationMenuItems(route.params);
   const [isAdding, setIsAdding] = useState(false);
 
   const getRowProps = ({ id }) => ({
     icon: "domain",
-    details: formatCount(
-      floors.filter((floor) => floor.building_id === id && !floor.archived).length,
+    details: describeChildren(
+      floors.filter((floor) => floor.building_id === id),
       "floor",
     ),
     summary: getSummary("building_id", id),
@@ -35,6 +35,7 @@ export default function SiteScreen({ navigation, route }) {
       heading="Buildings"
       locations={sortByName(buildings)}
       list={list}
+      summaryList={summaryList}
       header={
         <>
           <StatusSummaryCard summary={getSummary("site_id", site_id)} />

@@ -1,6 +1,6 @@
 import { sitesQuery } from "@threadmark/api";
 import { useState } from "react";
-import { combineLists, useList } from "../../hooks/useList.js";
+import { useList } from "../../hooks/useList.js";
 import { usePinSummaries } from "../../hooks/usePinSummaries.js";
 import { useSession } from "../../hooks/useSession.js";
 import { ROUTES } from "../../navigation/routeNames.js";
@@ -20,7 +20,8 @@ export default function SitesScreen({ navigation }) {
       subtitle={company.name}
       collection="sites"
       locations={sortByName(sites.rows)}
-      list={{ ...combineLists(sites, summaries.list), status: sites.status }}
+      list={sites}
+      summaryList={summaries.list}
       getRowProps={(site) => ({
         icon: "office-building-outline",
         details: site.address,

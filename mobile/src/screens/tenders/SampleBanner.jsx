@@ -6,8 +6,8 @@ export default function SampleBanner() {
       rounded
       tone="primary"
       icon="information-outline"
-      title="Samples."
-      message="These are examples, not real contracts."
+      title="Samples,"
+      message="not real contracts."
     />
   );
 }

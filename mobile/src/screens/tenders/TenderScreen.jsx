@@ -6,8 +6,10 @@ import Button from "../../components/ui/Button.jsx";
 import Card from "../../components/ui/Card.jsx";
 import DetailItem from "../../components/ui/DetailItem.jsx";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
+import SectionHeading from "../../components/ui/SectionHeading.jsx";
 import { useToast } from "../../components/ui/useToast.js";
 import { useServices } from "../../hooks/useServices.js";
+import { SPACING } from "../../styles/index.js";
 import AppScreen from "../shared/AppScreen.jsx";
 import ClosingBadge from "./ClosingBadge.jsx";
 import { formatTenderValue } from "./formatTenderValue.js";
@@ -34,15 +36,20 @@ export default function TenderScreen({ route }) {
         <SampleBanner />
         <Card>
           <AppText variant="title">{tender.title}</AppText>
-          <View style={styles.badges}>
-            <ClosingBadge closingDate={tender.closes_at} />
+          <ClosingBadge closingDate={tender.closes_at} />
+          <View style={styles.terms}>
+            <DetailItem
+              label="Estimated value"
+              value={formatTenderValue(tender)}
+              style={styles.term}
+            />
+            <DetailItem label="Closes" value={formatDate(tender.closes_at)} style={styles.term} />
           </View>
-          <AppText tone="secondary">{tender.description}</AppText>
         </Card>
+        <SectionHeading title="The work" />
         <Card>
-          <DetailItem label="Estimated value" value={formatTenderValue(tender)} />
-          <DetailItem label="Closes" value={formatDate(tender.closes_at)} />
-          <DetailItem label="Source" value={tender.source_url} />
+          <AppText>{tender.description}</AppText>
+          <DetailItem label="Source" value={new URL(tender.source_url).hostname} />
         </Card>
       </ScrollBody>
     </AppScreen>
@@ -50,5 +57,6 @@ export default function TenderScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: "row" },
+  terms: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
+  term: { flexGrow: 1, minWidth: "45%" },
 });

@@ -2,12 +2,14 @@ import { matchesSearch } from "@threadmark/domain";
 import { uniq } from "es-toolkit";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import AppText from "../../components/ui/AppText.jsx";
 import FilterChips from "../../components/ui/FilterChips.jsx";
 import ListBody from "../../components/ui/ListBody.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
 import SearchField from "../../components/ui/SearchField.jsx";
 import { useTenders } from "../../hooks/useTenders.js";
 import { ROUTES } from "../../navigation/routeNames.js";
+import { SPACING } from "../../styles/index.js";
 import AppScreen from "../shared/AppScreen.jsx";
 import ClosingBadge from "./ClosingBadge.jsx";
 import { formatTenderValue } from "./formatTenderValue.js";
@@ -29,17 +31,26 @@ export default function TendersScreen({ navigation }) {
   const renderTender = (tender) => (
     <ListRow
       title={tender.title}
-      subtitle={`${tender.region} · ${formatTenderValue(tender)}`}
+      subtitle={tender.region}
       onPress={() => navigation.navigate(ROUTES.Tender, { tender })}
     >
-      <View style={styles.badges}>
+      <View style={styles.terms}>
+        <AppText
+          variant="bodyStrong"
+          tone={tender.value_estimate === null ? "secondary" : "default"}
+        >
+          {formatTenderValue(tender)}
+        </AppText>
         <ClosingBadge closingDate={tender.closes_at} />
       </View>
     </ListRow>
   );
 
   return (
-    <AppScreen title="Tenders" subtitle="Sample opportunities">
+    <AppScreen
+      title="Tenders"
+      subtitle={tenders.status === "ready" && `${tenders.rows.length} open`}
+    >
       <ListBody
         list={tenders}
         rows={matches}
@@ -66,7 +77,7 @@ export default function TendersScreen({ navigation }) {
           icon: "briefcase-search-outline",
           title: "No tenders found",
           message: "Try other words or another region, or pull down to refresh.",
-          compact: true,
+          compact: tenders.rows.length > 0,
         }}
       />
     </AppScreen>
@@ -74,5 +85,11 @@ export default function TendersScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: "row" },
+  terms: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.sm,
+  },
 });
