@@ -1,12 +1,21 @@
+import { captureListStates } from "../captureListStates.js";
+
+const COMMAND_URL_PATTERN = /executeCommand/;
+
 export default {
   async "a thread"(phone) {
     await phone.signIn("operative");
     await phone.tap("Messages");
     await phone.waitFor("FD-402");
     await phone.capture("threads");
-    await phone.tap("FD-402");
+    await phone.tap("New message");
+    await phone.capture("choose a site");
+    await phone.tapEach("Close", "FD-402");
     await phone.waitFor("Open photo");
     await phone.capture("thread");
+    await phone.tap("Open photo");
+    await phone.capture("message photo");
+    await phone.tap("Close");
     await phone.goOffline();
     await phone.type("Message", "Closer fitted. It latches from 15 degrees now.");
     await phone.tap("Send");
@@ -15,6 +24,22 @@ export default {
     await phone.capture("sync queue");
     await phone.goOnline();
     await phone.waitFor("Everything is synced");
+  },
+
+  async "a first message with a photo"(phone) {
+    await phone.signIn("companyAdmin");
+    await phone.tapEach("Messages", "New message", "Larchfield Care Home");
+    await phone.waitFor("No messages yet");
+    await phone.tapEach("Add a photo", "Take photo", "Keep");
+    await phone.waitFor("Remove photo");
+    await phone.capture("first message");
+  },
+
+  async "a thread that is not on the phone"(phone) {
+    await phone.signIn("operative");
+    await phone.tap("Messages");
+    await phone.waitFor("FD-402");
+    await captureListStates(phone, "Moorfield Primary School", "unread thread");
   },
 
   async "no messages"(phone) {
@@ -32,5 +57,28 @@ export default {
     await phone.capture("tenders");
     await phone.tap("Fire door inspections");
     await phone.capture("tender");
+    await phone.tap("Back");
+    await phone.type("Search tenders", "zzz");
+    await phone.capture("no matching tender");
+  },
+
+  async "tenders that are not on the phone"(phone) {
+    await phone.signIn("guest");
+    await phone.goOffline();
+    await phone.tap("Tenders");
+    await phone.waitFor("Not on this phone yet");
+    await phone.capture("tenders offline");
+  },
+
+  async "a screen that fails to render"(phone) {
+    const headers = { "Access-Control-Allow-Origin": "*" };
+    const tender = { id: "1", closes_at: "2999-01-01", region: "Wales", title: {} };
+    await phone.signIn("guest");
+    await phone.page.route(COMMAND_URL_PATTERN, (route) =>
+      route.fulfill({ headers, json: { result: { tenders: [tender] } } }),
+    );
+    await phone.tap("Tenders");
+    await phone.waitFor("Restart");
+    await phone.capture("error boundary");
   },
 };

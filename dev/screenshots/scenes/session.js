@@ -1,3 +1,9 @@
+import { captureListStates } from "../captureListStates.js";
+import { replaceInResponses } from "../replaceInResponses.js";
+
+const FORMAT_VERSION_PATTERN = /("format_version":\s*\{\s*"integerValue":\s*)"1"/g;
+const LONG_COMPANY_NAME = "Northgate Fire, Security and Building Compliance Services Limited";
+
 export default {
   async "signing in"(phone) {
     await phone.waitFor("Forgot your password?");
@@ -7,8 +13,16 @@ export default {
     await phone.tap("Sign in");
     await phone.waitFor("Wrong e-mail or password");
     await phone.capture("wrong password");
+    await phone.goOffline();
+    await phone.tap("Sign in");
+    await phone.waitFor(/Can't reach/);
+    await phone.capture("sign in unreachable");
+    await phone.goOnline();
     await phone.tap("Forgot your password?");
     await phone.capture("reset password");
+    await phone.tap("Send reset link");
+    await phone.waitFor("Check your e-mail");
+    await phone.capture("reset link sent");
   },
 
   async "choosing a company"(phone) {
@@ -23,14 +37,48 @@ export default {
     await phone.capture("subscription required");
   },
 
+  async "a company in a newer format"(phone) {
+    await replaceInResponses(phone, FORMAT_VERSION_PATTERN, '$1"2"');
+    await phone.signIn("operative", null);
+    await phone.waitFor("Update Threadmark");
+    await phone.capture("update required");
+  },
+
   async "home and settings"(phone) {
     await phone.signIn("companyAdmin");
+    await phone.waitFor("Open defects");
     await phone.capture("home");
     await phone.goOffline();
     await phone.capture("home offline");
-    await phone.tap("Settings");
+    await phone.tap("Logout");
+    await phone.capture("logout offline");
+    await phone.tapEach("Stay", "Settings");
     await phone.capture("settings");
     await phone.tap("Sync queue");
     await phone.capture("empty sync queue");
+  },
+
+  async "home before it has loaded"(phone) {
+    await phone.signIn("operative", null);
+    await captureListStates(phone, "Northgate Fire Services", "first home");
+  },
+
+  async "home in a new company"(phone) {
+    await phone.signIn("emptyAdmin", "Harbourside Surveys");
+    await phone.waitFor("Hello, Grace");
+    await phone.capture("home without pins");
+  },
+
+  async "home with a long name after a lapse"(phone) {
+    await replaceInResponses(phone, "Northgate Fire Services", LONG_COMPANY_NAME);
+    await phone.signIn("guest", LONG_COMPANY_NAME);
+    await phone.waitFor("Open defects");
+    await phone.capture("home with a long name");
+    await replaceInResponses(phone, '"active"', '"lapsed"');
+    await phone.goOffline();
+    await phone.waitFor(/^Offline/);
+    await phone.goOnline();
+    await phone.waitFor(/^Read-only/);
+    await phone.capture("home read-only");
   },
 };

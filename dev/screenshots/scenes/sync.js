@@ -15,7 +15,9 @@ async function sendRefusedMessage(phone) {
   await phone.waitFor("Not sent");
   await phone.page.unroute(commitPattern);
   await phone.type("Message", "Who holds the key?");
-  await phone.tapEach("Send", "Back", "Back");
+  await phone.tap("Send");
+  await phone.capture("thread with a refused message");
+  await phone.tapEach("Back", "Back");
 }
 
 export default {
@@ -36,5 +38,12 @@ export default {
     await phone.capture("sync queue");
     await phone.scrollTo("Draft for FD-401");
     await phone.capture("sync queue drafts");
+    await phone.tap("Discard");
+    await phone.capture("discard an item");
+    await phone.tap("Cancel");
+    await phone.page.route(/X-Amz-Signature/, () => {});
+    await phone.goOnline();
+    await phone.scrollTo("Photo for FD-403");
+    await phone.capture("sync queue sending");
   },
 };

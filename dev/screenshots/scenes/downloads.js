@@ -1,0 +1,49 @@
+const FILE_URL_PATTERN = /X-Amz-Signature/;
+
+async function openAlderHouse(phone) {
+  await phone.signIn("operative");
+  await phone.tapEach("Sites", "Riverside Estate", "Alder House");
+  await phone.waitFor("Download to work offline");
+}
+
+const openDownloads = (phone) =>
+  phone.tapEach("Back", "Back", "Back", "Settings", "Downloads and storage");
+
+export default {
+  async "a finished download"(phone) {
+    await openAlderHouse(phone);
+    await phone.tap("Download");
+    await phone.waitFor("Ready to work offline");
+    await phone.capture("download ready");
+    await openDownloads(phone);
+    await phone.waitFor("Plans");
+    await phone.capture("downloads");
+    await phone.tap(/^Remove Alder House/);
+    await phone.capture("remove a download");
+  },
+
+  async "an interrupted download"(phone) {
+    await openAlderHouse(phone);
+    await phone.page.route(FILE_URL_PATTERN, () => {});
+    await phone.tap("Download");
+    await phone.waitFor(/drawings done/);
+    await phone.capture("download running");
+    await phone.tap("Cancel download");
+    await phone.goOffline();
+    await phone.tap("Resume download");
+    await phone.waitFor(/You need a connection/);
+    await openDownloads(phone);
+    await phone.capture("download not finished");
+  },
+
+  async "viewed files and no download"(phone) {
+    await phone.signIn("operative");
+    await phone.tapEach("Settings", "Downloads and storage");
+    await phone.waitFor("Plans");
+    await phone.capture("no downloads");
+    await phone.tapEach("Back", "Back", "Messages", "FD-402");
+    await phone.waitFor("Open photo");
+    await phone.tapEach("Back", "Back", "Settings", "Downloads and storage", /^Free up/);
+    await phone.capture("free up space");
+  },
+};
