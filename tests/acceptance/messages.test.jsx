@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { ROUTES } from "@threadmark/mobile/src/navigation/routeNames.js";
 import { range, sortBy } from "es-toolkit";
 import { listDocuments, writeDocument, writeDocuments } from "../support/emulatorClient.js";
@@ -174,7 +174,7 @@ describe("tenders", () => {
   test("are filtered by region", async () => {
     await openTenders();
 
-    await pressButton("Wales");
+    fireEvent.press(screen.getByLabelText("Wales"));
 
     expect(screen.getByText(/Water hygiene monitoring/)).toBeOnTheScreen();
     expect(screen.queryByText(/Fire door inspections/)).not.toBeOnTheScreen();
