@@ -8,19 +8,21 @@ const SETTLE_MS = 1500;
 /** Real touch input on the plan, and measurements of where the plan and a marker are. */
 export async function createPlanGestures(page) {
   const session = await page.context().newCDPSession(page);
-  const sendTouch = (type, touchPoints = []) =>
-    session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  const sendTouch = (type, timeMs, touchPoints = []) =>
+    session.send("Input.dispatchTouchEvent", { type, touchPoints, timestamp: timeMs / 1000 });
   const getSheetBox = () => page.getByTestId("plan-sheet").boundingBox();
 
   /** `getPoints(progress)` gives the fingers' points as `progress` goes from 0 to 1. */
   async function moveFingers(getPoints, { holdMs }) {
-    await sendTouch("touchStart", getPoints(0));
+    // Velocity comes from these timestamps, so a busy machine does not slow a fling.
+    const startMs = Date.now();
+    await sendTouch("touchStart", startMs, getPoints(0));
     for (const step of range(1, STEP_COUNT + 1)) {
       await page.waitForTimeout(FRAME_MS);
-      await sendTouch("touchMove", getPoints(step / STEP_COUNT));
+      await sendTouch("touchMove", startMs + step * FRAME_MS, getPoints(step / STEP_COUNT));
     }
     await page.waitForTimeout(holdMs);
-    await sendTouch("touchEnd");
+    await sendTouch("touchEnd", startMs + STEP_COUNT * FRAME_MS + holdMs);
     await page.waitForTimeout(SETTLE_MS);
   }
 

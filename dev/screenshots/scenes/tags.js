@@ -108,6 +108,7 @@ export default {
     await phone.signIn("siteAdmin");
     await phone.tap("Scan tag");
     await scanCode(phone, "7K4-M2Q");
+    await phone.waitFor("Histories");
     await phone.tapEach("More options", "Print label");
     await phone.waitFor("These are reprints");
     await phone.capture("label for a pin");

@@ -74,7 +74,9 @@ export default {
 
   async "an archived pin with long names"(phone) {
     await openDrawing(phone, "operative");
-    await phone.tapEach(/^FD-404/, "More options", "Edit pin");
+    await phone.tap(/^FD-404/);
+    await phone.waitFor("Histories");
+    await phone.tapEach("More options", "Edit pin");
     await phone.type("Asset reference", "ALD-04-FD-404-CROSS-CORRIDOR");
     await phone.type(
       "Description",
@@ -83,7 +85,9 @@ export default {
     await phone.goOffline();
     await phone.tapEach("Save", "More options", "Show on the plan");
     await phone.capture("long names on the plan");
-    await phone.tapEach("Open", "More options", "Archive pin", "Archive");
+    await phone.tap("Open");
+    await phone.waitFor("Histories");
+    await phone.tapEach("More options", "Archive pin", "Archive");
     await phone.waitFor("Restore");
     await phone.capture("archived pin with long names");
   },

@@ -81,10 +81,10 @@ export default function NewPinPanel({ drawing, floor, pins, position, onCreated,
     >
       <View style={styles.heading}>
         <View style={styles.titles}>
-          <AppText variant="title" role="heading" numberOfLines={2}>
+          <AppText variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {template ? `New pin ${details.asset_ref}` : "New pin"}
           </AppText>
-          <AppText variant="caption" tone="secondary" numberOfLines={2}>
+          <AppText variant="caption" tone="secondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {details.description || "Tap the plan to adjust its position."}
           </AppText>
         </View>
@@ -93,6 +93,7 @@ export default function NewPinPanel({ drawing, floor, pins, position, onCreated,
             variant="text"
             icon="pencil-outline"
             label="Edit"
+            maxFontScale={1.4}
             accessibilityLabel="Edit reference and description"
             onPress={() => setOpenDialog("details")}
           />

@@ -22,6 +22,7 @@ function getNotice({
     return {
       tone: "danger",
       icon: "alert-circle-outline",
+      title: "Pins not loaded.",
       message: getErrorMessage(pinList.error),
       action: retryAction,
     };
