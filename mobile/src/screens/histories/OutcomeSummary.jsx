@@ -28,7 +28,13 @@ function SummaryLine({ control, template }) {
   });
   return (
     <View style={styles.row}>
-      <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.text}>
+      <AppText
+        variant="caption"
+        tone="secondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.text}
+      >
         {text || (outcome ? "Outcome" : "Choose an outcome")}
       </AppText>
       {outcome && <OutcomeBadge outcome={outcome} />}
