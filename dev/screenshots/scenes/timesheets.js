@@ -32,6 +32,14 @@ export default {
     await phone.capture("forgotten clock out");
   },
 
+  async "an admin on shift"(phone) {
+    await openTimesheets(phone, "siteAdmin");
+    await phone.goOffline();
+    await phone.tapEach("Clock in", "Riverside Estate");
+    await phone.waitFor("Start break");
+    await phone.capture("clocked in");
+  },
+
   async "an admin's approval"(phone) {
     await openTimesheets(phone, "companyAdmin");
     await phone.tap("Team hours");

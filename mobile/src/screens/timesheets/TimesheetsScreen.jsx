@@ -2,6 +2,7 @@ import { hasTimeInPeriod, isAdmin, summarizeWeek } from "@threadmark/domain";
 import Banner from "../../components/ui/Banner.jsx";
 import Card from "../../components/ui/Card.jsx";
 import ListBody from "../../components/ui/ListBody.jsx";
+import ListRow from "../../components/ui/ListRow.jsx";
 import { useNow } from "../../hooks/useClock.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSiteOptions } from "../../hooks/useSiteOptions.js";
@@ -60,6 +61,14 @@ export default function TimesheetsScreen({ navigation }) {
           onPress={getEditHandler(openEntry)}
         />
       )}
+      {isAdmin(membership) && (
+        <ListRow
+          icon="account-multiple-outline"
+          title="Team hours"
+          accessibilityLabel="Team hours"
+          onPress={() => navigation.navigate(TIMESHEET_ROUTES.TeamHours)}
+        />
+      )}
       <Card>
         <WeekPicker week={week} />
         {list.status === "ready" && (
@@ -79,19 +88,14 @@ export default function TimesheetsScreen({ navigation }) {
       )}
     </>
   );
-  const actions = [
-    isAdmin(membership) && {
-      label: "Team hours",
-      onPress: () => navigation.navigate(TIMESHEET_ROUTES.TeamHours),
-    },
-    openEntry && !isReadOnly && { icon: "plus", label: "Add hours", onPress: addEntry },
-  ];
+  const addAction = openEntry &&
+    !isReadOnly && { icon: "plus", label: "Add hours", onPress: addEntry };
 
   return (
     <AppScreen
       title="Timesheets"
       subtitle={membership.display_name}
-      actions={actions}
+      actions={[addAction]}
       footer={
         !isReadOnly && (
           <ClockFooter clock={clock} now={now} onAddEntry={addEntry} onEditEntry={editEntry} />
