@@ -55,6 +55,7 @@ export default function DocumentDetailScreen({ navigation, route }) {
     if (error) showToast(getErrorMessage(error));
     else if (archived)
       showToast("Document archived", { label: "Undo", onPress: () => handleArchive(false) });
+    else showToast("Document restored");
   }
 
   function handleKeep(isKept) {

@@ -7,7 +7,6 @@ import Banner from "../../components/ui/Banner.jsx";
 import Button from "../../components/ui/Button.jsx";
 import ListStateView from "../../components/ui/ListStateView.jsx";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
-import SectionHeading from "../../components/ui/SectionHeading.jsx";
 import { useToast } from "../../components/ui/useToast.js";
 import { useCanManageCompany } from "../../hooks/useCanManageCompany.js";
 import { useCommand } from "../../hooks/useCommand.js";
@@ -84,7 +83,12 @@ export default function TemplateScreen({ navigation, route }) {
       subtitle={template && `Version ${template.version}`}
       banner={
         newest?.archived && (
-          <Banner icon="archive-outline" title="Archived." message="New pins cannot use it." />
+          <Banner
+            tone="neutral"
+            icon="archive-outline"
+            title="Archived."
+            message="New pins cannot use it."
+          />
         )
       }
       menuItems={[
@@ -108,7 +112,13 @@ export default function TemplateScreen({ navigation, route }) {
                 versions={versions.rows}
                 onVersionChange={(id) => setEarlierVersionId(id === newest.id ? null : id)}
               />
-              <SectionHeading title="As an operative sees it. Nothing here is saved." />
+              <Banner
+                rounded
+                tone="primary"
+                icon="eye-outline"
+                title="Preview."
+                message="This is the form that an operative sees. Nothing here is saved."
+              />
               <TemplatePreview key={template.id} template={template} />
             </>
           )}
