@@ -125,6 +125,17 @@ test("an adjusted quantity survives a restart", async () => {
   expect(await screen.findByText("£57.75")).toBeVisible();
 });
 
+test("an unsent history shows the price that its form did", async () => {
+  const { phone, pin } = await openPricedForm(RATE_LINKS);
+  phone.goOffline();
+  await submitPass();
+  await screen.findByText(/submitted: Pass/);
+  phone.navigate("PinDetail", getPinParams(pin));
+  await pressText("Routine door check");
+  await screen.findByText("The price is confirmed when this history has synced.");
+  expect(await screen.findByText("FS-001 · 2 × £45.50 each")).toBeVisible();
+});
+
 test("a quantity of 0 stops Submit, with its error beside it", async () => {
   await openPricedForm();
   await addRateLine(BATT_RATE, "0");

@@ -53,6 +53,15 @@ test("a retired rate leaves the schedule", async () => {
   expect(await screen.findByText("1 rate, before VAT")).toBeVisible();
 });
 
+test("a typed price survives a cancelled retirement", async () => {
+  await openRates();
+  await pressText(BATT_RATE.description);
+  await typeInto("Price", "48");
+  await pressButton("Retire this rate");
+  await pressButton("Cancel");
+  expect(await screen.findByLabelText("Price")).toHaveDisplayValue("48");
+});
+
 test("an upload names each refused row, and changes nothing until it is confirmed", async () => {
   const { phone, company } = await openRates([]);
   await uploadFile(phone, buildRateCsv(["A1,Collar,each,12.25", "A2,Glazing,each,POA"]));
