@@ -1,13 +1,11 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { getErrorMessage, normalizeTagCode } from "@threadmark/domain";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import FormButtons from "../../components/form/FormButtons.jsx";
 import ActionFooter from "../../components/ui/ActionFooter.jsx";
-import Button from "../../components/ui/Button.jsx";
 import { useAction } from "../../hooks/useAction.js";
 import { useForegroundValue } from "../../hooks/useForegroundValue.js";
 import { useServices } from "../../hooks/useServices.js";
-import { SPACING } from "../../styles/index.js";
 import AppScreen from "../shared/AppScreen.jsx";
 import EnterCodeDialog from "./EnterCodeDialog.jsx";
 import NfcSheet from "./NfcSheet.jsx";
@@ -64,26 +62,20 @@ export default function TagReader({
       lookup.run(text, "qr");
   }
 
+  const buildInputButton = (inputName, label, icon) => ({
+    label,
+    icon,
+    variant: "outline",
+    disabled: lookup.isRunning,
+    onPress: () => setInput(inputName),
+  });
+  const buttons = [
+    ["ready", "off"].includes(nfcAvailability) && buildInputButton("nfc", "Read NFC", "nfc"),
+    buildInputButton("keyboard", "Enter code", "keyboard-outline"),
+  ];
   const footer = (
     <ActionFooter summary={summary}>
-      {["ready", "off"].includes(nfcAvailability) && (
-        <Button
-          label="Read NFC"
-          icon="nfc"
-          variant="outline"
-          disabled={lookup.isRunning}
-          style={styles.button}
-          onPress={() => setInput("nfc")}
-        />
-      )}
-      <Button
-        label="Enter code"
-        icon="keyboard-outline"
-        variant="outline"
-        disabled={lookup.isRunning}
-        style={styles.button}
-        onPress={() => setInput("keyboard")}
-      />
+      <FormButtons buttons={buttons} />
     </ActionFooter>
   );
 
@@ -118,5 +110,3 @@ export default function TagReader({
     </AppScreen>
   );
 }
-
-const styles = StyleSheet.create({ button: { paddingHorizontal: SPACING.sm } });

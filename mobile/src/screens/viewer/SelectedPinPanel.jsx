@@ -41,13 +41,13 @@ export default function SelectedPinPanel({ pin, today, overline, onOpen, onAddHi
               {overline}
             </AppText>
           )}
-          <AppText variant="title" role="heading">
+          <AppText variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {pin.asset_ref}
           </AppText>
+          <PinBadges pin={pin} today={today} style={styles.badges} />
           <AppText variant="caption" tone="secondary" numberOfLines={2}>
             {[pin.description, DISCIPLINE_LABELS[pin.discipline]].filter(Boolean).join(" · ")}
           </AppText>
-          <PinBadges pin={pin} today={today} style={styles.badges} />
         </View>
         <View style={styles.close}>
           <IconButton icon="close" label="Close" tone="secondary" onPress={onClose} />
@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
   summary: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.md },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
   text: { flex: 1, gap: 2 },
-  badges: { marginTop: 2 },
+  badges: { marginVertical: 2 },
   close: { margin: -SPACING.md },
 });
