@@ -7,7 +7,10 @@ export class SetupError extends Error {}
 
 const PROGRAMS = {
   java: { commands: ["java"], remedy: "Install Java 17 or later" },
-  firebase: { commands: ["firebase"], remedy: 'Install it with "npm install -g firebase-tools"' },
+  firebase: {
+    commands: ["firebase"],
+    remedy: 'Install it with "npm install -g firebase-tools@14.27.0"',
+  },
   chromium: {
     commands: ["chromium", "chromium-browser", "google-chrome"],
     remedy: "Install Chromium",
