@@ -19,7 +19,7 @@ const CHECK_LABELS = [
   "Correct signs are fitted",
 ];
 
-export const REPORT_TEMPLATE_FIELDS = [
+const REPORT_TEMPLATE_FIELDS = [
   ...CHECK_LABELS.map((label, index) => ({ key: `check_${index}`, label, type: "check" })),
   { key: "gap", label: "Head gap", type: "number", unit: "mm", min: "2", max: "4" },
   { key: "fitted", label: "Fitted on", type: "date" },

@@ -5,7 +5,7 @@ const MEGABYTE = 1024 * 1024;
 export const MAX_DRAWING_FILE_BYTES = 25 * MEGABYTE;
 export const MAX_DOCUMENT_FILE_BYTES = 100 * MEGABYTE;
 export const MAX_PHOTO_FILE_BYTES = 20 * MEGABYTE;
-export const MAX_THUMBNAIL_FILE_BYTES = MEGABYTE;
+const MAX_THUMBNAIL_FILE_BYTES = MEGABYTE;
 export const MAX_VIDEO_FILE_BYTES = 500 * MEGABYTE;
 
 /** The most paths that one `signFileDownloads` command takes. */
