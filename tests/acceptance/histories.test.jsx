@@ -15,7 +15,7 @@ async function openNewHistory() {
   return pin;
 }
 
-test("4: a missing required field stops Submit, and Save for later leaves a draft badge", async () => {
+test("check 4: a missing required field stops Submit, and Save for later leaves a draft badge", async () => {
   const pin = await openNewHistory();
 
   await pressButton("Submit");
@@ -26,7 +26,7 @@ test("4: a missing required field stops Submit, and Save for later leaves a draf
   expect(await listDocuments("histories", { pin_id: pin.id })).toEqual([]);
 });
 
-test("7: a pass on a 180-day template makes the pin compliant and due 180 days later", async () => {
+test("check 7: a pass on a 180-day template makes the pin compliant and due 180 days later", async () => {
   const pin = await openNewHistory();
 
   await chooseAnswer("Closes fully", "Pass");

@@ -17,7 +17,7 @@ import { waitUntil } from "../support/waitUntil.js";
 const waitForDocument = (collection, values) =>
   waitUntil(async () => (await listDocuments(collection, values))[0]);
 
-test("3. tapping the plan and choosing a fire door template creates a not_inspected pin there", async () => {
+test("check 3: tapping the plan and choosing a fire door template creates a not_inspected pin there", async () => {
   const { drawing, template, addMember } = await createScenario();
   await storePlan(drawing);
   await renderAppAs(await addMember("operative"));

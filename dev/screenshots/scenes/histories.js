@@ -99,7 +99,7 @@ export default {
     await phone.page.mouse.up();
     await phone.capture("signing");
     await phone.tapEach("Save signature", "Outcome: Pass");
-    await phone.scrollTo("Outcome: Pass");
+    await phone.scrollTo("Outcome: Remedial");
     await phone.capture("outcome");
   },
 };

@@ -6,13 +6,15 @@ import {
   suggestOutcome,
 } from "@threadmark/domain";
 import { useController, useWatch } from "react-hook-form";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import FieldCard from "../../components/form/FieldCard.jsx";
 import ControlledTextField from "../../components/inputs/ControlledTextField.jsx";
 import SegmentedControl from "../../components/ui/SegmentedControl.jsx";
 import { OUTCOME_APPEARANCE } from "../../styles/index.js";
 import FindingList from "../pins/FindingList.jsx";
 
+// With less width for its text, a column clips "Remedial".
+const MIN_TWO_COLUMN_WIDTH = 280;
 const OUTCOME_OPTIONS = OUTCOMES.map((value) => ({
   ...OUTCOME_APPEARANCE[value],
   value,
@@ -29,6 +31,7 @@ function assessDraft(template, { answers, outcome: chosenOutcome }) {
 }
 
 export default function OutcomeCard({ control, template, pin, registerView }) {
+  const { width, fontScale } = useWindowDimensions();
   const { field, fieldState } = useController({ control, name: "outcome" });
   const { outcome, findings, isReasonRequired } = useWatch({
     control,
@@ -52,7 +55,7 @@ export default function OutcomeCard({ control, template, pin, registerView }) {
         <SegmentedControl
           label="Outcome"
           options={OUTCOME_OPTIONS}
-          columnCount={2}
+          columnCount={width / fontScale < MIN_TWO_COLUMN_WIDTH ? 1 : 2}
           value={outcome}
           onChange={field.onChange}
         />
