@@ -24,7 +24,8 @@ const SORT_KEY_DIGIT_COUNT = 12;
 /** References that differ only in case or surrounding spaces are the same reference. */
 export const normalizeReference = (assetReference) => assetReference.trim().toLowerCase();
 
-function getFloorCode(level) {
+/** A floor's level as lifts and references write it: "4", "G" or "B1". */
+export function getFloorCode(level) {
   if (level === 0) return "G";
   return level < 0 ? `B${-level}` : String(level);
 }

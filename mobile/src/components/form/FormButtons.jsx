@@ -1,9 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { SPACING } from "../../styles/index.js";
+import { MAX_FIXED_FONT_SCALE, SPACING } from "../../styles/index.js";
 import Button from "../ui/Button.jsx";
-
-// Larger labels break inside a word, or take a third of the screen.
-const MAX_FONT_SCALE = 1.5;
 
 /**
  * A row of `buttons` whose labels wrap: stacked, they would cover the content on a small phone. The
@@ -15,7 +12,7 @@ export default function FormButtons({ buttons, style }) {
       {buttons.filter(Boolean).map((button) => (
         <Button
           key={button.label}
-          maxFontScale={MAX_FONT_SCALE}
+          maxFontScale={MAX_FIXED_FONT_SCALE}
           style={[styles.button, !button.variant && styles.primary]}
           {...button}
         />

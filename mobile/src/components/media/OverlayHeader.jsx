@@ -1,10 +1,8 @@
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform, StyleSheet, View } from "react-native";
-import { SPACING } from "../../styles/index.js";
+import { MAX_FIXED_FONT_SCALE, SPACING } from "../../styles/index.js";
 import AppText from "../ui/AppText.jsx";
 import IconButton from "../ui/IconButton.jsx";
-
-const MAX_FONT_SCALE = 1.4;
 
 /** The top bar of a FullScreenOverlay. Android's back button does what its close button does. */
 export default function OverlayHeader({
@@ -33,7 +31,7 @@ export default function OverlayHeader({
           variant="title"
           role="heading"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         >
           {title}
         </AppText>
@@ -42,7 +40,7 @@ export default function OverlayHeader({
             variant="caption"
             tone="secondary"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
             {subtitle}
           </AppText>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { FIXED_COLORS, RADIUS, SPACING } from "../../styles/index.js";
+import { FIXED_COLORS, MAX_FIXED_FONT_SCALE, RADIUS, SPACING } from "../../styles/index.js";
 import AppText from "../ui/AppText.jsx";
 import Icon from "../ui/Icon.jsx";
 
@@ -12,7 +12,7 @@ export default function ScrimLabel({ icon, label, style }) {
         <AppText
           variant="captionStrong"
           tone="onSolid"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           style={styles.text}
         >
           {label}

@@ -7,7 +7,7 @@ import Icon from "../../components/ui/Icon.jsx";
 import PressableArea from "../../components/ui/PressableArea.jsx";
 import { useAction } from "../../hooks/useAction.js";
 import { useMediaCapture } from "../../hooks/useMediaCapture.js";
-import { RADIUS, SPACING, useAppTheme } from "../../styles/index.js";
+import { MAX_FIXED_FONT_SCALE, RADIUS, SPACING, useAppTheme } from "../../styles/index.js";
 import CameraOverlay from "./CameraOverlay.jsx";
 import MediaTileGrid, { MediaTile, TILE_STYLE } from "./MediaTileGrid.jsx";
 import MediaViewer from "./MediaViewer.jsx";
@@ -32,7 +32,7 @@ function AddTile({ label, text, isFullWidth, isBusy, onPress }) {
       ) : (
         <Icon name="camera-plus-outline" size={28} tone="primary" />
       )}
-      <AppText variant="labelStrong" tone="primary" maxFontSizeMultiplier={1.5}>
+      <AppText variant="labelStrong" tone="primary" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
         {isBusy ? "Adding…" : text}
       </AppText>
     </PressableArea>

@@ -9,7 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import AppText from "../../components/ui/AppText.jsx";
 import OutcomeBadge from "../../components/ui/OutcomeBadge.jsx";
-import { SPACING } from "../../styles/index.js";
+import { MAX_FIXED_FONT_SCALE, SPACING } from "../../styles/index.js";
 
 function summarizeDraft(template, draft) {
   const outcome = getDraftOutcome(template, draft);
@@ -32,7 +32,7 @@ function SummaryLine({ control, template }) {
         variant="caption"
         tone="secondary"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         style={styles.text}
       >
         {text || (outcome ? "Outcome" : "Choose an outcome")}

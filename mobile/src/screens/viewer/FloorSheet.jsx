@@ -1,4 +1,4 @@
-import { compareText, formatCount, isDrawingInUse } from "@threadmark/domain";
+import { compareText, formatCount, getFloorCode, isDrawingInUse } from "@threadmark/domain";
 import { countBy } from "es-toolkit";
 import { StyleSheet, View } from "react-native";
 import OptionSheet from "../../components/dialogs/OptionSheet.jsx";
@@ -30,20 +30,15 @@ export default function FloorSheet({ building, rows, drawing, onSelect, onDismis
       value: row.drawing.id,
       label: row.floor.name,
       description: drawingCounts[row.floor.id] > 1 ? row.drawing.name : undefined,
-      accessibilityHint: [
-        row.drawing.name,
-        summary && `${formatCount(summary.defect, "defect")}, ${summary.overdue} overdue`,
-      ]
-        .filter(Boolean)
-        .join(", "),
+      accessibilityHint: `${row.drawing.name}, ${formatCount(summary.defect, "defect")}, ${summary.overdue} overdue`,
       leading: (
         <IconTile
-          text={String(row.floor.level)}
+          text={getFloorCode(row.floor.level)}
           tone={isOpen ? "primary" : "neutral"}
           solid={isOpen}
         />
       ),
-      trailing: summary && (
+      trailing: (
         <View style={styles.badges}>
           <AttentionBadges summary={summary} />
         </View>

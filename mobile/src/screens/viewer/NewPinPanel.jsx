@@ -17,7 +17,7 @@ import { useAction } from "../../hooks/useAction.js";
 import { useList } from "../../hooks/useList.js";
 import { usePinActions } from "../../hooks/usePinActions.js";
 import { useStoredValue } from "../../hooks/useStoredValue.js";
-import { DISCIPLINE_ICONS, SPACING } from "../../styles/index.js";
+import { DISCIPLINE_ICONS, MAX_FIXED_FONT_SCALE, SPACING } from "../../styles/index.js";
 import PinDetailsDialog from "../pins/PinDetailsDialog.jsx";
 import PlanPanel from "./PlanPanel.jsx";
 
@@ -81,10 +81,20 @@ export default function NewPinPanel({ drawing, floor, pins, position, onCreated,
     >
       <View style={styles.heading}>
         <View style={styles.titles}>
-          <AppText variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <AppText
+            variant="title"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {template ? `New pin ${details.asset_ref}` : "New pin"}
           </AppText>
-          <AppText variant="caption" tone="secondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <AppText
+            variant="caption"
+            tone="secondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {details.description || "Tap the plan to adjust its position."}
           </AppText>
         </View>
@@ -93,7 +103,7 @@ export default function NewPinPanel({ drawing, floor, pins, position, onCreated,
             variant="text"
             icon="pencil-outline"
             label="Edit"
-            maxFontScale={1.4}
+            maxFontScale={MAX_FIXED_FONT_SCALE}
             accessibilityLabel="Edit reference and description"
             onPress={() => setOpenDialog("details")}
           />

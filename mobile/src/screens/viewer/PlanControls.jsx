@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import FloatingAction from "../../components/ui/FloatingAction.jsx";
 import RoundButton from "../../components/ui/RoundButton.jsx";
-import { SIZES, SPACING } from "../../styles/index.js";
+import { MAX_FIXED_FONT_SCALE, SIZES, SPACING } from "../../styles/index.js";
 import ZoomButtons from "./ZoomButtons.jsx";
 
 /**
@@ -44,7 +44,7 @@ export default function PlanControls({
           <FloatingAction
             icon="map-marker-plus-outline"
             label="Drop a pin"
-            maxFontScale={1.5}
+            maxFontScale={MAX_FIXED_FONT_SCALE}
             onPress={onDropPin}
           />
         )}

@@ -6,7 +6,7 @@ import IconButton from "../../components/ui/IconButton.jsx";
 import IconTile from "../../components/ui/IconTile.jsx";
 import { useList } from "../../hooks/useList.js";
 import { usePinHistories } from "../../hooks/usePinHistories.js";
-import { DISCIPLINE_ICONS, SPACING } from "../../styles/index.js";
+import { DISCIPLINE_ICONS, MAX_FIXED_FONT_SCALE, SPACING } from "../../styles/index.js";
 import MediaThumbnail from "../capture/MediaThumbnail.jsx";
 import { summarizeHistory } from "../pins/summarizeHistory.js";
 import PinBadges from "../pins/PinBadges.jsx";
@@ -41,7 +41,12 @@ export default function SelectedPinPanel({ pin, today, overline, onOpen, onAddHi
               {overline}
             </AppText>
           )}
-          <AppText variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <AppText
+            variant="title"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {pin.asset_ref}
           </AppText>
           <PinBadges pin={pin} today={today} style={styles.badges} />
