@@ -1,6 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import ModalHost from "../components/dialogs/ModalHost.jsx";
+import ToastOutlet from "../components/ui/ToastOutlet.jsx";
 import { useCompanies } from "../hooks/useCompanies.js";
 import { JOIN_SCREENS } from "../screens/people/joinRoutes.js";
 import BlockedCompanyScreen from "../screens/session/BlockedCompanyScreen.jsx";
@@ -47,6 +48,7 @@ export default function RootNavigator() {
           ))}
         </Stack.Navigator>
         {stage === "company_open" && <ReminderScheduler />}
+        <ToastOutlet />
       </ModalHost>
     </NavigationContainer>
   );

@@ -28,7 +28,9 @@ export default function Banner({
   // A full-width banner is outside the scrolling body.
   const maxFontScale = rounded ? undefined : MAX_FIXED_FONT_SCALE;
   const textProps = { tone, maxFontSizeMultiplier: maxFontScale };
-  const flexBasis = (message ? MIN_MESSAGE_WIDTH : MIN_TITLE_WIDTH) * (rounded ? fontScale : 1);
+  const flexBasis =
+    (message ? MIN_MESSAGE_WIDTH : MIN_TITLE_WIDTH) *
+    Math.min(fontScale, maxFontScale ?? fontScale);
   return (
     <View
       role="alert"

@@ -1,56 +1,20 @@
-import { useCallback, useState } from "react";
-import { StyleSheet } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
-import { Portal, Snackbar } from "react-native-paper";
-import { RADIUS, SPACING, TEXT_VARIANTS } from "../../styles/index.js";
-import AppText from "./AppText.jsx";
-import { ToastContext } from "./useToast.js";
+import { useCallback, useRef, useState } from "react";
+import { CurrentToastContext, ToastContext } from "./useToast.js";
 
-const MESSAGE_DURATION_MS = 4000;
-const ACTION_DURATION_MS = 8000;
-const FOOTER_CLEARANCE = 80;
-
-function Toast({ message, action, onDismiss }) {
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  return (
-    <Snackbar
-      visible
-      duration={action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
-      action={action && { ...action, labelStyle: TEXT_VARIANTS.bodyStrong }}
-      onDismiss={onDismiss}
-      wrapperStyle={{ bottom: keyboardHeight + FOOTER_CLEARANCE }}
-      style={styles.toast}
-    >
-      <AppText variant="label" tone="onInverse">
-        {message}
-      </AppText>
-    </Snackbar>
-  );
-}
-
+/** Holds the toast that ToastOutlet shows, so that it outlives the screen that asked for it. */
 export default function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
+  const nextId = useRef(0);
   const showToast = useCallback((message, action) => {
-    setToast((previousToast) => ({ id: (previousToast?.id ?? 0) + 1, message, action }));
+    const id = nextId.current++;
+    // A toast's action may show another toast, which the first one's dismissal must leave.
+    const dismiss = () => setToast((current) => (current?.id === id ? null : current));
+    setToast({ id, message, action, dismiss });
   }, []);
-
-  // A toast's action may show another toast, which the first one's dismissal must leave.
-  function handleDismiss() {
-    setToast((currentToast) => (currentToast === toast ? null : currentToast));
-  }
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && (
-        <Portal key={toast.id}>
-          <Toast message={toast.message} action={toast.action} onDismiss={handleDismiss} />
-        </Portal>
-      )}
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
     </ToastContext>
   );
 }
-
-const styles = StyleSheet.create({
-  toast: { marginHorizontal: SPACING.gutter, borderRadius: RADIUS.button },
-});
