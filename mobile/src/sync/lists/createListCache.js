@@ -107,6 +107,10 @@ export function createListCache({ api, repository, getMembership, onListChange, 
     isStored: async (query, params = {}) =>
       (await repository.readHeader(getKey(query, params))) !== null,
 
+    /** When the stored rows were read from the server, or null. An unchanged read may not move it. */
+    readRefreshTime: async (query, params = {}) =>
+      (await repository.readHeader(getKey(query, params)))?.refreshed_at ?? null,
+
     /** The params of the stored lists of `query`, most recently refreshed first. */
     async listStoredParams(query) {
       const headers = (await repository.listHeaders()).filter(
