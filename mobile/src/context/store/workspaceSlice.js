@@ -1,6 +1,7 @@
 import { createAction, createSelector } from "@reduxjs/toolkit";
 import { groupBy, keyBy, omit } from "es-toolkit";
 import { listPendingChanges } from "../../sync/lists/overlayPendingRows.js";
+import { findBlockedIds } from "../../sync/queue/selectReadyItems.js";
 
 // The open company's data. This is a plain reducer because createSlice freezes every row that it is
 // given, which costs more than the rest of opening a 5,000-pin drawing.
@@ -49,10 +50,11 @@ export const selectUnsentItems = createSelector(selectQueueItems, (items) =>
   items.filter((item) => item.state !== "sent"),
 );
 
-/** A refused item is not on the record, so it changes no count. */
-export const selectCountChangingItems = createSelector(selectQueueItems, (items) =>
-  items.filter((item) => item.count_change && item.state !== "failed"),
-);
+/** A refused item, or one that waits for it, is not on its way to the record and changes no count. */
+export const selectCountChangingItems = createSelector(selectQueueItems, (items) => {
+  const blockedIds = findBlockedIds(items);
+  return items.filter((item) => item.count_change && !blockedIds.has(item.id));
+});
 
 const changesByItem = new WeakMap();
 
