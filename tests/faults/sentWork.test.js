@@ -1,4 +1,4 @@
-import { drawingPinsQuery, siteSummariesQuery } from "@threadmark/api";
+import { drawingPinsQuery, drawingTagsQuery, siteSummariesQuery } from "@threadmark/api";
 import { DAY_MS, getScope } from "@threadmark/domain";
 import { createQueueItem } from "@threadmark/mobile/src/sync/queue/createQueueItem.js";
 import * as builders from "../support/documentBuilders.js";
@@ -60,6 +60,22 @@ test("the stored pin counts are refreshed before a sent pin change is forgotten"
   await workspace.resumeSync();
 
   expect(await workspace.lists.read(siteSummariesQuery, drawing)).toEqual([server.summary]);
+});
+
+test("a drawing's stored tags are refreshed after a tag change that names no drawing", async () => {
+  const readList = jest.fn(async () => ({ rows: [], cursor: null }));
+  const workspace = await openTestWorkspace({
+    member,
+    api: { readList, runCommand: async () => {} },
+  });
+  await workspace.lists.refresh(drawingTagsQuery, drawing);
+  const preview = { collection: "tags", id: "tag", data: { pin_id: null } };
+  await workspace.submitItem(createQueueItem({ id: "detach", command: {}, previews: [preview] }));
+  await jest.advanceTimersByTimeAsync(45_000);
+
+  await workspace.resumeSync();
+
+  expect(readList).toHaveBeenCalledTimes(2);
 });
 
 test("a sent item is kept when the signal drops before that refresh", async () => {

@@ -12,13 +12,14 @@ const DERIVED_COLLECTIONS = { histories: ["pins", "pinSummaries"], pins: ["pinSu
 function isListAffected(request, changes) {
   const { collection } = request.query;
   const isInScope = createScopeMatcher(request);
+  // An update with no scope may be in any list that is read whole, and a tag's removal in any drawing's.
+  const holdsUnscopedChanges = !request.query.isIncremental || collection === "tags";
   return changes.some((change) => {
     const isRelated =
       change.collection === collection ||
       DERIVED_COLLECTIONS[change.collection]?.includes(collection);
-    // An update with no scope may be in any list of its collection that is read whole.
-    const isPartial = !("company_id" in change.scope);
-    return isRelated && (isPartial ? !request.query.isIncremental : isInScope(change.scope));
+    const hasScope = "company_id" in change.scope;
+    return isRelated && (hasScope ? isInScope(change.scope) : holdsUnscopedChanges);
   });
 }
 
