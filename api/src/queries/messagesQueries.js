@@ -1,6 +1,9 @@
 const THREAD_PARAMETERS = ["site_id", "drawing_id", "pin_id"];
 
-/** Every thread, since one of any age may be unread. `name` is fixed by the stored format. */
+/**
+ * Every thread, since one of any age may be unread. `name` cannot change within a format version:
+ * lists that are already stored find their query by it.
+ */
 export const threadsQuery = { name: "recentThreads", collection: "threads", isIncremental: true };
 
 /** One row, or none before the thread's first message. */

@@ -1,3 +1,4 @@
+import { getFloorCode } from "@threadmark/domain";
 import { orderBy } from "es-toolkit";
 import { useState } from "react";
 import IconTile from "../../components/ui/IconTile.jsx";
@@ -31,7 +32,7 @@ export default function BuildingScreen({ navigation, route }) {
   );
 
   const getRowProps = ({ id, level }) => ({
-    leading: <IconTile tone="neutral" text={level === 0 ? "G" : String(level)} />,
+    leading: <IconTile tone="neutral" text={getFloorCode(level)} />,
     details: describeChildren(
       drawings.filter((drawing) => drawing.floor_id === id),
       "drawing",

@@ -12,6 +12,7 @@ import {
   siteSummariesQuery,
   templatesQuery,
 } from "@threadmark/api";
+import { isDrawingInUse } from "@threadmark/domain";
 
 // A download's scope is `{ site_id, building_id }`, where a null building means the whole site.
 
@@ -49,9 +50,7 @@ export function isInScope(scope, drawing) {
 }
 
 export function listScopeDrawings(scope, drawings) {
-  return drawings.filter(
-    (drawing) => isInScope(scope, drawing) && !drawing.archived && !drawing.has_archived_parent,
-  );
+  return drawings.filter((drawing) => isInScope(scope, drawing) && isDrawingInUse(drawing));
 }
 
 /**
