@@ -65,7 +65,7 @@ async function readStoredPrice(pin) {
   return readDocument("historyPrices", history.id);
 }
 
-test("6. rate lines of 2 × 45.50 and 1 × 12.25 are priced at 103.25", async () => {
+test("check 6: rate lines of 2 × 45.50 and 1 × 12.25 are priced at 103.25", async () => {
   const { pin } = await openPricedForm();
   await addRateLine(BATT_RATE, "2");
   await addRateLine(COLLAR_RATE, "1");

@@ -19,7 +19,7 @@ afterEach(() => {
   Date.now = getRealTime;
 });
 
-test("11: clocking in at 08:00 and out at 16:30 with a 30-minute break totals 8.0 hours", async () => {
+test("check 11: clocking in at 08:00 and out at 16:30 with a 30-minute break totals 8.0 hours", async () => {
   const scenario = await createScenario();
   const operative = await scenario.addMember("operative");
   const phone = await renderAppAs(operative);

@@ -1,8 +1,8 @@
 import { AppError } from "../errors/AppError.js";
 import { ExactDecimal, isUnsignedDecimal, roundMoney } from "./money.js";
 
-export const MAX_QUANTITY = 99_999;
-export const MAX_UNIT_PRICE = "99999999.99";
+const MAX_QUANTITY = 99_999;
+const MAX_UNIT_PRICE = "99999999.99";
 const MAX_PRICE_TOTAL = "9999999999.99";
 
 export function isQuantityInRange(quantity) {

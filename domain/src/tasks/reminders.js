@@ -3,7 +3,7 @@ import { z } from "zod";
 import { formatDateTime } from "../calendar/dateFormatting.js";
 
 /** iOS keeps 64 scheduled notifications, and drops the rest without saying which. */
-export const MAX_LOCAL_REMINDER_COUNT = 64;
+const MAX_LOCAL_REMINDER_COUNT = 64;
 
 export const pushTokenSchema = z.string().min(1).max(4096);
 

@@ -32,7 +32,7 @@ function checkFieldSettings(field, context) {
 }
 
 /** `show_when` shows the field only while an earlier field's answer is one of `values`. */
-export const fieldSchema = z
+const fieldSchema = z
   .object({
     key: fieldKeySchema,
     label: buildTextSchema(TEMPLATE_LIMITS.label_length).min(1, "Enter a label"),

@@ -6,7 +6,7 @@ import {
   restoreRateLines,
 } from "@threadmark/domain";
 import { useList } from "./useList.js";
-import { useStoredRates } from "./useStoredRates.js";
+import { useStoredRateLists } from "./useStoredRateLists.js";
 
 function estimatePrice({ rate_lines }, rates) {
   const lines = rate_lines.map(({ rate_id, rate_code, quantity }) => {
@@ -29,6 +29,6 @@ export function useHistoryPrice({ id, site_id, drawing_id, pin_id }) {
   const { rows } = useList(pinPricesQuery, { site_id, drawing_id, pin_id });
   const price = rows.find((row) => row.id === id) ?? null;
   const isEstimate = price !== null && !price.priced_lines;
-  const rates = useStoredRates(isEstimate);
+  const rates = useStoredRateLists(isEstimate).flatMap((list) => list.rows);
   return isEstimate ? { ...price, ...estimatePrice(price, rates), is_estimate: true } : price;
 }

@@ -1,46 +1,46 @@
 import { linkedRatesQuery } from "@threadmark/api";
-import { getRateCodeKey, indexRatesByCode, selectCurrentRates } from "@threadmark/domain";
+import { getRateCodeKey, selectLinkedRates } from "@threadmark/domain";
 import { uniq } from "es-toolkit";
 import { useEffect, useMemo, useState } from "react";
 import { logBackgroundError } from "../context/store/logBackgroundError.js";
+import { useGetNow } from "./useClock.js";
 import { useNetworkStatus } from "./useNetworkStatus.js";
 import { useSession } from "./useSession.js";
-import { useStoredRates } from "./useStoredRates.js";
+import { useStoredRateLists } from "./useStoredRateLists.js";
 import { useWorkspace } from "./useWorkspace.js";
 
-const NO_RESPONSE = { codeKeys: [], rows: [] };
-
 /**
- * The rates in force for a template's `rateLinks`: `ratesByCode`, and the `missingCodeKeys` that the
- * server has no rate for. Stored rates are used only offline, because a line keeps its first price.
+ * `selectLinkedRates` for a template's `rateLinks`, published at `linkedAt` if they have been.
+ * Stored rates are used only offline, because a line keeps its first price.
  */
-export function useLinkedRates(rateLinks) {
+export function useLinkedRates(rateLinks, linkedAt) {
   const { lists } = useWorkspace();
   const { company } = useSession();
   const { isOnline } = useNetworkStatus();
-  const [response, setResponse] = useState(NO_RESPONSE);
-  const storedRates = useStoredRates(!isOnline && rateLinks.length > 0 && response === NO_RESPONSE);
+  const getNow = useGetNow();
+  const [serverList, setServerList] = useState(null);
+  const storedLists = useStoredRateLists(!isOnline && rateLinks.length > 0 && !serverList);
   // A string, so that an edit which leaves the codes unchanged makes no request.
   const codeKeysJson = JSON.stringify(
     uniq(rateLinks.map((link) => getRateCodeKey(link.rate_code))).sort(),
   );
+  const codeKeys = useMemo(() => JSON.parse(codeKeysJson), [codeKeysJson]);
 
   useEffect(() => {
-    const codeKeys = JSON.parse(codeKeysJson);
     if (!isOnline || codeKeys.length === 0) return undefined;
     let isCurrent = true;
     lists
       .refresh(linkedRatesQuery, { code_keys: codeKeys })
-      .then((rows) => isCurrent && setResponse({ codeKeys, rows }), logBackgroundError);
+      .then((rows) => isCurrent && setServerList({ codeKeys, rows, refreshedAt: getNow() }))
+      .catch(logBackgroundError);
     return () => {
       isCurrent = false;
     };
-  }, [lists, codeKeysJson, isOnline]);
+  }, [lists, codeKeys, isOnline, getNow]);
 
-  return useMemo(() => {
-    const rows = response === NO_RESPONSE ? storedRates : response.rows;
-    const ratesByCode = indexRatesByCode(selectCurrentRates(rows, company));
-    const missingCodeKeys = response.codeKeys.filter((key) => !ratesByCode.has(key));
-    return { ratesByCode, missingCodeKeys };
-  }, [response, storedRates, company]);
+  return useMemo(
+    () =>
+      selectLinkedRates(serverList ? [serverList] : storedLists, { codeKeys, company, linkedAt }),
+    [serverList, storedLists, codeKeys, company, linkedAt],
+  );
 }

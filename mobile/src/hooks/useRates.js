@@ -4,7 +4,7 @@ import { useMemo } from "react";
 import { useList } from "./useList.js";
 import { useNetworkStatus } from "./useNetworkStatus.js";
 import { useSession } from "./useSession.js";
-import { useStoredRates } from "./useStoredRates.js";
+import { useStoredRateLists } from "./useStoredRateLists.js";
 
 /** `useList` for the rates in force. It reads and stores the whole schedule. */
 export function useRates() {
@@ -19,6 +19,7 @@ export function useHasRates() {
   const { isOnline } = useNetworkStatus();
   const { rows, status } = useList(anyRateQuery);
   // A download may have stored a schedule since this list was last found empty.
-  const storedRates = useStoredRates(!isOnline && status === "ready" && rows.length === 0);
-  return rows.length > 0 || storedRates.length > 0 || ["unavailable", "error"].includes(status);
+  const storedLists = useStoredRateLists(!isOnline && status === "ready" && rows.length === 0);
+  const hasStoredRates = storedLists.some((list) => list.rows.length > 0);
+  return rows.length > 0 || hasStoredRates || ["unavailable", "error"].includes(status);
 }

@@ -35,7 +35,10 @@ function PriceSection({
   const hasRates = useHasRates();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const isLinked = appliesLinks && outcome !== "no_access" && template.rate_links.length > 0;
-  const linkedRates = useLinkedRates(appliesLinks ? template.rate_links : []);
+  const linkedRates = useLinkedRates(
+    appliesLinks ? template.rate_links : [],
+    template.published_at,
+  );
   useLinkedRateLines({
     control,
     template,
