@@ -40,8 +40,10 @@ async function openPricedForm(rate_links = []) {
   return { scenario, phone, pin };
 }
 
-/** Sees the pin with a signal, and its form first without one. */
+/** Loads the template and the pin with a signal, and opens the form first without one. */
 async function openFormOffline({ phone, pin, scenario }) {
+  phone.navigate("Templates");
+  await screen.findByText(scenario.template.name);
   phone.navigate("PinDetail", getPinParams(pin));
   await screen.findByRole("button", { name: "Add history" });
   await screen.findByText(new RegExp(scenario.floor.name));
