@@ -52,6 +52,21 @@ export default {
     await phone.capture("carry on");
   },
 
+  async "a photo after its retries have failed"(phone) {
+    await openFloor(phone);
+    await phone.tapEach("General arrangement", "Show list", "Open FD-403", "Add history");
+    await phone.tapEach("All checks pass", "Take photo");
+    await phone.waitFor("1 of 20");
+    const headers = { "Access-Control-Allow-Origin": "*" };
+    await phone.page.route(/X-Amz-Signature/, (route) => route.fulfill({ status: 500, headers }));
+    await phone.tap("Submit");
+    await phone.waitFor("Failed");
+    await phone.capture("pin with a failed upload");
+    await phone.tap(/Routine door check.*Tom Whitfield/);
+    await phone.scrollTo("Retry");
+    await phone.capture("history with a failed upload");
+  },
+
   async "the end of a round"(phone) {
     await openFloor(phone);
     await phone.tap("Start a round");
