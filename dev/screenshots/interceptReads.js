@@ -22,3 +22,9 @@ export const stallReads = (phone, collection) => interceptQueries(phone, collect
 /** Answers the app's reads of `collection` with a server error. */
 export const failReads = (phone, collection) =>
   interceptQueries(phone, collection, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
+
+/** Answers the app's reads of `collection` with no documents. */
+export const emptyReads = (phone, collection) =>
+  interceptQueries(phone, collection, (route) =>
+    route.fulfill({ headers: SERVER_ERROR_RESPONSE.headers, json: [] }),
+  );

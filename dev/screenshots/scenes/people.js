@@ -1,3 +1,4 @@
+import { replaceInResponses } from "../replaceInResponses.js";
 import { captureListStates } from "../captureListStates.js";
 
 async function openSetting(phone, login, ...names) {
@@ -118,5 +119,25 @@ export default {
     await phone.tapEach("Settings", "Credits");
     await phone.waitFor("0 credits");
     await phone.capture("no credits");
+  },
+
+  async "when the last credit has gone"(phone) {
+    await replaceInResponses(phone, /("credits":\s*{\s*"integerValue":\s*)"\d+"/g, '$1"0"');
+    await openSetting(phone, "companyAdmin", "Credits");
+    await phone.waitFor("0 credits");
+    await phone.tap("Extend");
+    await phone.waitFor("No credits left");
+    await phone.capture("no credits left");
+  },
+
+  async "when an admin is demoted"(phone) {
+    await openSetting(phone, "companyAdmin", "People");
+    await phone.waitFor("Company admins");
+    await phone.goOffline();
+    await phone.waitFor(/^Offline/);
+    await replaceInResponses(phone, '"company_admin"', '"operative"');
+    await phone.goOnline();
+    await phone.waitFor("Your access has changed");
+    await phone.capture("access changed");
   },
 };

@@ -1,3 +1,4 @@
+import { emptyReads } from "../interceptReads.js";
 import { captureListStates } from "../captureListStates.js";
 import { replaceInResponses } from "../replaceInResponses.js";
 
@@ -80,5 +81,19 @@ export default {
     await phone.goOnline();
     await phone.waitFor(/^Read-only/);
     await phone.capture("home read-only");
+  },
+
+  async "when the user has no company"(phone) {
+    await emptyReads(phone, "memberships");
+    await phone.signIn("operative", null);
+    await phone.waitFor("No companies yet");
+    await phone.capture("no companies");
+  },
+
+  async "when the stored session is unreadable"(phone) {
+    await phone.page.evaluate(() => localStorage.setItem("v1/session", "{"));
+    await phone.page.reload();
+    await phone.waitFor("Threadmark could not start");
+    await phone.capture("start failed");
   },
 };

@@ -1,3 +1,4 @@
+import { emptyReads } from "../interceptReads.js";
 import { captureListStates } from "../captureListStates.js";
 
 export default {
@@ -73,5 +74,13 @@ export default {
     await phone.capture("archived template");
     await phone.tap("Restore template");
     await phone.waitFor("Edit template");
+  },
+
+  async "when the company has no templates"(phone) {
+    await phone.signIn("companyAdmin");
+    await emptyReads(phone, "templates");
+    await phone.tapEach("Settings", "Templates");
+    await phone.waitFor(/^No templates/);
+    await phone.capture("no templates");
   },
 };
