@@ -227,11 +227,14 @@ describe("drafts", () => {
 
   test("a draft that cannot be stored stays on screen with the reason", async () => {
     const { phone } = await openForm();
+    // Lists that are still being stored fail too, and are logged.
+    const warning = jest.spyOn(console, "warn").mockImplementation(() => {});
     phone.controls.failStorageWrites(true);
     await typeInto("Notes", "Not stored");
     await pressButton("Save for later");
 
     expect(await screen.findByText(/Free up some space/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue("Not stored")).toBeOnTheScreen();
+    warning.mockRestore();
   });
 });

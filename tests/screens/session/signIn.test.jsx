@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { getApiSettings } from "@threadmark/dev/getApiSettings.js";
 import { DAY_MS, SERVER_FORMAT_VERSION } from "@threadmark/domain";
+import { SESSION_KEY } from "@threadmark/mobile/src/database/storageKeys.js";
 import { ROUTES } from "@threadmark/mobile/src/navigation/routeNames.js";
 import { buildMembership } from "../../support/documentBuilders.js";
 import { writeDocument } from "../../support/emulatorClient.js";
@@ -177,5 +178,17 @@ describe("a stored session", () => {
     await pressButton("Retry");
 
     expect(await screen.findByText("Northgate Fire Services")).toBeOnTheScreen();
+  });
+
+  test("that is corrupt gives way to a new sign-in", async () => {
+    const phone = await renderApp();
+    await phone.device.storage.setItem(SESSION_KEY, "{");
+    await phone.restart();
+    await screen.findByText("Threadmark could not start");
+
+    await pressButton("Logout");
+    await signIn(await createOperative());
+
+    expect(await screen.findByText("Choose a company")).toBeOnTheScreen();
   });
 });
