@@ -10,6 +10,8 @@ const MODULE_PACKAGES =
 const PHONE_PACKAGES =
   "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|firebase/|@firebase|immer|redux|react-redux|@reduxjs|reselect|es-toolkit|uuid";
 
+const SOCKET_SETUP_FILE = "<rootDir>/tests/support/dropClosedSockets.js";
+
 const nodeProject = {
   testEnvironment: "node",
   transform: {
@@ -25,6 +27,7 @@ const nodeProject = {
   },
   transformIgnorePatterns: [`/node_modules/(?!${MODULE_PACKAGES})`],
   modulePathIgnorePatterns: ["/build/"],
+  setupFilesAfterEnv: [SOCKET_SETUP_FILE],
 };
 
 function createPhoneProject(platform) {
@@ -42,7 +45,7 @@ function createPhoneProject(platform) {
     modulePathIgnorePatterns: ["/build/"],
     // The React Native build streams over XMLHttpRequest, which Jest lacks.
     moduleNameMapper: { "^@firebase/firestore$": `${firestoreDirectory}/dist/index.node.cjs.js` },
-    setupFilesAfterEnv: ["<rootDir>/tests/support/setUpPhoneTests.js"],
+    setupFilesAfterEnv: [SOCKET_SETUP_FILE, "<rootDir>/tests/support/setUpPhoneTests.js"],
   };
 }
 
