@@ -15,7 +15,8 @@ jest.mock("expo-constants", () => {
   const expoConfig = { version: "1.0.0", extra };
   return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
 });
-// jest-expo has no native mock for these two.
+// jest-expo has no native mock for these.
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 jest.mock("expo-video", () => ({}));
 jest.mock("react-native-nfc-manager", () => ({ NfcAdapter: {}, NfcTech: {} }));
 jest.mock("expo", () => ({
