@@ -17,11 +17,11 @@ jest.mock("expo-constants", () => {
 });
 // jest-expo has no native mock for these.
 jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+jest.mock("expo-notifications", () => ({ setNotificationHandler() {} }));
 jest.mock("expo-video", () => ({}));
 jest.mock("react-native-nfc-manager", () => ({ NfcAdapter: {}, NfcTech: {} }));
 jest.mock("expo", () => ({
   ...jest.requireActual("expo"),
-  isRunningInExpoGo: () => false,
   registerRootComponent: jest.fn(),
 }));
 jest.mock("@react-native-async-storage/async-storage", () =>
