@@ -18,8 +18,12 @@ export function openObjectDirectory(directory) {
 
     /** The file's bytes, or null. */
     async readObject(filePath) {
-      const diskPath = getDiskPath(filePath);
-      return fs.existsSync(diskPath) ? fs.promises.readFile(diskPath) : null;
+      try {
+        return await fs.promises.readFile(getDiskPath(filePath));
+      } catch (error) {
+        if (error.code === "ENOENT") return null;
+        throw error;
+      }
     },
   };
 }
