@@ -6,7 +6,7 @@ import { chunk, mapValues, omit } from "es-toolkit";
 // not load under the React Native test preset, and this works under every preset.
 const DOCUMENTS_NAME = `projects/${PROJECT_ID}/databases/(default)/documents`;
 const MAX_WRITES_PER_COMMIT = 500;
-const CANCELLED_STATUS = 499;
+const RETRIED_STATUSES = [499, 500];
 const MAX_RETRY_COUNT = 3;
 
 export const TEST_PASSWORD = "correct-horse-battery";
@@ -18,8 +18,8 @@ async function postJson(url, body, retryCount = 0) {
     body: JSON.stringify(body),
   });
   // The emulator reports a commit as cancelled when any client's listener closes while it is being
-  // notified. These requests are idempotent.
-  if (response.status === CANCELLED_STATUS && retryCount < MAX_RETRY_COUNT) {
+  // notified, and more rarely fails one with an unknown error. These requests are idempotent.
+  if (RETRIED_STATUSES.includes(response.status) && retryCount < MAX_RETRY_COUNT) {
     return postJson(url, body, retryCount + 1);
   }
   if (!response.ok)
