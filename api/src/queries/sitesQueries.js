@@ -1,5 +1,8 @@
 export const sitesQuery = { name: "sites", collection: "sites", isIncremental: true };
 
+/** One row or none. */
+export const siteQuery = { name: "site", collection: "sites", parameters: ["id"] };
+
 export const siteBuildingsQuery = {
   name: "siteBuildings",
   collection: "buildings",

@@ -1,10 +1,6 @@
-import {
-  siteBuildingsQuery,
-  siteDrawingsQuery,
-  siteFloorsQuery,
-  sitesQuery,
-} from "@threadmark/api";
+import { siteBuildingsQuery, siteDrawingsQuery, siteFloorsQuery } from "@threadmark/api";
 import { combineLists, useList } from "./useList.js";
+import { useSite } from "./useSite.js";
 
 const findById = (rows, id) => rows.find((row) => row.id === id);
 
@@ -14,7 +10,7 @@ const findById = (rows, id) => rows.find((row) => row.id === id);
  */
 export function useSiteHierarchy({ site_id, building_id, floor_id, drawing_id }) {
   const params = site_id ? { site_id } : null;
-  const sites = useList(sitesQuery);
+  const { site, list: siteList } = useSite(site_id);
   const buildings = useList(siteBuildingsQuery, params);
   const floors = useList(siteFloorsQuery, params);
   const drawings = useList(siteDrawingsQuery, params);
@@ -22,11 +18,11 @@ export function useSiteHierarchy({ site_id, building_id, floor_id, drawing_id })
   const drawing = findById(drawings.rows, drawing_id);
   const floor = findById(floors.rows, drawing?.floor_id ?? floor_id);
   return {
-    list: combineLists(sites, buildings, floors, drawings),
+    list: combineLists(siteList, buildings, floors, drawings),
     buildings: buildings.rows,
     floors: floors.rows,
     drawings: drawings.rows,
-    site: findById(sites.rows, site_id),
+    site,
     building: findById(buildings.rows, floor?.building_id ?? building_id),
     floor,
     drawing,

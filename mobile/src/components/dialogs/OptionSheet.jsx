@@ -6,12 +6,20 @@ import ChoiceRow from "../inputs/ChoiceRow.jsx";
 import AppText from "../ui/AppText.jsx";
 import Icon from "../ui/Icon.jsx";
 import IconTile from "../ui/IconTile.jsx";
+import ListStateView from "../ui/ListStateView.jsx";
 import SearchField from "../ui/SearchField.jsx";
 import BottomSheet from "./BottomSheet.jsx";
 
 const MIN_SEARCHABLE_OPTION_COUNT = 9;
+const READY_LIST = { status: "ready" };
 
-function OptionList({ options, value, emptyMessage = "Nothing to choose from yet.", onSelect }) {
+function OptionList({
+  list,
+  options,
+  value,
+  emptyMessage = "Nothing to choose from yet.",
+  onSelect,
+}) {
   const [searchText, setSearchText] = useState("");
   const matchingOptions = options.filter((option) =>
     matchesSearch(searchText, option.label, option.description),
@@ -48,18 +56,23 @@ function OptionList({ options, value, emptyMessage = "Nothing to choose from yet
         initialNumToRender={16}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          <AppText tone="secondary" style={styles.empty}>
-            {searchText ? "No matches. Try fewer words." : emptyMessage}
-          </AppText>
+        ListFooterComponent={
+          <ListStateView list={list} empty={{ compact: true }}>
+            {matchingOptions.length === 0 && (
+              <AppText tone="secondary" style={styles.empty}>
+                {searchText ? "No matches. Try fewer words." : emptyMessage}
+              </AppText>
+            )}
+          </ListStateView>
         }
       />
     </>
   );
 }
 
-/** Choosing calls `onDismiss`, then `onSelect(value, option)`. */
+/** Choosing calls `onDismiss`, then `onSelect(value, option)`. `list` is the options' read state. */
 export default function OptionSheet({
+  list = READY_LIST,
   options,
   value,
   emptyMessage,
@@ -75,6 +88,7 @@ export default function OptionSheet({
   return (
     <BottomSheet scrollable={false} onDismiss={onDismiss} {...sheetProps}>
       <OptionList
+        list={list}
         options={options}
         value={value}
         emptyMessage={emptyMessage}

@@ -87,6 +87,13 @@ export function createListCache({ api, repository, getMembership, onListChange, 
       };
     },
 
+    /** Loads the stored list and keeps it in memory until the returned function is called. */
+    retain(query, params) {
+      const entry = acquireEntry(query, params);
+      entry.list.load();
+      return () => releaseEntry(entry);
+    },
+
     /** The rows on this phone, or null. Makes no request. */
     read: (query, params = {}) =>
       runWithList(query, params, async ({ list }) => {
