@@ -1,6 +1,6 @@
 import { partition, sortBy, uniq, uniqBy } from "es-toolkit";
 import { listClientPlans, QUERY_DEFINITIONS } from "./listClientPlans.js";
-import { SERVER_PLANS } from "./serverPlans.js";
+import { SERVER_PLANS, SERVER_SUMS } from "./serverPlans.js";
 
 const DIRECTIONS = { asc: "ASCENDING", desc: "DESCENDING" };
 
@@ -45,8 +45,13 @@ export function getCompositeIndex({ collection, conditions, order }) {
 
 /** The content of firestore.indexes.json. */
 export function buildIndexFile() {
+  // A sum needs the same index as a query that is ordered by the summed field.
+  const sumQueries = SERVER_SUMS.map(({ collection, field }) => ({
+    collection,
+    order: [field, "asc"],
+  }));
   const plans = [
-    ...QUERY_DEFINITIONS.flatMap(listClientPlans).map(({ plan }) => plan),
+    ...[...QUERY_DEFINITIONS, ...sumQueries].flatMap(listClientPlans).map(({ plan }) => plan),
     ...Object.values(SERVER_PLANS),
   ];
   const indexes = plans.map(getCompositeIndex).filter(Boolean);

@@ -2,12 +2,16 @@ import fs from "node:fs";
 import path from "node:path";
 import { buildIndexFile, getCompositeIndex } from "./buildIndexFile.js";
 import { listClientPlans, QUERY_DEFINITIONS } from "./listClientPlans.js";
-import { SERVER_PLANS } from "./serverPlans.js";
+import { SERVER_PLANS, SERVER_SUMS } from "./serverPlans.js";
 
 // The emulator runs a query that has no index, so only these tests show that one is missing.
 
 const FUNCTIONS_DIRECTORY = "functions/src";
 const indexFile = JSON.parse(fs.readFileSync("firestore.indexes.json", "utf8"));
+const serverFiles = fs
+  .readdirSync(FUNCTIONS_DIRECTORY, { recursive: true })
+  .filter((file) => file.endsWith(".js"));
+const readServerFile = (file) => fs.readFileSync(path.join(FUNCTIONS_DIRECTORY, file), "utf8");
 
 function listIndexFields(conditions, order) {
   const index = getCompositeIndex({ collection: "pins", conditions, order });
@@ -73,14 +77,17 @@ test("no query has more than Firestore's 100 filters and orders once `in` is exp
 });
 
 test("SERVER_PLANS lists every server file that queries with a range or an order", () => {
-  const queryingFiles = fs
-    .readdirSync(FUNCTIONS_DIRECTORY, { recursive: true })
-    .filter((file) => file.endsWith(".js"))
-    .filter((file) =>
-      /\.orderBy\(|\.where\([^,]+,\s*"[<>!]/.test(
-        fs.readFileSync(path.join(FUNCTIONS_DIRECTORY, file), "utf8"),
-      ),
-    );
+  const queryingFiles = serverFiles.filter((file) =>
+    /\.orderBy\(|\.where\([^,]+,\s*"[<>!]/.test(readServerFile(file)),
+  );
 
   expect(Object.keys(SERVER_PLANS).sort()).toEqual(queryingFiles.sort());
+});
+
+test("SERVER_SUMS lists every sum that the server makes", () => {
+  const sums = serverFiles
+    .flatMap((file) => [...readServerFile(file).matchAll(/sumReadable\(\w+, "(\w+)", "(\w+)"/g)])
+    .map(([, collection, field]) => ({ collection, field }));
+
+  expect(SERVER_SUMS).toEqual(sums);
 });

@@ -21,3 +21,9 @@ export const SERVER_PLANS = {
     ],
   },
 };
+
+/** The calls of `sumReadable` in functions/src. A sum reads its field from the index. */
+export const SERVER_SUMS = [
+  { collection: "threads", field: "message_count" },
+  { collection: "threadReads", field: "read_count" },
+];

@@ -3,7 +3,7 @@ import { ROUTES } from "@threadmark/mobile/src/navigation/routeNames.js";
 import { range, sortBy } from "es-toolkit";
 import { listDocuments, writeDocument, writeDocuments } from "../support/emulatorClient.js";
 import { createScenario } from "../support/fixtures.js";
-import { buildMessage, buildMessages } from "../support/messageFixtures.js";
+import { buildMessage, buildMessages, buildThread } from "../support/messageFixtures.js";
 import { readObject } from "../support/objectStoreClient.js";
 import { renderAppAs } from "../support/renderApp.jsx";
 import { pressButton, typeInto } from "../support/screenActions.js";
@@ -161,6 +161,42 @@ test("Home counts the unread messages of more than 100 threads", async () => {
   await renderAppAs(admin);
 
   expect(await screen.findByText("120 unread")).toBeOnTheScreen();
+});
+
+test("Home counts a message that arrives while it is showing", async () => {
+  const { site, admin, addMember } = await createScenario();
+  await writeDocument("messages", buildMessage({ site, author: admin }));
+  await renderAppAs(await addMember("guest"));
+  await screen.findByText("1 unread");
+
+  await writeDocument("messages", buildMessage({ site, author: admin }));
+
+  expect(await screen.findByText("2 unread")).toBeOnTheScreen();
+});
+
+test("Home keeps its unread count over a restart with no signal", async () => {
+  const { site, admin, addMember } = await createScenario();
+  await writeDocument("threads", buildThread(site, admin, 3));
+  const phone = await renderAppAs(await addMember("guest"));
+  await screen.findByText("3 unread");
+  phone.goOffline();
+
+  await phone.restart();
+
+  expect(await screen.findByText("3 unread")).toBeOnTheScreen();
+});
+
+test("a site's thread can be started with no signal, before the threads were listed", async () => {
+  const phone = await renderAppAs(await (await createScenario()).addMember("operative"));
+  await screen.findByText("1 site");
+  phone.goOffline();
+  await pressButton(/^Messages/);
+  await screen.findByText("Not on this phone yet");
+
+  await pressButton("New message");
+  fireEvent.press(await screen.findByRole("radio", { name: "Riverside Estate" }));
+
+  expect(await screen.findByLabelText("Message")).toBeOnTheScreen();
 });
 
 describe("tenders", () => {

@@ -30,6 +30,7 @@ export const SERVER_COLLECTIONS = {
   commandReceipts: { readers: [] },
   pushTokens: { readers: [] },
   rateImports: { readers: [] },
+  revokedReadCounts: { readers: [] },
   sites: { readers: SITE_READERS, fields: ["site_id"] },
   buildings: { readers: SITE_READERS, fields: ["site_id"] },
   floors: { readers: SITE_READERS, fields: ["site_id"] },

@@ -1,9 +1,4 @@
-import { getReadFilters } from "@threadmark/domain";
-import { chunk } from "es-toolkit";
-
-const MAX_IN_VALUES = 30;
-// Firestore allows 100 filters and orders in all, and repeats every filter for each `in` value.
-const MAX_EXPANDED_FILTER_COUNT = 96;
+import { listAccessConditions } from "@threadmark/domain";
 
 const COMPARATORS = {
   "==": (left, right) => left === right,
@@ -32,38 +27,9 @@ function getFilterConditions({ query, params, membership }) {
   return query.getFilters?.(membership, params) ?? [];
 }
 
-/** The alternative lists of conditions that together cover one read filter. */
-function expandReadFilter(readFilter, fixedValues, ownConditionCount) {
-  const conditionCount = ownConditionCount + Object.keys(readFilter).length;
-  const groupSize = Math.min(MAX_IN_VALUES, Math.floor(MAX_EXPANDED_FILTER_COUNT / conditionCount));
-  let alternatives = [[]];
-  for (const [field, values] of Object.entries(readFilter)) {
-    if (field in fixedValues) {
-      if (!values.includes(fixedValues[field])) return [];
-      continue;
-    }
-    const conditions = chunk(values, groupSize).map((group) =>
-      group.length === 1 ? [field, "==", group[0]] : [field, "in", group],
-    );
-    alternatives = alternatives.flatMap((list) =>
-      conditions.map((condition) => [...list, condition]),
-    );
-  }
-  return alternatives;
-}
-
 function getAccessAlternatives(request) {
-  const { query, membership } = request;
   const ownConditions = [...getParameterConditions(request), ...getFilterConditions(request)];
-  const fixedValues = Object.fromEntries(
-    ownConditions
-      .filter(([, operator]) => operator === "==")
-      .map(([field, , value]) => [field, value]),
-  );
-  const alternatives = getReadFilters(membership, query.collection).flatMap((readFilter) =>
-    expandReadFilter(readFilter, fixedValues, ownConditions.length),
-  );
-  return alternatives.some((conditions) => conditions.length === 0) ? [[]] : alternatives;
+  return listAccessConditions(request.membership, request.query.collection, ownConditions);
 }
 
 /**

@@ -1,9 +1,6 @@
 const THREAD_PARAMETERS = ["site_id", "drawing_id", "pin_id"];
 
-/**
- * Every thread, since one of any age may be unread. `name` cannot change within a format version:
- * lists that are already stored find their query by it.
- */
+/** Every thread. `name` cannot change within a format version: stored lists find their query by it. */
 export const threadsQuery = { name: "recentThreads", collection: "threads", isIncremental: true };
 
 /** One row, or none before the thread's first message. */
@@ -13,6 +10,26 @@ export const threadReadsQuery = {
   name: "threadReads",
   collection: "threadReads",
   isIncremental: true,
+};
+
+/** One row, or none before the user first reads the thread. */
+export const threadReadQuery = {
+  name: "threadRead",
+  collection: "threadReads",
+  parameters: ["thread_id"],
+};
+
+export const lastChangedThreadQuery = {
+  name: "lastChangedThread",
+  collection: "threads",
+  order: ["updated_at", "desc"],
+  limit: 1,
+};
+
+export const lastChangedThreadReadQuery = {
+  ...lastChangedThreadQuery,
+  name: "lastChangedThreadRead",
+  collection: "threadReads",
 };
 
 export const latestMessagesQuery = {

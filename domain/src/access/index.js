@@ -1,3 +1,4 @@
+export * from "./accessConditions.js";
 export * from "./accessPolicy.js";
 export * from "./readFilters.js";
 export * from "./scope.js";

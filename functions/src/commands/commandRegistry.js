@@ -2,6 +2,7 @@ export * from "../credits/commands.js";
 export * from "../documents/commands.js";
 export * from "../drawings/commands.js";
 export * from "../files/commands.js";
+export * from "../messages/commands.js";
 export * from "../people/commands.js";
 export * from "../pins/commands.js";
 export * from "../rates/commands.js";

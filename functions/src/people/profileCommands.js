@@ -8,6 +8,7 @@ import { deleteMembership } from "./memberRecords.js";
 // Collections of documents that belong to a person and not to the record, with the owner's field.
 const PERSONAL_OWNER_FIELDS = {
   threadReads: "user_id",
+  revokedReadCounts: "user_id",
   notifications: "user_id",
   pushTokens: "user_id",
   invitations: "accepted_by",

@@ -1,6 +1,11 @@
-import { threadQuery, threadReadsQuery, threadsQuery } from "@threadmark/api";
-import { countMessagesFromOthers, countUnreadMessages, getThreadScope } from "@threadmark/domain";
-import { keyBy, sumBy } from "es-toolkit";
+import { threadQuery, threadReadQuery, threadReadsQuery, threadsQuery } from "@threadmark/api";
+import {
+  countMessagesFromOthers,
+  countUnreadMessages,
+  getThreadId,
+  getThreadScope,
+} from "@threadmark/domain";
+import { keyBy } from "es-toolkit";
 import { useEffect, useMemo } from "react";
 import { logBackgroundError } from "../context/store/logBackgroundError.js";
 import { useGetNow } from "./useClock.js";
@@ -9,10 +14,8 @@ import { useNetworkStatus } from "./useNetworkStatus.js";
 import { useServices } from "./useServices.js";
 import { useSession } from "./useSession.js";
 
-function useThreadsWithUnreadCounts(query, params) {
+function useThreadsWithUnreadCounts(threads, reads) {
   const { user } = useSession();
-  const threads = useList(query, params);
-  const reads = useList(threadReadsQuery);
   const rows = useMemo(() => {
     const readsByThread = keyBy(reads.rows, (read) => read.thread_id);
     return threads.rows.map((thread) => ({
@@ -27,8 +30,7 @@ function useThreadsWithUnreadCounts(query, params) {
 
 /** The member's threads, in no set order, each with its `unread_count`. */
 export function useThreads() {
-  const list = useThreadsWithUnreadCounts(threadsQuery);
-  return { ...list, unreadCount: sumBy(list.rows, (thread) => thread.unread_count) };
+  return useThreadsWithUnreadCounts(useList(threadsQuery), useList(threadReadsQuery));
 }
 
 /** Marks the thread as read, now and as messages arrive, while `isShowing` and online. */
@@ -37,7 +39,10 @@ export function useThreadReadMarker(scope, isShowing) {
   const { user } = useSession();
   const { isOnline } = useNetworkStatus();
   const getNow = useGetNow();
-  const [thread] = useThreadsWithUnreadCounts(threadQuery, getThreadScope(scope)).rows;
+  const [thread] = useThreadsWithUnreadCounts(
+    useList(threadQuery, getThreadScope(scope)),
+    useList(threadReadQuery, { thread_id: getThreadId(scope) }),
+  ).rows;
   const readCount =
     isShowing && isOnline && thread?.unread_count > 0
       ? countMessagesFromOthers(thread, user.id)

@@ -1,9 +1,10 @@
+import { useIsFocused } from "@react-navigation/native";
 import { canViewDocuments, formatCount } from "@threadmark/domain";
 import { StyleSheet, View } from "react-native";
 import { useOverdueCount } from "../../hooks/useOverdueCount.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSiteCount } from "../../hooks/useSiteCount.js";
-import { useThreads } from "../../hooks/useThreads.js";
+import { useUnreadCount } from "../../hooks/useUnreadCount.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import { SPACING } from "../../styles/index.js";
 import HomeTile from "./HomeTile.jsx";
@@ -16,10 +17,9 @@ function describeCount(count, adjective, unknownCaption) {
 
 export default function HomeTiles({ onOpen }) {
   const { membership } = useSession();
-  const threads = useThreads();
   const overdueCount = useOverdueCount();
   const siteCount = useSiteCount();
-  const unreadCount = threads.status === "ready" ? threads.unreadCount : null;
+  const unreadCount = useUnreadCount(useIsFocused());
 
   const tiles = [
     {

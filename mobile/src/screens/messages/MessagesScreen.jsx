@@ -51,7 +51,10 @@ export default function MessagesScreen({ navigation }) {
     <AppScreen
       title="Messages"
       subtitle={company.name}
-      floatingAction={hasThreads && newAction && <FloatingAction {...newAction} />}
+      floatingAction={
+        (hasThreads || threads.status === "unavailable") &&
+        newAction && <FloatingAction {...newAction} />
+      }
     >
       <ListBody
         list={threads}
