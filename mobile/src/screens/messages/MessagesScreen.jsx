@@ -1,23 +1,21 @@
 import { getThreadScope, matchesSearch } from "@threadmark/domain";
 import { orderBy } from "es-toolkit";
 import { useState } from "react";
-import OptionSheet from "../../components/dialogs/OptionSheet.jsx";
 import FloatingAction from "../../components/ui/FloatingAction.jsx";
 import ListBody from "../../components/ui/ListBody.jsx";
 import SearchField from "../../components/ui/SearchField.jsx";
 import { useToday } from "../../hooks/useClock.js";
 import { useSession } from "../../hooks/useSession.js";
-import { useSiteOptions } from "../../hooks/useSiteOptions.js";
 import { useThreads } from "../../hooks/useThreads.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import AppScreen from "../shared/AppScreen.jsx";
+import SiteSheet from "../shared/SiteSheet.jsx";
 import ThreadRow from "./ThreadRow.jsx";
 
 export default function MessagesScreen({ navigation }) {
   const { company, isReadOnly } = useSession();
   const today = useToday();
   const threads = useThreads();
-  const sites = useSiteOptions();
   const [searchText, setSearchText] = useState("");
   const [isChoosingSite, setIsChoosingSite] = useState(false);
 
@@ -74,10 +72,12 @@ export default function MessagesScreen({ navigation }) {
         }
         empty={empty}
       />
-      <OptionSheet
+      <SiteSheet
         visible={isChoosingSite}
         title="Which site is it about?"
-        options={sites.options.map((option) => ({ ...option, icon: "office-building-outline" }))}
+        mapOptions={(options) =>
+          options.map((option) => ({ ...option, icon: "office-building-outline" }))
+        }
         emptyMessage="You have no sites yet."
         onSelect={(site_id) => openThread({ site_id })}
         onDismiss={() => setIsChoosingSite(false)}

@@ -7,7 +7,7 @@ import ListStateView from "../../components/ui/ListStateView.jsx";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
 import { usePinRecord } from "../../hooks/usePinRecord.js";
 import { useSession } from "../../hooks/useSession.js";
-import { useSiteOptions } from "../../hooks/useSiteOptions.js";
+import { useSite } from "../../hooks/useSite.js";
 import { useThreadMessages } from "../../hooks/useThreadMessages.js";
 import { useThreadReadMarker } from "../../hooks/useThreads.js";
 import { ROUTES } from "../../navigation/routeNames.js";
@@ -32,7 +32,7 @@ function useKeyboardPaddingStyle() {
 export default function ThreadScreen({ navigation, route }) {
   const { site_id, drawing_id, pin_id } = route.params;
   const { isReadOnly } = useSession();
-  const siteName = useSiteOptions().getSiteName(site_id);
+  const siteName = useSite(site_id).site?.name;
   const { pin } = usePinRecord(route.params);
   const messages = useThreadMessages(route.params);
   const keyboardPaddingStyle = useKeyboardPaddingStyle();
