@@ -64,6 +64,7 @@ async function launchWithCachedPlan(membership) {
   await storeFile(drawing.file_path);
 
   return Object.assign(app, {
+    storage,
     storeFile,
     hasFile: async (path) => (await fileCache.getLocalUri(path)) !== null,
     hasCachedRows: () => [...controls.storedValues.values()].join().includes(drawing.file_path),
@@ -96,6 +97,31 @@ describe("a revoked drawing", () => {
     expect([app.hasCachedRows(), await app.hasFile(drawing.file_path)]).toEqual([false, false]);
   });
 
+  test("leaves the phone when its closed company is next opened", async () => {
+    const app = await launchWithCachedPlan(operative);
+    await app.store.dispatch(closeCompany());
+    await app.setMemberships([revokedOperative]);
+
+    await app.restart();
+    await app.store.dispatch(openCompany(company.id));
+    await flushPromises();
+
+    expect([app.hasCachedRows(), await app.hasFile(drawing.file_path)]).toEqual([false, false]);
+  });
+
+  test("leaves the phone although the closed company's access is what it once was", async () => {
+    const app = await launchWithCachedPlan(revokedOperative);
+    await app.setMemberships([operative]);
+    await app.store.dispatch(getWorkspace()).lists.refresh(siteDrawingsQuery, floor);
+    await app.store.dispatch(closeCompany());
+    await app.setMemberships([revokedOperative]);
+
+    await app.store.dispatch(openCompany(company.id));
+    await flushPromises();
+
+    expect(app.hasCachedRows()).toBe(false);
+  });
+
   test.each([
     ["in memory", noop],
     ["in storage", (app) => app.restart()],
@@ -109,6 +135,15 @@ describe("a revoked drawing", () => {
     const { lists } = app.store.dispatch(getWorkspace());
     expect(await lists.refresh(siteDrawingsQuery, floor)).toHaveLength(2);
   });
+});
+
+test("a start with unchanged access reads no stored list", async () => {
+  const app = await launchWithCachedPlan(operative);
+  const getItem = jest.spyOn(app.storage, "getItem");
+
+  await app.restart();
+
+  expect(getItem).not.toHaveBeenCalledWith(expect.stringContaining("/lists/"));
 });
 
 describe("a company that the user has left", () => {

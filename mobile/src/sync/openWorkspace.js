@@ -1,3 +1,4 @@
+import { isEqual } from "es-toolkit";
 import { createListRepository } from "../database/createListRepository.js";
 import { createRecordRepository } from "../database/createRecordRepository.js";
 import { createStorageClient } from "../database/createStorageClient.js";
@@ -5,11 +6,14 @@ import { createTagIndex } from "../database/createTagIndex.js";
 import { evictCachedList } from "../database/evictCachedList.js";
 import { createFileCache } from "./createFileCache.js";
 import { createListCache } from "./lists/createListCache.js";
-import { removeRevokedData } from "./lists/removeRevokedData.js";
+import { getAccess, removeRevokedData } from "./lists/removeRevokedData.js";
 import { createItemSender } from "./queue/createItemSender.js";
 import { listItemsWithFollowUps } from "./queue/createQueueItem.js";
 import { createSyncQueue } from "./queue/createSyncQueue.js";
 import { settleSentItems } from "./queue/settleSentItems.js";
+
+// The access that every stored list has been checked against.
+const CHECKED_ACCESS_KEY = "checkedAccess";
 
 /**
  * Everything that one user (`owner` is `{ userId, companyId }`) keeps on this phone for one company.
@@ -56,16 +60,28 @@ export async function openWorkspace({
   const isSubmitted = (id) => submittedIds.has(id) || queue.hasItem(id);
   let isResuming = false;
 
-  function removeUnreadableData() {
+  async function removeUnreadableData() {
     const unsentItems = queue.getItems().filter((item) => item.state !== "sent");
-    return removeRevokedData({
+    await removeRevokedData({
       repository: listRepository,
       fileCache,
       membership: getMembership(),
       unsentDocumentIds: new Set(
         listItemsWithFollowUps(unsentItems).map((item) => item.document_id),
       ),
-    }).catch(events.onError);
+    });
+  }
+
+  const forgetCheckedAccess = () => valueRepository.remove(CHECKED_ACCESS_KEY);
+
+  // Only a check at opening is recorded: during a later one, a list may still be saving.
+  async function checkStoredAccess() {
+    const access = getAccess(getMembership());
+    if (isEqual(access, values.find(({ id }) => id === CHECKED_ACCESS_KEY)?.value)) return;
+    await Promise.all([forgetCheckedAccess(), removeUnreadableData()]);
+    if (isEqual(access, getAccess(getMembership()))) {
+      await valueRepository.save({ id: CHECKED_ACCESS_KEY, value: access });
+    }
   }
 
   return {
@@ -120,11 +136,13 @@ export async function openWorkspace({
     async applyAccessChange() {
       // Stopped first: a list saved under the new access no longer names the files to remove.
       lists.suspend();
-      await removeUnreadableData();
+      await forgetCheckedAccess().catch(events.onError);
+      await removeUnreadableData().catch(events.onError);
       lists.restart();
     },
 
-    removeUnreadableData,
+    /** Applies a change of access made while the company was closed. Without one, it reads nothing. */
+    checkStoredAccess: () => checkStoredAccess().catch(events.onError),
 
     close() {
       queue.stop();

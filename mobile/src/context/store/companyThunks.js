@@ -1,5 +1,6 @@
 import { hasNewerFormat, isMembershipCurrent } from "@threadmark/domain";
 import { isEqual, pick } from "es-toolkit";
+import { getAccess } from "../../sync/lists/removeRevokedData.js";
 import { openWorkspace } from "../../sync/openWorkspace.js";
 import { removeLeftCompanyData } from "../../sync/removeLeftCompanyData.js";
 import { getBlockingReason } from "./getBlockingReason.js";
@@ -8,9 +9,7 @@ import { selectActiveCompany, selectNow, sessionChanged } from "./sessionSlice.j
 import { entryChanged, workspaceClosed, workspaceOpened } from "./workspaceSlice.js";
 
 const STORED_SESSION_FIELDS = ["user", "companies", "activeCompanyId", "clockOffsetMs"];
-const ACCESS_FIELDS = ["role", "permissions", "drawing_ids"];
 
-const getAccess = ({ membership }) => pick(membership, ACCESS_FIELDS);
 const findEntry = (companies, companyId) =>
   companies.find(({ company }) => company.id === companyId);
 
@@ -68,7 +67,7 @@ export const applyCompanies =
     }
     dispatch(sessionChanged({ companies }));
     const saving = dispatch(saveSession());
-    if (next && !isEqual(getAccess(previous), getAccess(next))) {
+    if (next && !isEqual(getAccess(previous.membership), getAccess(next.membership))) {
       await runtime.workspace?.applyAccessChange();
     }
     if (previousCompanies.some(({ company }) => !findEntry(companies, company.id))) {
@@ -150,8 +149,7 @@ export const startWorkspace =
     dispatch(sessionChanged({ activeCompanyId: companyId, blockedCompanyId: null, error: null }));
     dispatch(watchCompany(entry));
     queue.processSyncQueue();
-    // Access may have changed while this company was closed.
-    workspace.removeUnreadableData();
+    workspace.checkStoredAccess();
   };
 
 export const openCompany = (companyId) => async (dispatch, getState) => {

@@ -1,9 +1,12 @@
 import { canReadDocument } from "@threadmark/domain";
-import { partition } from "es-toolkit";
+import { partition, pick } from "es-toolkit";
 import { getAccessSignature } from "./listKeys.js";
 import { listStoredRequests } from "./listStoredRequests.js";
 
 const COLLECTIONS_WITH_FILES = ["drawings", "media", "messages", "documents"];
+
+/** The fields of `membership` that decide what it may read. */
+export const getAccess = (membership) => pick(membership, ["role", "permissions", "drawing_ids"]);
 
 /** Removes the cached rows and files that `membership` does not cover, except `unsentDocumentIds`' files. */
 export async function removeRevokedData({ repository, fileCache, membership, unsentDocumentIds }) {
