@@ -23,3 +23,13 @@ test.each([3_600_000, -3_600_000])(
     expect(Math.abs((await measureWithServerAhead(aheadMs)) - aheadMs)).toBeLessThanOrEqual(2100);
   },
 );
+
+test("a clock that is ahead by less than a cold start is still corrected", async () => {
+  const requestDurationsMs = [6000, 100];
+  async function runCommand() {
+    jest.advanceTimersByTime(requestDurationsMs.shift());
+    return { now: new Date(Date.now() - 5000).toISOString() };
+  }
+
+  expect(await measureClockOffset({ api: { runCommand }, createId: () => "request" })).toBe(-4900);
+});
