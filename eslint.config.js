@@ -30,7 +30,7 @@ const FORBIDDEN_IMPORTS = {
   ],
   "mobile/src/components/**": [
     ...NOT_FOR_MOBILE,
-    ...getLayerPatterns("screens", "context/store", "sync", "database", "services"),
+    ...getLayerPatterns("screens", "hooks", "context", "sync", "database", "services"),
     "react-redux",
   ],
   "mobile/src/hooks/**": [...NOT_FOR_MOBILE, ...getLayerPatterns("screens", "services")],

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
+import { DateTimePickerContext } from "./components/inputs/DateTimePickerContext.js";
 import ErrorBoundary from "./components/ui/ErrorBoundary.jsx";
 import ThemeProvider from "./components/ui/ThemeProvider.jsx";
 import { ServicesContext } from "./context/ServicesContext.js";
@@ -24,13 +25,15 @@ export default function App({ services }) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>
-            <Provider store={store}>
-              <ThemeProvider>
-                <ErrorBoundary>
-                  <RootNavigator />
-                </ErrorBoundary>
-              </ThemeProvider>
-            </Provider>
+            <DateTimePickerContext value={services.DateTimePicker}>
+              <Provider store={store}>
+                <ThemeProvider>
+                  <ErrorBoundary>
+                    <RootNavigator />
+                  </ErrorBoundary>
+                </ThemeProvider>
+              </Provider>
+            </DateTimePickerContext>
           </ServicesContext>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -1,6 +1,6 @@
 import DateTimeField from "@threadmark/mobile/src/components/inputs/DateTimeField.jsx";
+import { DateTimePickerContext } from "@threadmark/mobile/src/components/inputs/DateTimePickerContext.js";
 import ThemeProvider from "@threadmark/mobile/src/components/ui/ThemeProvider.jsx";
-import { ServicesContext } from "@threadmark/mobile/src/context/ServicesContext.js";
 import { createDeviceServices } from "@threadmark/mobile/src/services/createDeviceServices.js";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
@@ -64,11 +64,11 @@ describe.each(["ios", "android"])("the date and time field on %s", (platform) =>
     jest.replaceProperty(Platform, "OS", platform);
     const onChange = jest.fn();
     render(
-      <ServicesContext value={createTestDevice()}>
+      <DateTimePickerContext value={createTestDevice().DateTimePicker}>
         <ThemeProvider>
           <DateTimeField label="When" onChange={onChange} {...props} />
         </ThemeProvider>
-      </ServicesContext>,
+      </DateTimePickerContext>,
     );
     return onChange;
   }

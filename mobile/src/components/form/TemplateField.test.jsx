@@ -3,12 +3,11 @@ import { useState } from "react";
 import { Text } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { ServicesContext } from "../../context/ServicesContext.js";
+import { DateTimePickerContext } from "../inputs/DateTimePickerContext.js";
 import ThemeProvider from "../ui/ThemeProvider.jsx";
 import TemplateField from "./TemplateField.jsx";
 
 const LABEL = "Question";
-const SERVICES = { DateTimePicker: Text };
 const LONG_OPTIONS = ["A", "B", "C", "D", "E", "F", "G"];
 
 const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
@@ -33,11 +32,11 @@ async function renderField(settings, initialValue, fieldProps) {
   const field = { key: "question", label: LABEL, ...settings };
   render(
     <GestureHandlerRootView>
-      <ServicesContext value={SERVICES}>
+      <DateTimePickerContext value={Text}>
         <ThemeProvider>
           <StatefulField {...{ field, initialValue, onChange }} {...fieldProps} />
         </ThemeProvider>
-      </ServicesContext>
+      </DateTimePickerContext>
     </GestureHandlerRootView>,
   );
   await screen.findByText(LABEL);

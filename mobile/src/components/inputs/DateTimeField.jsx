@@ -1,11 +1,11 @@
 import { formatDate } from "@threadmark/domain";
-import { useCallback, useLayoutEffect, useRef, useState } from "react";
+import { useCallback, useContext, useLayoutEffect, useRef, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
-import { useServices } from "../../hooks/useServices.js";
 import { useAppTheme } from "../../styles/index.js";
 import BottomSheet from "../dialogs/BottomSheet.jsx";
 import Button from "../ui/Button.jsx";
 import ButtonRow from "../ui/ButtonRow.jsx";
+import { DateTimePickerContext } from "./DateTimePickerContext.js";
 import PickerField from "./PickerField.jsx";
 
 const padNumber = (value, length = 2) => String(value).padStart(length, "0");
@@ -31,8 +31,7 @@ const MODES = {
 };
 
 /** Android's picker is a dialog of its own, which reopens whenever one of its callbacks changes. */
-function PickerDialog({ initialDate, isClearable, pickerProps, ...handlers }) {
-  const { DateTimePicker } = useServices();
+function PickerDialog({ DateTimePicker, initialDate, isClearable, pickerProps, ...handlers }) {
   const [date] = useState(initialDate);
   const handlersRef = useRef(handlers);
   useLayoutEffect(() => {
@@ -53,8 +52,15 @@ function PickerDialog({ initialDate, isClearable, pickerProps, ...handlers }) {
 }
 
 /** iOS's picker is a view that reports every turn of a wheel, so a sheet confirms the choice. */
-function PickerSheet({ title, initialDate, isClearable, pickerProps, onChoose, onDismiss }) {
-  const { DateTimePicker } = useServices();
+function PickerSheet({
+  DateTimePicker,
+  title,
+  initialDate,
+  isClearable,
+  pickerProps,
+  onChoose,
+  onDismiss,
+}) {
   const { dark, tones } = useAppTheme();
   const [date, setDate] = useState(initialDate);
 
@@ -94,6 +100,7 @@ export default function DateTimeField({
   maximumDate,
   ...fieldProps
 }) {
+  const DateTimePicker = useContext(DateTimePickerContext);
   const [isOpen, setIsOpen] = useState(false);
   const { icon, placeholder, formatValue, toDate, toValue } = MODES[mode];
   const Picker = Platform.OS === "android" ? PickerDialog : PickerSheet;
@@ -114,6 +121,7 @@ export default function DateTimeField({
       />
       {isOpen && (
         <Picker
+          DateTimePicker={DateTimePicker}
           title={fieldProps.label}
           initialDate={toDate(value || toValue(new Date()))}
           isClearable={isClearable && Boolean(value)}
