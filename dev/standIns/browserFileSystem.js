@@ -60,6 +60,11 @@ export const browserFileSystem = {
     return paths.map((path, index) => ({ path, size_bytes: blobs[index].size }));
   },
 
+  async getDirectorySize(directory) {
+    const blobs = await idb.getMany(await listPaths(directory), blobStore);
+    return blobs.reduce((byteCount, blob) => byteCount + blob.size, 0);
+  },
+
   copy: async (sourceUri, path) => writeBlob(path, await readBlob(sourceUri)),
 
   async move(sourcePath, path) {

@@ -3,37 +3,30 @@ import { useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import {
   clearViewedFiles,
-  readStorageUse,
+  listClearableFiles,
+  measureStorageUse,
   selectDownloads,
 } from "../context/store/downloadThunks.js";
 import { useAction } from "./useAction.js";
 
-const sumSizes = (files) => sumBy(files, (file) => file.size_bytes);
-
-function summarizeStorageUse({ storedFiles, clearableFiles }) {
-  const sumCollections = (...collections) =>
-    sumSizes(storedFiles.filter((file) => collections.includes(file.collection)));
-  return {
-    total_bytes: sumSizes(storedFiles),
-    plan_bytes: sumCollections("drawings"),
-    media_bytes: sumCollections("media", "messages"),
-    document_bytes: sumCollections("documents"),
-    clearable_bytes: sumSizes(clearableFiles),
-  };
-}
-
-/** The company's `downloads`, and the `totals` of its files on this phone (null until measured). */
+/**
+ * The company's `downloads`, and the `totals` of its files on this phone (null until measured). The
+ * action `estimation` resolves with the number of bytes that `clearing` would remove.
+ */
 export function useStorageUse() {
   const dispatch = useDispatch();
   const downloads = useSelector(selectDownloads);
+  const estimation = useAction(async () =>
+    sumBy(await dispatch(listClearableFiles()), (file) => file.size_bytes),
+  );
   const clearing = useAction(() => dispatch(clearViewedFiles()));
   const [measurement, setMeasurement] = useState({ totals: null, error: null });
 
   useEffect(() => {
     if (clearing.isRunning) return undefined;
     let isCurrent = true;
-    dispatch(readStorageUse()).then(
-      (use) => isCurrent && setMeasurement({ totals: summarizeStorageUse(use), error: null }),
+    dispatch(measureStorageUse()).then(
+      (totals) => isCurrent && setMeasurement({ totals, error: null }),
       (error) => isCurrent && setMeasurement({ totals: null, error }),
     );
     return () => {
@@ -41,5 +34,5 @@ export function useStorageUse() {
     };
   }, [dispatch, downloads, clearing.isRunning]);
 
-  return { downloads: Object.values(downloads), ...measurement, clearing };
+  return { downloads: Object.values(downloads), ...measurement, estimation, clearing };
 }

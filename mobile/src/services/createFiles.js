@@ -95,6 +95,7 @@ export function createFiles(fileSystem) {
     getUri: fileSystem.getUri,
     getUriSize: fileSystem.getUriSize,
     listFiles: fileSystem.listFiles,
+    getDirectorySize: fileSystem.getDirectorySize,
 
     async getSize(path) {
       const uri = await fileSystem.getUri(path);

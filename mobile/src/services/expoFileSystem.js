@@ -35,6 +35,8 @@ export const expoFileSystem = {
 
   listFiles: async (path) => (getDirectory(path).exists ? listFilesRecursively(path) : []),
 
+  getDirectorySize: async (path) => (getDirectory(path).exists ? getDirectory(path).size : 0),
+
   copy: async (sourceUri, path) => new File(sourceUri).copy(prepareFile(path), { overwrite: true }),
 
   move: async (sourcePath, path) =>

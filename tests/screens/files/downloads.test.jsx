@@ -3,7 +3,7 @@ import { getThumbnailPath } from "@threadmark/domain";
 import { getLocalFilePath } from "@threadmark/mobile/src/database/storageKeys.js";
 import { buildBuilding, buildFloor, buildMedia } from "../../support/documentBuilders.js";
 import { readDocument, writeDocument } from "../../support/emulatorClient.js";
-import { createDrawing, createScenario } from "../../support/fixtures.js";
+import { createDrawing, createScenario, createSite } from "../../support/fixtures.js";
 import { getPinParams } from "../../support/historyFormActions.js";
 import { writeObject } from "../../support/objectStoreClient.js";
 import { renderAppAs } from "../../support/renderApp.jsx";
@@ -65,6 +65,18 @@ test("after a download and an offline restart, a pin opens with its latest histo
   expect(await screen.findByText(scenario.template.name)).toBeOnTheScreen();
   expect(await hasLocalFile(getThumbnailPath(media))).toBe(true);
   expect(await hasLocalFile(scenario.drawing.file_path)).toBe(true);
+});
+
+test("offline, a site's name comes from the list of sites that a download stored", async () => {
+  const site = await createSite(scenario.company, { name: "Canalside Estate" });
+  await downloadBuilding();
+  phone.goOffline();
+  await phone.restart();
+  await screen.findByText("Sites");
+
+  phone.navigate("Site", { site_id: site.id });
+
+  expect(await screen.findByText("Canalside Estate")).toBeOnTheScreen();
 });
 
 test("offline, a downloaded pin says that its earlier histories are not on the phone", async () => {
@@ -149,11 +161,21 @@ test("freeing space removes a viewed plan and keeps a downloaded one", async () 
   await phone.device.files.writeText(getLocalFilePath(scenario.admin.user_id, viewedPath), "plan");
   phone.navigate("Downloads");
 
-  await pressButton("Free up 1 KB");
   await pressButton("Free up space");
+  await screen.findByText("Free up 1 KB?");
+  await pressButton("Free up");
 
   await waitFor(async () => expect(await hasLocalFile(viewedPath)).toBe(false));
   expect(await hasLocalFile(scenario.drawing.file_path)).toBe(true);
+});
+
+test("freeing space says when every file belongs to a download", async () => {
+  await downloadBuilding();
+  phone.navigate("Downloads");
+
+  await pressButton("Free up space");
+
+  expect(await screen.findByText(/^Nothing to free up/)).toBeOnTheScreen();
 });
 
 test("removing a download keeps a drawing that has a draft", async () => {

@@ -112,6 +112,18 @@ describe("a pass recorded offline on one of a floor's two pins", () => {
   });
 });
 
+test("opening one site reads no other", async () => {
+  const { admin, company, site } = await createScenario();
+  await createSite(company, { name: "Private Depot" });
+  const phone = await renderAppAs(admin);
+
+  phone.navigate(ROUTES.Site, { site_id: site.id });
+
+  await screen.findByText("Riverside Estate");
+  await screen.findByText("Alder House");
+  expect([...phone.controls.storedValues.values()].join()).not.toContain("Private Depot");
+});
+
 describe("the list of sites", () => {
   test("shows each site's defects", async () => {
     const scenario = await createScenario();

@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit";
 import { randomUUID } from "node:crypto";
 import fs from "node:fs";
 import http from "node:http";
@@ -72,6 +73,9 @@ export function createTestFileSystem() {
         .map((filePath) => ({ path: filePath, size_bytes: getFileSize(resolvePath(filePath)) }))
         .filter((file) => file.size_bytes !== null);
     },
+
+    getDirectorySize: async (directory) =>
+      sumBy(await fileSystem.listFiles(directory), (file) => file.size_bytes),
 
     copy: async (uri, relativePath) =>
       fs.copyFileSync(fileURLToPath(uri), prepareWrite(relativePath)),

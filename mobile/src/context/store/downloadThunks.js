@@ -6,6 +6,7 @@ import { downloadScope } from "../../sync/downloads/downloadScope.js";
 import {
   collectUnsentIds,
   listStoredFiles,
+  measureStoredFiles,
   removeDownloadedData,
   selectClearableFiles,
 } from "../../sync/downloads/storedFiles.js";
@@ -121,8 +122,13 @@ export const removeDownload =
     await dispatch(saveValue(DOWNLOADS_KEY, (downloads) => omit(downloads, [id])));
   };
 
-/** Resolves with the company's `storedFiles` on this phone, and the `clearableFiles` among them. */
-export const readStorageUse =
+export const measureStorageUse =
+  () =>
+  (_dispatch, _getState, { services, runtime }) =>
+    measureStoredFiles(services.files, runtime.workspace.owner);
+
+/** The company's files that were only viewed. This reads every download's list of media. */
+export const listClearableFiles =
   () =>
   async (_dispatch, getState, { services, runtime }) => {
     const { lists, owner } = runtime.workspace;
@@ -131,20 +137,19 @@ export const readStorageUse =
     const storedFiles = await listStoredFiles(services.files, owner);
     const documents =
       (await lists.read(getDocumentsQuery(selectActiveCompany(state).membership))) ?? [];
-    const clearableFiles = await selectClearableFiles(lists, storedFiles, {
+    return selectClearableFiles(lists, storedFiles, {
       downloads: Object.values(selectDownloads(state)),
       keptPaths: documents
         .filter(({ id }) => keptIds.includes(id))
         .map(({ file_path }) => file_path),
       unsentIds: selectUnsentIds(state),
     });
-    return { storedFiles, clearableFiles };
   };
 
 export const clearViewedFiles =
   () =>
   async (dispatch, _getState, { runtime }) => {
     const { fileCache } = runtime.workspace;
-    const { clearableFiles } = await dispatch(readStorageUse());
+    const clearableFiles = await dispatch(listClearableFiles());
     for (const { path } of clearableFiles) await fileCache.removeFile(path);
   };

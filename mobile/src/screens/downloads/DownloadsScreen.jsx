@@ -1,7 +1,8 @@
-import { compareText } from "@threadmark/domain";
+import { compareText, formatByteCount, getErrorMessage } from "@threadmark/domain";
 import { useState } from "react";
 import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
 import ListBody from "../../components/ui/ListBody.jsx";
+import { useToast } from "../../components/ui/useToast.js";
 import { useStorageUse } from "../../hooks/useStorageUse.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import AppScreen from "../shared/AppScreen.jsx";
@@ -9,19 +10,32 @@ import StorageCard from "./StorageCard.jsx";
 import StoredDownloadCard from "./StoredDownloadCard.jsx";
 
 export default function DownloadsScreen({ navigation }) {
-  const { downloads, totals, error, clearing } = useStorageUse();
-  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
+  const { downloads, totals, error, estimation, clearing } = useStorageUse();
+  const showToast = useToast();
+  const [clearableByteCount, setClearableByteCount] = useState(0);
   const rows = [...downloads].sort((left, right) => compareText(left.title, right.title));
 
+  async function offerToClear() {
+    const outcome = await estimation.run();
+    if (outcome.error) showToast(getErrorMessage(outcome.error));
+    else if (outcome.result === 0) showToast("Nothing to free up. Remove a download to make room.");
+    else setClearableByteCount(outcome.result);
+  }
+
   async function handleClear() {
-    if (!(await clearing.run()).error) setIsConfirmingClear(false);
+    if (!(await clearing.run()).error) setClearableByteCount(0);
   }
 
   return (
     <AppScreen title="Downloads and storage">
       <ListBody
         header={
-          <StorageCard totals={totals} error={error} onClear={() => setIsConfirmingClear(true)} />
+          <StorageCard
+            totals={totals}
+            error={error}
+            isEstimating={estimation.isRunning}
+            onClear={offerToClear}
+          />
         }
         sections={[{ title: "Downloaded for offline work", rows }]}
         renderRow={(download) => <StoredDownloadCard download={download} />}
@@ -35,14 +49,14 @@ export default function DownloadsScreen({ navigation }) {
         }}
       />
       <ConfirmDialog
-        visible={isConfirmingClear}
-        title="Free up space?"
-        message="Plans, photos and documents that you have only looked at will need a connection to open again. Downloads, kept documents, drafts and work waiting to send all stay."
-        confirmLabel="Free up space"
+        visible={clearableByteCount > 0}
+        title={`Free up ${formatByteCount(clearableByteCount)}?`}
+        message="Files that you have only looked at will need a connection again. Downloads, kept documents and unsent work stay."
+        confirmLabel="Free up"
         busy={clearing.isRunning}
         error={clearing.error}
         onConfirm={handleClear}
-        onDismiss={() => setIsConfirmingClear(false)}
+        onDismiss={() => setClearableByteCount(0)}
       />
     </AppScreen>
   );

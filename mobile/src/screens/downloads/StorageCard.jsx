@@ -7,7 +7,7 @@ import DetailItem from "../../components/ui/DetailItem.jsx";
 import Skeleton from "../../components/ui/Skeleton.jsx";
 import { SPACING } from "../../styles/index.js";
 
-export default function StorageCard({ totals, error, onClear }) {
+export default function StorageCard({ totals, error, isEstimating, onClear }) {
   if (error) {
     return (
       <Card tone="danger">
@@ -44,11 +44,12 @@ export default function StorageCard({ totals, error, onClear }) {
           style={styles.kind}
         />
       </View>
-      {totals.clearable_bytes > 0 && (
+      {totals.total_bytes > 0 && (
         <Button
           variant="outline"
           icon="broom"
-          label={`Free up ${formatByteCount(totals.clearable_bytes)}`}
+          label="Free up space"
+          loading={isEstimating}
           onPress={onClear}
         />
       )}

@@ -31,7 +31,7 @@ export default function StoredDownloadCard({ download }) {
         visible={isConfirming}
         destructive
         title="Remove this download?"
-        message={`The plans and pins of ${download.title} will need a connection again. Drafts and work waiting to send are kept, with the drawings they are on.`}
+        message={`${download.title} will need a connection again. Unsent work stays, with its drawings.`}
         confirmLabel="Remove"
         busy={removal.isRunning}
         error={removal.error}

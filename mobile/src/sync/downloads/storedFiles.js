@@ -1,5 +1,6 @@
 import { drawingLatestMediaQuery, siteDrawingsQuery } from "@threadmark/api";
 import { getThumbnailPath } from "@threadmark/domain";
+import { sum } from "es-toolkit";
 import { getLocalFilePath } from "../../database/storageKeys.js";
 import { listItemsWithFollowUps } from "../queue/createQueueItem.js";
 import { DRAWING_QUERIES, getDrawingParams, isInScope } from "./downloadContents.js";
@@ -32,6 +33,22 @@ export async function listStoredFiles(files, { userId, companyId }) {
     const storagePath = companyId + path.slice(directory.length);
     return { path: storagePath, collection: storagePath.split("/")[1], size_bytes };
   });
+}
+
+/** The sizes of the workspace's files on this phone, by kind. It reads no list and lists no file. */
+export async function measureStoredFiles(files, { userId, companyId }) {
+  const measureCollection = (collection) =>
+    files.getDirectorySize(getLocalFilePath(userId, `${companyId}/${collection}`));
+  const sizes = await Promise.all(
+    ["drawings", "media", "messages", "documents"].map(measureCollection),
+  );
+  const [drawingBytes, mediaBytes, messageBytes, documentBytes] = sizes;
+  return {
+    total_bytes: sum(sizes),
+    plan_bytes: drawingBytes,
+    media_bytes: mediaBytes + messageBytes,
+    document_bytes: documentBytes,
+  };
 }
 
 async function readScopeDrawings(lists, scope) {
