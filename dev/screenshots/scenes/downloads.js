@@ -9,6 +9,12 @@ async function openAlderHouse(phone) {
 const openDownloads = (phone) =>
   phone.tapEach("Back", "Back", "Back", "Settings", "Downloads and storage");
 
+/** Runs in the page, in place of an eviction. */
+function removeStoredPinLists() {
+  const keys = Object.keys(localStorage).filter((key) => key.includes("/lists/drawingPins:"));
+  keys.forEach((key) => localStorage.removeItem(key));
+}
+
 export default {
   async "a finished download"(phone) {
     await openAlderHouse(phone);
@@ -20,6 +26,13 @@ export default {
     await phone.capture("downloads");
     await phone.tap(/^Remove Alder House/);
     await phone.capture("remove a download");
+    await phone.tapEach("Cancel", "Free up space");
+    await phone.waitFor(/^Nothing to free up/);
+    await phone.capture("nothing to free up");
+    await phone.page.evaluate(removeStoredPinLists);
+    await phone.tapEach("Back", "Downloads and storage");
+    await phone.waitFor("Update before you go");
+    await phone.capture("download out of date");
   },
 
   async "an interrupted download"(phone) {
@@ -43,7 +56,8 @@ export default {
     await phone.capture("no downloads");
     await phone.tapEach("Back", "Back", "Messages", "FD-402");
     await phone.waitFor("Open photo");
-    await phone.tapEach("Back", "Back", "Settings", "Downloads and storage", /^Free up/);
+    await phone.tapEach("Back", "Back", "Settings", "Downloads and storage", "Free up space");
+    await phone.waitFor("Cancel");
     await phone.capture("free up space");
   },
 };

@@ -1,4 +1,5 @@
 import { captureListStates } from "../captureListStates.js";
+import { SERVER_ERROR_RESPONSE } from "../interceptReads.js";
 
 const COMMAND_URL_PATTERN = /executeCommand/;
 
@@ -8,6 +9,9 @@ export default {
     await phone.tap("Messages");
     await phone.waitFor("FD-402");
     await phone.capture("threads");
+    await phone.type("Search threads", "zzz");
+    await phone.capture("no matching thread");
+    await phone.type("Search threads", "");
     await phone.tap("New message");
     await phone.capture("choose a site");
     await phone.tapEach("Close", "FD-402");
@@ -42,6 +46,18 @@ export default {
     await captureListStates(phone, "Moorfield Primary School", "unread thread");
   },
 
+  async "threads that are not on the phone"(phone) {
+    await phone.signIn("operative");
+    await captureListStates(phone, "Messages", "threads");
+  },
+
+  async "choosing a site when they are not on the phone"(phone) {
+    await phone.signIn("companyAdmin");
+    await phone.tap("Messages");
+    await phone.waitFor("FD-402");
+    await captureListStates(phone, "New message", "choose a site");
+  },
+
   async "no messages"(phone) {
     await phone.signIn("emptyAdmin", "Harbourside Surveys");
     await phone.tap("Messages");
@@ -68,6 +84,21 @@ export default {
     await phone.tap("Tenders");
     await phone.waitFor("Not on this phone yet");
     await phone.capture("tenders offline");
+  },
+
+  async "tenders that fail to load"(phone) {
+    let failCommands;
+    const failure = new Promise((resolve) => (failCommands = resolve));
+    await phone.signIn("guest");
+    await phone.page.route(COMMAND_URL_PATTERN, async (route) => {
+      await failure;
+      await route.fulfill(SERVER_ERROR_RESPONSE);
+    });
+    await phone.tap("Tenders");
+    await phone.capture("tenders loading");
+    failCommands();
+    await phone.waitFor("Retry");
+    await phone.capture("tenders error");
   },
 
   async "a screen that fails to render"(phone) {

@@ -1,4 +1,4 @@
-import { emptyReads } from "../interceptReads.js";
+import { emptyReads, stallReads } from "../interceptReads.js";
 import { captureListStates } from "../captureListStates.js";
 import { replaceInResponses } from "../replaceInResponses.js";
 
@@ -9,6 +9,8 @@ export default {
   async "signing in"(phone) {
     await phone.waitFor("Forgot your password?");
     await phone.capture("sign in");
+    await phone.tap("Sign in");
+    await phone.capture("sign in with empty fields");
     await phone.type("E-mail", "sam@northgate.example");
     await phone.type("Password", "not-the-password");
     await phone.tap("Sign in");
@@ -18,11 +20,13 @@ export default {
     await phone.tap("Sign in");
     await phone.waitFor(/Can't reach/);
     await phone.capture("sign in unreachable");
+    await phone.tapEach("Forgot your password?", "Send reset link");
+    await phone.capture("reset password unreachable");
     await phone.goOnline();
-    await phone.tap("Forgot your password?");
+    await phone.tapEach("Back", "Forgot your password?");
     await phone.capture("reset password");
     await phone.tap("Send reset link");
-    await phone.waitFor("Check your e-mail");
+    await phone.waitFor("Check your inbox");
     await phone.capture("reset link sent");
   },
 
@@ -30,6 +34,34 @@ export default {
     await phone.signIn("consultant", null);
     await phone.waitFor("Choose a company");
     await phone.capture("company picker");
+    await phone.goOffline();
+    await phone.waitFor(/^Offline/);
+    await phone.capture("company picker offline");
+  },
+
+  async "a slow sign-in"(phone) {
+    await stallReads(phone, "memberships");
+    await phone.signIn("operative", null);
+    await phone.capture("signing in");
+  },
+
+  async "choosing between lapsed companies with a long name"(phone) {
+    await replaceInResponses(phone, /Northgate Fire Services|active(?=")/g, (text) =>
+      text === "active" ? "lapsed" : LONG_COMPANY_NAME,
+    );
+    await phone.signIn("consultant", null);
+    await phone.waitFor("Choose a company");
+    await phone.capture("company picker with lapsed companies");
+  },
+
+  async "losing access to the open company"(phone) {
+    await phone.signIn("operative");
+    await phone.goOffline();
+    await phone.waitFor(/^Offline/);
+    await emptyReads(phone, "memberships");
+    await phone.goOnline();
+    await phone.waitFor("No companies yet");
+    await phone.capture("access ended");
   },
 
   async "a lapsed company"(phone) {
@@ -55,6 +87,8 @@ export default {
     await phone.capture("logout offline");
     await phone.tapEach("Stay", "Settings");
     await phone.capture("settings");
+    await phone.scrollTo(/^Threadmark \d/);
+    await phone.capture("settings scrolled");
     await phone.tap("Sync queue");
     await phone.capture("empty sync queue");
   },
@@ -81,6 +115,11 @@ export default {
     await phone.goOnline();
     await phone.waitFor(/^Read-only/);
     await phone.capture("home read-only");
+    await phone.tap("Settings");
+    await phone.capture("guest settings read-only");
+    await phone.tapEach("Back", /^Sites/);
+    await phone.waitFor("Riverside Estate");
+    await phone.capture("guest sites read-only");
   },
 
   async "when the user has no company"(phone) {

@@ -1,6 +1,8 @@
 import { captureListStates } from "../captureListStates.js";
+import { emptyReads } from "../interceptReads.js";
 import { replaceInResponses } from "../replaceInResponses.js";
 
+const UNARCHIVED_PATTERN = /("archived":\s*\{\s*"booleanValue":\s*)false/g;
 const LONG_SITE_NAME = "Riverside Estate and Navigation Walk Sheltered Housing, Phases 1 to 4";
 
 export default {
@@ -12,7 +14,9 @@ export default {
     await phone.tap("Riverside Estate");
     await phone.waitFor("Alder House");
     await phone.capture("site");
-    await phone.tap("Alder House");
+    await phone.tap("More options");
+    await phone.capture("site header menu");
+    await phone.tapEach("Close", "Alder House");
     await phone.capture("building");
     await phone.tap("Floor 4");
     await phone.capture("floor");
@@ -36,6 +40,46 @@ export default {
     await phone.capture("archive site");
     await phone.tapEach("Cancel", "Add site", "Save");
     await phone.capture("add site without a name");
+    await phone.tapEach("Cancel", LONG_SITE_NAME);
+    await phone.waitFor("Alder House");
+    await phone.capture("site with a long name");
+    await phone.tapEach("Options for Alder House", "Edit building");
+    await phone.goOffline();
+    await phone.type("Name", "Alder Tower");
+    await phone.tap("Save");
+    await phone.waitFor(/You need a connection/);
+    await phone.capture("edit building offline");
+  },
+
+  async "archived sites"(phone) {
+    await replaceInResponses(phone, UNARCHIVED_PATTERN, "$1true");
+    await phone.signIn("companyAdmin");
+    await phone.tap("Sites");
+    await phone.waitFor(/^Show archived/);
+    await phone.capture("only archived sites");
+    await phone.tap(/^Show archived/);
+    await phone.capture("archived sites");
+  },
+
+  async "a building without floors"(phone) {
+    await emptyReads(phone, "floors");
+    await phone.signIn("companyAdmin");
+    await phone.tapEach("Sites", "Riverside Estate", "Alder House");
+    await phone.waitFor("No floors yet");
+    await phone.capture("building without floors");
+  },
+
+  async "a site without buildings"(phone) {
+    await emptyReads(phone, "buildings");
+    await phone.signIn("operative");
+    await phone.tapEach("Sites", "Riverside Estate");
+    await phone.waitFor("No buildings yet");
+    await phone.capture("site without buildings");
+  },
+
+  async "sites that are not on the phone"(phone) {
+    await phone.signIn("companyAdmin");
+    await captureListStates(phone, "Sites", "sites");
   },
 
   async "an expired drawing"(phone) {

@@ -40,7 +40,9 @@ export default {
     await phone.capture("sync queue drafts");
     await phone.tap("Discard");
     await phone.capture("discard an item");
-    await phone.tap("Cancel");
+    await phone.tapEach("Cancel", "History for FD-403");
+    await phone.capture("queue item menu");
+    await phone.tap("Close");
     await phone.page.route(/X-Amz-Signature/, () => {});
     await phone.goOnline();
     await phone.scrollTo("Photo for FD-403");

@@ -71,7 +71,7 @@ describe("signing in", () => {
     await typeInto("E-mail", "nobody@threadmark.example");
     await pressButton("Send reset link");
 
-    expect(await screen.findByText("Check your e-mail")).toBeOnTheScreen();
+    expect(await screen.findByText("Check your inbox")).toBeOnTheScreen();
   });
 });
 

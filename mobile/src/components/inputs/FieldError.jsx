@@ -6,7 +6,7 @@ export default function FieldError({ message }) {
   if (!message) return null;
   return (
     <View style={styles.row}>
-      <Icon name="alert-circle" size={16} tone="danger" style={styles.icon} />
+      <Icon inline name="alert-circle" size={16} tone="danger" style={styles.icon} />
       <AppText
         variant="caption"
         tone="danger"

@@ -21,7 +21,7 @@ export default function Badge({
   return (
     <View style={[styles.container, style]}>
       <View style={[styles.badge, colorStyle]}>
-        {icon && <Icon name={icon} size={14} tone={tone} />}
+        {icon && <Icon inline name={icon} size={14} tone={tone} />}
         <AppText
           variant="captionStrong"
           tone={tone}

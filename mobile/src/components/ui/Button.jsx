@@ -42,7 +42,7 @@ export default function Button({
       {...pressableProps}
     >
       {loading && <ActivityIndicator size="small" color={text} />}
-      {!loading && icon && <Icon name={icon} size={20} color={text} />}
+      {!loading && icon && <Icon inline name={icon} size={20} color={text} />}
       <AppText
         variant="bodyStrong"
         maxFontSizeMultiplier={maxFontScale}

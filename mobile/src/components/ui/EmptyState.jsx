@@ -1,8 +1,11 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { RADIUS, SIZES, SPACING, useAppTheme } from "../../styles/index.js";
 import AppText from "./AppText.jsx";
 import Button from "./Button.jsx";
 import Icon from "./Icon.jsx";
+
+// In a shorter window, or with larger text, the full size would push the action off the screen.
+const MIN_FULL_SIZE_HEIGHT = 700;
 
 export default function EmptyState({
   icon = "tray-remove",
@@ -14,11 +17,13 @@ export default function EmptyState({
   compact = false,
 }) {
   const { tones } = useAppTheme();
-  const diameter = compact ? 64 : 112;
+  const { height, fontScale } = useWindowDimensions();
+  const isSmall = compact || height < MIN_FULL_SIZE_HEIGHT * fontScale;
+  const diameter = isSmall ? 64 : 112;
   const { tint, border, accent } = tones[tone];
 
   return (
-    <View style={[styles.container, !compact && styles.full]}>
+    <View style={[styles.container, !compact && styles.full, !isSmall && styles.raised]}>
       <View
         style={[
           styles.circle,
@@ -27,7 +32,7 @@ export default function EmptyState({
       >
         <Icon name={icon} size={diameter * 0.45} color={accent} />
       </View>
-      <AppText variant={compact ? "title" : "headline"} role="heading" style={styles.text}>
+      <AppText variant={isSmall ? "title" : "headline"} role="heading" style={styles.text}>
         {title}
       </AppText>
       {Boolean(message) && (
@@ -48,7 +53,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.lg,
   },
-  full: { flexGrow: 1, paddingTop: SPACING.xl, paddingBottom: 72 },
+  full: { flexGrow: 1 },
+  raised: { paddingTop: SPACING.xl, paddingBottom: 72 },
   circle: {
     alignItems: "center",
     justifyContent: "center",
@@ -56,6 +62,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.pill,
   },
-  text: { maxWidth: SIZES.dialog, textAlign: "center" },
+  text: { width: "100%", maxWidth: SIZES.dialog, textAlign: "center" },
   action: { marginTop: SPACING.lg, paddingHorizontal: SPACING.xl },
 });

@@ -1,8 +1,18 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { SIZES, useTextColor } from "../../styles/index.js";
 
-/** Decorative, unless `label` gives it an accessible name. */
-export default function Icon({ name, size = SIZES.icon, tone = "default", color, label, style }) {
+const MAX_INLINE_SCALE = 1.5;
+
+/** Decorative, unless `label` gives it an accessible name. An `inline` icon grows with its text. */
+export default function Icon({
+  name,
+  size = SIZES.icon,
+  tone = "default",
+  color,
+  label,
+  inline = false,
+  style,
+}) {
   const toneColor = useTextColor(tone);
   const accessibilityProps = label ? { role: "img", "aria-label": label } : { "aria-hidden": true };
   return (
@@ -10,6 +20,8 @@ export default function Icon({ name, size = SIZES.icon, tone = "default", color,
       name={name}
       size={size}
       color={color ?? toneColor}
+      allowFontScaling={inline}
+      maxFontSizeMultiplier={MAX_INLINE_SCALE}
       style={style}
       {...accessibilityProps}
     />

@@ -14,7 +14,7 @@ export default function ListStateView({ list, isEmpty = false, empty, skeleton, 
         tone="warning"
         compact={empty?.compact}
         title="Not on this phone yet"
-        message="There is no connection to the server. Once this has loaded, it is kept for when you have no signal."
+        message="Connect to load it. After that it opens with no signal."
         action={
           list.refresh && {
             label: "Retry",

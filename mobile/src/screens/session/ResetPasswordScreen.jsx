@@ -43,7 +43,7 @@ export default function ResetPasswordScreen({ navigation, route }) {
           <EmptyState
             icon="email-check-outline"
             tone="success"
-            title="Check your e-mail"
+            title="Check your inbox"
             message={`If ${recipient} has an account, a link to choose a new password is on its way.`}
             action={{ label: "Back to sign in", onPress: () => navigation.goBack() }}
           />

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
   compliance: {
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.xs,
+    gap: SPACING.sm,
     marginVertical: -SPACING.xs,
   },
   bar: { flex: 1 },
