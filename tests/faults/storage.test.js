@@ -1,6 +1,6 @@
 import { drawingPinsQuery } from "@threadmark/api";
 import { AppError } from "@threadmark/domain";
-import { range } from "es-toolkit";
+import { range, sortBy } from "es-toolkit";
 import { createTestStorage } from "../support/device/createTestStorage.js";
 import * as builders from "../support/documentBuilders.js";
 import { openTestWorkspace } from "../support/openTestWorkspace.js";
@@ -11,7 +11,10 @@ const drawing = builders.buildDrawing(floor);
 const template = builders.buildTemplate(company);
 const member = builders.buildMembership(company, { role: "company_admin" });
 const buildPins = (pinCount) =>
-  range(pinCount).map(() => builders.buildPin({ drawing, template, author: member }));
+  sortBy(
+    range(pinCount).map(() => builders.buildPin({ drawing, template, author: member })),
+    ["id"],
+  );
 
 const workspaces = [];
 let storage;

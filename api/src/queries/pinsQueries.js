@@ -7,6 +7,7 @@ export const drawingPinsQuery = {
   collection: "pins",
   parameters: DRAWING_PARAMETERS,
   isIncremental: true,
+  indexedFields: ["id"],
 };
 
 /** One row or none. */
@@ -37,6 +38,7 @@ export const drawingLatestHistoriesQuery = {
   parameters: DRAWING_PARAMETERS,
   getFilters: getLatestFilters,
   isIncremental: true,
+  indexedFields: ["pin_id"],
 };
 
 export const drawingLatestMediaQuery = {
@@ -45,4 +47,5 @@ export const drawingLatestMediaQuery = {
   parameters: DRAWING_PARAMETERS,
   getFilters: getLatestFilters,
   isIncremental: true,
+  indexedFields: ["pin_id"],
 };

@@ -6,6 +6,7 @@ export const ratesQuery = {
   collection: "rates",
   getFilters: getUnarchivedFilters,
   isIncremental: true,
+  indexedFields: ["code_key", "id"],
 };
 
 /** The rows of `ratesQuery` with one of `code_keys`: at most 20, the links of one template. */

@@ -4,6 +4,7 @@ export const drawingTagsQuery = {
   collection: "tags",
   parameters: ["site_id", "drawing_id"],
   isIncremental: true,
+  indexedFields: ["code", "pin_id"],
 };
 
 export const pinTagsQuery = {

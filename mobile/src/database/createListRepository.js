@@ -1,23 +1,7 @@
 import { AppError } from "@threadmark/domain";
 import { minBy, noop, range } from "es-toolkit";
+import { buildChunks, filterByField, selectChunksByValue, selectRowChunks } from "./listChunks.js";
 import { getKeyPrefix } from "./storageKeys.js";
-
-// Android cannot read a value over 2 MB, and a character takes up to 3 bytes.
-const MAX_CHUNK_LENGTH = 400_000;
-
-function serializeInChunks(rows) {
-  const chunks = [];
-  let chunkLength = Infinity;
-  for (const text of rows.map((row) => JSON.stringify(row))) {
-    if (chunkLength + text.length > MAX_CHUNK_LENGTH) {
-      chunks.push([]);
-      chunkLength = 0;
-    }
-    chunks.at(-1).push(text);
-    chunkLength += text.length;
-  }
-  return chunks.map((texts) => `[${texts.join(",")}]`);
-}
 
 /**
  * Cached lists. Each is a header and chunks of rows. A save writes the chunks of the other of two
@@ -29,8 +13,9 @@ export function createListRepository({ storageClient, owner }) {
   const lastOperations = new Map();
 
   const readHeader = (key) => storageClient.readJson(headerPrefix + key);
-  const getChunkKeys = ({ key, generation, chunk_count }) =>
-    range(chunk_count).map((index) => `${chunkPrefix}${key}/${generation}/${index}`);
+  const getChunkKey = ({ key, generation }, index) => `${chunkPrefix}${key}/${generation}/${index}`;
+  const getChunkKeys = (header) =>
+    range(header.chunk_count).map((index) => getChunkKey(header, index));
 
   function runInOrder(key, operation) {
     const result = (lastOperations.get(key) ?? Promise.resolve()).then(operation);
@@ -38,23 +23,47 @@ export function createListRepository({ storageClient, owner }) {
     return result;
   }
 
-  async function readList(key) {
-    const header = await readHeader(key);
-    if (!header) return null;
-    const chunks = await Promise.all(getChunkKeys(header).map(storageClient.readJson));
+  async function readChunks(header, chunkIndexes) {
+    const chunks = await Promise.all(
+      chunkIndexes.map((index) => storageClient.readJson(getChunkKey(header, index))),
+    );
     if (chunks.includes(null))
-      throw new AppError("storage_read_failed", `List "${key}" lacks a chunk`);
-    return { ...header, rows: chunks.flat() };
+      throw new AppError("storage_read_failed", `List "${header.key}" lacks a chunk`);
+    return chunks.flat();
+  }
+
+  const readAllRows = (header) => readChunks(header, selectRowChunks(header));
+
+  /** The rows whose `field` is one of `values`, with any others that share their chunks. */
+  async function readCandidateRows(header, field, values) {
+    // A list that an earlier release stored has no index.
+    if (!header.indexed_fields?.includes(field)) return readAllRows(header);
+    const entries = await readChunks(header, selectChunksByValue(header, field, values));
+    const [sortField] = header.indexed_fields;
+    if (field === sortField) return entries;
+    const sortValues = filterByField(entries, field, values).map((entry) => entry[sortField]);
+    return readCandidateRows(header, sortField, sortValues);
+  }
+
+  function readList(key, readRows) {
+    return runInOrder(key, async () => {
+      const header = await readHeader(key);
+      return header && { ...header, rows: await readRows(header) };
+    });
   }
 
   async function writeList({ rows, ...details }) {
     const previousHeader = await readHeader(details.key);
-    const chunks = serializeInChunks(rows);
-    const generation = previousHeader?.generation === 0 ? 1 : 0;
-    const header = { ...details, generation, chunk_count: chunks.length };
+    const chunks = buildChunks(rows, details.indexed_fields);
+    const header = {
+      ...details,
+      generation: previousHeader?.generation === 0 ? 1 : 0,
+      chunk_count: chunks.length,
+      chunk_ranges: details.indexed_fields && chunks.map((chunk) => chunk.range),
+    };
     const chunkKeys = getChunkKeys(header);
     try {
-      for (const [index, text] of chunks.entries())
+      for (const [index, { text }] of chunks.entries())
         await storageClient.writeText(chunkKeys[index], text);
       await storageClient.writeText(headerPrefix + header.key, JSON.stringify(header));
     } catch (error) {
@@ -71,8 +80,8 @@ export function createListRepository({ storageClient, owner }) {
     await storageClient.removeKeys(getChunkKeys(header));
   }
 
-  async function listHeaders() {
-    const keys = await storageClient.listKeys(headerPrefix);
+  async function listHeaders(keyPrefix = "") {
+    const keys = await storageClient.listKeys(headerPrefix + keyPrefix);
     return (await Promise.all(keys.map(storageClient.readJson))).filter(Boolean);
   }
 
@@ -83,7 +92,12 @@ export function createListRepository({ storageClient, owner }) {
     listHeaders,
     remove,
     /** `{ key, rows, ...header fields }`, or null. */
-    read: (key) => runInOrder(key, () => readList(key)),
+    read: (key) => readList(key, readAllRows),
+    /** As `read`, with only the rows whose `field` is one of `values`. */
+    readMatching: (key, field, values) =>
+      readList(key, async (header) =>
+        filterByField(await readCandidateRows(header, field, values), field, values),
+      ),
     save: (list) => runInOrder(list.key, () => writeList(list)),
 
     async removeAll() {

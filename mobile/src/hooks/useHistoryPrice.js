@@ -5,6 +5,7 @@ import {
   priceRateLines,
   restoreRateLines,
 } from "@threadmark/domain";
+import { compact } from "es-toolkit";
 import { useList } from "./useList.js";
 import { useStoredRateLists } from "./useStoredRateLists.js";
 
@@ -29,6 +30,7 @@ export function useHistoryPrice({ id, site_id, drawing_id, pin_id }) {
   const { rows } = useList(pinPricesQuery, { site_id, drawing_id, pin_id });
   const price = rows.find((row) => row.id === id) ?? null;
   const isEstimate = price !== null && !price.priced_lines;
-  const rates = useStoredRateLists(isEstimate).flatMap((list) => list.rows);
+  const rateIds = isEstimate ? compact(price.rate_lines.map((line) => line.rate_id)) : [];
+  const rates = useStoredRateLists("id", rateIds).flatMap((list) => list.rows);
   return isEstimate ? { ...price, ...estimatePrice(price, rates), is_estimate: true } : price;
 }

@@ -19,12 +19,12 @@ export function useLinkedRates(rateLinks, linkedAt) {
   const { isOnline } = useNetworkStatus();
   const getNow = useGetNow();
   const [serverList, setServerList] = useState(null);
-  const storedLists = useStoredRateLists(!isOnline && rateLinks.length > 0 && !serverList);
   // A string, so that an edit which leaves the codes unchanged makes no request.
   const codeKeysJson = JSON.stringify(
     uniq(rateLinks.map((link) => getRateCodeKey(link.rate_code))).sort(),
   );
   const codeKeys = useMemo(() => JSON.parse(codeKeysJson), [codeKeysJson]);
+  const storedLists = useStoredRateLists("code_key", isOnline || serverList ? [] : codeKeys);
 
   useEffect(() => {
     if (!isOnline || codeKeys.length === 0) return undefined;

@@ -9,6 +9,7 @@ import { groupBy, orderBy, unionBy } from "es-toolkit";
 import { useMemo } from "react";
 import { combineLists, useList } from "./useList.js";
 import { useNetworkStatus } from "./useNetworkStatus.js";
+import { useStoredRows } from "./useStoredRows.js";
 
 function attachMedia(histories, mediaItems) {
   const mediaByHistory = groupBy(mediaItems, (media) => media.history_id);
@@ -24,13 +25,7 @@ function attachMedia(histories, mediaItems) {
   return orderBy(rows, ["effective_at", "created_at"], ["desc", "desc"]);
 }
 
-function mergePinRows(pinRows, drawingRows, pinId) {
-  return unionBy(
-    pinRows,
-    drawingRows.filter((row) => row.pin_id === pinId),
-    (row) => row.id,
-  );
-}
+const mergeById = (pinRows, drawingRows) => unionBy(pinRows, drawingRows, (row) => row.id);
 
 /**
  * `useList` for a pin's histories, latest first, each with its `media` and `is_superseded`. Offline,
@@ -41,22 +36,23 @@ export function usePinHistories({ site_id, drawing_id, pin_id }) {
   const histories = useList(pinHistoriesQuery, { site_id, drawing_id, pin_id });
   const media = useList(pinMediaQuery, { site_id, drawing_id, pin_id });
   const downloadParams = isOnline ? null : { site_id, drawing_id };
-  const latestHistories = useList(drawingLatestHistoriesQuery, downloadParams);
-  const latestMedia = useList(drawingLatestMediaQuery, downloadParams);
+  const latestHistories = useStoredRows(drawingLatestHistoriesQuery, downloadParams, { pin_id });
+  const latestMedia = useStoredRows(drawingLatestMediaQuery, downloadParams, { pin_id });
 
   const rows = useMemo(
     () =>
       attachMedia(
-        mergePinRows(histories.rows, latestHistories.rows, pin_id),
-        mergePinRows(media.rows, latestMedia.rows, pin_id),
+        mergeById(histories.rows, latestHistories.rows),
+        mergeById(media.rows, latestMedia.rows),
       ),
-    [histories.rows, latestHistories.rows, media.rows, latestMedia.rows, pin_id],
+    [histories.rows, latestHistories.rows, media.rows, latestMedia.rows],
   );
 
   const isKnown = rows.length > 0 || latestHistories.isComplete;
+  const pendingStatus = latestHistories.isLoading ? "loading" : histories.status;
   return {
     ...combineLists(histories, media),
-    status: isKnown ? "ready" : histories.status,
+    status: isKnown ? "ready" : pendingStatus,
     rows,
     isComplete: histories.isComplete,
   };

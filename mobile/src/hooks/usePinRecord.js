@@ -1,43 +1,23 @@
 import { drawingPinsQuery, pinQuery } from "@threadmark/api";
-import { useEffect, useState } from "react";
-import { useSelector } from "react-redux";
-import { getListKey } from "../sync/lists/listKeys.js";
-import { useDrawingPins } from "./useDrawingPins.js";
-import { useSession } from "./useSession.js";
-import { useWorkspace } from "./useWorkspace.js";
-
-/** Whether the drawing's pins are in memory or in storage; undefined until that is known. */
-function useIsDrawingOnPhone({ site_id, drawing_id }) {
-  const { lists } = useWorkspace();
-  const { membership } = useSession();
-  const key = getListKey({ query: drawingPinsQuery, params: { site_id, drawing_id }, membership });
-  const isInMemory = useSelector((state) => Boolean(state.workspace.lists[key]?.rows));
-  const [isStoredByDrawing, setIsStoredByDrawing] = useState({});
-
-  useEffect(() => {
-    if (!drawing_id || isInMemory) return;
-    lists
-      .isStored(drawingPinsQuery, { site_id, drawing_id })
-      .catch(() => false)
-      .then((isStored) => setIsStoredByDrawing({ [drawing_id]: isStored }));
-  }, [lists, site_id, drawing_id, isInMemory]);
-
-  return isInMemory || isStoredByDrawing[drawing_id];
-}
+import { useMemo } from "react";
+import { useList } from "./useList.js";
+import { usePendingPinWork } from "./usePendingPinWork.js";
+import { useStoredRows } from "./useStoredRows.js";
 
 /**
- * One `pin` as `useDrawingPins` gives it, and its `list` state. It comes from its drawing's pins when
- * those are on this phone, and is otherwise read alone. A null `pin_id` reads nothing.
+ * One `pin` as `useDrawingPins` gives it, and its `list` state. It is the later of the pin's own live
+ * read and its row among the drawing's stored pins. A null `pin_id` reads nothing.
  */
 export function usePinRecord({ site_id, drawing_id, pin_id }) {
-  const isDrawingOnPhone = useIsDrawingOnPhone({ site_id, drawing_id });
-  const isPending = Boolean(pin_id) && isDrawingOnPhone === undefined;
-  const { rows, ...list } = useDrawingPins(
-    pin_id && !isPending ? { site_id, drawing_id, id: pin_id } : null,
-    isDrawingOnPhone ? drawingPinsQuery : pinQuery,
-  );
-  return {
-    pin: rows.find((row) => row.id === pin_id),
-    list: isPending ? { ...list, status: "loading" } : list,
-  };
+  const { rows, ...list } = useList(pinQuery, pin_id ? { site_id, drawing_id, id: pin_id } : null);
+  const stored = useStoredRows(drawingPinsQuery, pin_id ? { site_id, drawing_id } : null, {
+    id: pin_id,
+  });
+  const [livePin] = rows;
+  const [storedPin] = stored.rows;
+  const latestPin = livePin?.updated_at > storedPin?.updated_at ? livePin : (storedPin ?? livePin);
+  const [pin] = usePendingPinWork(useMemo(() => (latestPin ? [latestPin] : []), [latestPin]));
+
+  if (stored.isLoading) return { pin: undefined, list: { ...list, status: "loading" } };
+  return { pin, list: pin ? { ...list, status: "ready" } : list };
 }

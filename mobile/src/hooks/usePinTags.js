@@ -1,8 +1,9 @@
-import { pinTagsQuery } from "@threadmark/api";
+import { drawingTagsQuery, pinTagsQuery } from "@threadmark/api";
+import { listAttachedTags } from "@threadmark/domain";
 import { useMemo } from "react";
-import { useDrawingTags } from "./useDrawingTags.js";
 import { useList } from "./useList.js";
 import { useNetworkStatus } from "./useNetworkStatus.js";
+import { useStoredRows } from "./useStoredRows.js";
 
 /**
  * `useList` for one pin's tags. Offline, they come from the drawing's download if there is one. A
@@ -11,10 +12,19 @@ import { useNetworkStatus } from "./useNetworkStatus.js";
 export function usePinTags({ site_id, drawing_id, pin_id }) {
   const { isOnline } = useNetworkStatus();
   const pinTags = useList(pinTagsQuery, pin_id ? { site_id, drawing_id, pin_id } : null);
-  const drawingTags = useDrawingTags(pin_id && !isOnline ? { site_id, drawing_id } : null);
-  const storedRows = useMemo(
-    () => drawingTags.rows.filter((tag) => tag.pin_id === pin_id),
-    [drawingTags.rows, pin_id],
+  const downloadParams = pin_id && !isOnline ? { site_id, drawing_id } : null;
+  const storedTags = useStoredRows(drawingTagsQuery, downloadParams, { pin_id });
+  // A tombstone has its tag's code and no pin.
+  const tagsWithTombstones = useStoredRows(drawingTagsQuery, downloadParams, {
+    code: storedTags.rows.map((tag) => tag.code),
+  });
+  const rows = useMemo(
+    () => listAttachedTags(tagsWithTombstones.rows).filter((tag) => tag.pin_id === pin_id),
+    [tagsWithTombstones.rows, pin_id],
   );
-  return drawingTags.isComplete ? { ...drawingTags, rows: storedRows } : pinTags;
+
+  if (storedTags.isLoading || tagsWithTombstones.isLoading)
+    return { ...pinTags, status: "loading" };
+  if (!storedTags.isComplete) return pinTags;
+  return { ...pinTags, rows, status: "ready", isComplete: true, error: null };
 }

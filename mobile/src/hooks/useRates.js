@@ -1,10 +1,11 @@
 import { anyRateQuery, ratesQuery } from "@threadmark/api";
 import { selectCurrentRates } from "@threadmark/domain";
-import { useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
+import { logBackgroundError } from "../context/store/logBackgroundError.js";
 import { useList } from "./useList.js";
 import { useNetworkStatus } from "./useNetworkStatus.js";
 import { useSession } from "./useSession.js";
-import { useStoredRateLists } from "./useStoredRateLists.js";
+import { useWorkspace } from "./useWorkspace.js";
 
 /** `useList` for the rates in force. It reads and stores the whole schedule. */
 export function useRates() {
@@ -16,10 +17,13 @@ export function useRates() {
 
 /** Whether to offer the rate picker, for one read. True when the answer cannot be read. */
 export function useHasRates() {
+  const { lists } = useWorkspace();
   const { isOnline } = useNetworkStatus();
   const { rows, status } = useList(anyRateQuery);
-  // A download may have stored a schedule since this list was last found empty.
-  const storedLists = useStoredRateLists(!isOnline && status === "ready" && rows.length === 0);
-  const hasStoredRates = storedLists.some((list) => list.rows.length > 0);
+  const [hasStoredRates, setHasStoredRates] = useState(false);
+  // A download may have stored a schedule since `anyRateQuery` was last found empty.
+  useEffect(() => {
+    if (!isOnline) lists.hasStoredRows(ratesQuery).then(setHasStoredRates, logBackgroundError);
+  }, [lists, isOnline]);
   return rows.length > 0 || hasStoredRates || ["unavailable", "error"].includes(status);
 }

@@ -3,12 +3,24 @@ import { logBackgroundError } from "../context/store/logBackgroundError.js";
 import { readStoredRateLists } from "../sync/lists/readStoredRateLists.js";
 import { useWorkspace } from "./useWorkspace.js";
 
-/** The result of `readStoredRateLists`, read each time `isEnabled` turns true. Empty until then. */
-export function useStoredRateLists(isEnabled) {
+const NO_LISTS = [];
+
+/** The result of `readStoredRateLists`. It is empty while that is read, and when `values` is empty. */
+export function useStoredRateLists(field, values) {
   const { lists } = useWorkspace();
-  const [rateLists, setRateLists] = useState([]);
+  const [result, setResult] = useState(null);
+  // A string, so that callers may write `values` inline.
+  const valuesJson = JSON.stringify(values);
   useEffect(() => {
-    if (isEnabled) readStoredRateLists(lists).then(setRateLists, logBackgroundError);
-  }, [lists, isEnabled]);
-  return rateLists;
+    const currentValues = JSON.parse(valuesJson);
+    if (currentValues.length === 0) return undefined;
+    let isCurrent = true;
+    readStoredRateLists(lists, field, currentValues)
+      .then((rateLists) => isCurrent && setResult({ valuesJson, rateLists }))
+      .catch(logBackgroundError);
+    return () => {
+      isCurrent = false;
+    };
+  }, [lists, field, valuesJson]);
+  return result?.valuesJson === valuesJson ? result.rateLists : NO_LISTS;
 }

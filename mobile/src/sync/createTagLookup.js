@@ -32,11 +32,11 @@ export function createTagLookup({ api, workspace, isOnline }) {
     return sortBy(items, ["sequence"]).at(-1)?.previews.at(-1).data;
   }
 
-  async function findStoredTag(tagId) {
+  async function findStoredTag(tagId, code) {
     const copies = [];
     for (const params of await tagIndex.findDrawings(tagId)) {
-      const tags = listAttachedTags((await lists.read(drawingTagsQuery, params)) ?? []);
-      copies.push(...tags.filter(({ id }) => id === tagId));
+      const tagDocuments = await lists.findRows(drawingTagsQuery, params, "code", [code]);
+      copies.push(...listAttachedTags(tagDocuments ?? []));
     }
     // A moved tag is still in its previous drawing's list until that list is refreshed.
     return sortBy(copies, ["updated_at"]).at(-1);
@@ -57,7 +57,7 @@ export function createTagLookup({ api, workspace, isOnline }) {
         if (error.code === "permission_denied") return { status: "restricted" };
         throw error;
       }
-      const localTag = findQueuedTag(tagId, "sent") ?? (await findStoredTag(tagId));
+      const localTag = findQueuedTag(tagId, "sent") ?? (await findStoredTag(tagId, code));
       return localTag ? toResult(localTag) : { status: "not_downloaded" };
     },
 
@@ -67,9 +67,7 @@ export function createTagLookup({ api, workspace, isOnline }) {
       const pin =
         queue.getItems().find((item) => item.pin?.id === pin_id)?.pin ??
         (await readFromServer("pins", pin_id))?.document ??
-        (await lists.read(drawingPinsQuery, { site_id, drawing_id }))?.find(
-          ({ id }) => id === pin_id,
-        );
+        (await lists.findRows(drawingPinsQuery, { site_id, drawing_id }, "id", [pin_id]))?.[0];
       return pin?.asset_ref ?? null;
     },
   };

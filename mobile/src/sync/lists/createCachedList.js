@@ -1,6 +1,7 @@
 import { createListMatcher } from "@threadmark/api";
 import { canReadDocument, serializeError } from "@threadmark/domain";
 import { debounce, isEqual } from "es-toolkit";
+import { filterByField } from "../../database/listChunks.js";
 import { getAccessSignature } from "./listKeys.js";
 import { mergeChangedRows, replaceRows } from "./mergeRows.js";
 
@@ -8,6 +9,18 @@ import { mergeChangedRows, replaceRows } from "./mergeRows.js";
 // that is lost only means that those changes are read again.
 const LONG_LIST_ROW_COUNT = 500;
 const LONG_LIST_SAVE_DELAY_MS = 10_000;
+
+/** `list`, which may be null, without the rows that the member of `request` may no longer read. */
+function restrictToAccess(list, request) {
+  const { query, membership } = request;
+  if (!list || list.access_signature === getAccessSignature(request)) return list;
+  return {
+    ...list,
+    // The removed rows are behind the cursor, and may be granted again.
+    cursor: null,
+    rows: list.rows.filter((row) => canReadDocument(membership, query.collection, row)),
+  };
+}
 
 /** One list, kept in step between storage, the server and `onChange({ rows, error })`. */
 export function createCachedList({ key, getRequest, api, repository, onChange }) {
@@ -25,14 +38,7 @@ export function createCachedList({ key, getRequest, api, repository, onChange })
   }
 
   function removeUnreadableRows() {
-    const { query, membership } = getRequest();
-    if (!list || list.access_signature === getAccessSignature(getRequest())) return;
-    list = {
-      ...list,
-      // The removed rows are behind the cursor, and may be granted again.
-      cursor: null,
-      rows: list.rows.filter((row) => canReadDocument(membership, query.collection, row)),
-    };
+    list = restrictToAccess(list, getRequest());
   }
 
   async function readStoredList() {
@@ -74,12 +80,14 @@ export function createCachedList({ key, getRequest, api, repository, onChange })
     const isUnchanged =
       rows === list?.rows &&
       signature === list.access_signature &&
+      isEqual(request.query.indexedFields, list.indexed_fields) &&
       isEqual(result.cursor, list.cursor);
     if (!isUnchanged) isSaved = false;
     list = {
       key,
       query_name: request.query.name,
       params: request.params,
+      indexed_fields: request.query.indexedFields,
       access_signature: signature,
       cursor: result.cursor,
       refreshed_at: new Date().toISOString(),
@@ -133,6 +141,12 @@ export function createCachedList({ key, getRequest, api, repository, onChange })
     refresh,
     listen,
     getRows: () => list?.rows ?? null,
+
+    async findRows(field, values) {
+      if (list) return filterByField(list.rows, field, values);
+      const storedList = await repository.readMatching(key, field, values);
+      return restrictToAccess(storedList, getRequest())?.rows ?? null;
+    },
 
     hideUnreadableRows() {
       removeUnreadableRows();

@@ -1,6 +1,6 @@
 import { orderBy } from "es-toolkit";
 import { createCachedList } from "./createCachedList.js";
-import { getListKey } from "./listKeys.js";
+import { getListKey, getListKeyPrefix } from "./listKeys.js";
 
 // A list stays in memory this long after its last user, for screens that replace each other.
 const RELEASE_DELAY_MS = 60_000;
@@ -101,6 +101,13 @@ export function createListCache({ api, repository, getMembership, onListChange, 
         return list.getRows();
       }),
 
+    /**
+     * As `read`, with only the rows whose `field` is one of `values`. It does not load the list when
+     * `field` is one of the query's `indexedFields`.
+     */
+    findRows: (query, params, field, values) =>
+      runWithList(query, params, ({ list }) => list.findRows(field, values)),
+
     /** Resolves with the server's rows once they are stored. */
     refresh: (query, params = {}) =>
       runWithList(query, params, async (entry) => {
@@ -114,15 +121,16 @@ export function createListCache({ api, repository, getMembership, onListChange, 
     isStored: async (query, params = {}) =>
       (await repository.readHeader(getKey(query, params))) !== null,
 
+    hasStoredRows: async (query, params = {}) =>
+      (await repository.readHeader(getKey(query, params)))?.chunk_count > 0,
+
     /** When the stored rows were read from the server, or null. An unchanged read may not move it. */
     readRefreshTime: async (query, params = {}) =>
       (await repository.readHeader(getKey(query, params)))?.refreshed_at ?? null,
 
     /** The params of the stored lists of `query`, most recently refreshed first. */
     async listStoredParams(query) {
-      const headers = (await repository.listHeaders()).filter(
-        (header) => header.query_name === query.name,
-      );
+      const headers = await repository.listHeaders(getListKeyPrefix(query));
       return orderBy(headers, ["refreshed_at"], ["desc"]).map((header) => header.params);
     },
 

@@ -2,12 +2,12 @@ import { linkedRatesQuery, ratesQuery } from "@threadmark/api";
 
 /**
  * The schedule and each template's linked rates that are on this phone, in the form that
- * `selectLinkedRates` takes. Makes no request.
+ * `selectLinkedRates` takes, with only the rows whose `field` is one of `values`. Makes no request.
  */
-export async function readStoredRateLists(lists) {
+export async function readStoredRateLists(lists, field, values) {
   const readRateList = async (query, params) => ({
     codeKeys: params.code_keys ?? null,
-    rows: await lists.read(query, params),
+    rows: await lists.findRows(query, params, field, values),
     refreshedAt: await lists.readRefreshTime(query, params),
   });
   const linkedParams = await lists.listStoredParams(linkedRatesQuery);
