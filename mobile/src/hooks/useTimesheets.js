@@ -5,7 +5,6 @@ import { buildTimesheetItem, buildTimesheetUpdateItem } from "../sync/items/time
 import { useEnqueue } from "./useEnqueue.js";
 import { useList } from "./useList.js";
 import { useSession } from "./useSession.js";
-import { useSiteOptions } from "./useSiteOptions.js";
 
 /**
  * The user's `entries` that can have time from `startDate` to `endDate`, earliest first, with their
@@ -39,34 +38,33 @@ export function useOwnTimesheets(startDate, endDate) {
   };
 }
 
-/** Each resolves once the change is stored on the phone. `title` names it in the sync queue. */
+/** Each resolves once the change is stored. `title` and `siteName` name it in the sync queue. */
 export function useTimesheetActions() {
   const enqueue = useEnqueue();
   const { company, timeZone } = useSession();
-  const { getSiteName } = useSiteOptions();
 
-  function describeEntry({ site_id, start_at }) {
-    return [getSiteName(site_id), formatDateTime(start_at, timeZone)].filter(Boolean).join(", ");
+  function describeEntry({ start_at }, siteName) {
+    return [siteName, formatDateTime(start_at, timeZone)].filter(Boolean).join(", ");
   }
 
   return {
-    createEntry: (fields) =>
+    createEntry: (fields, { siteName }) =>
       enqueue((context) =>
         buildTimesheetItem({
           ...context,
           companyId: company.id,
           fields,
-          subtitle: describeEntry(fields),
+          subtitle: describeEntry(fields, siteName),
         }),
       ),
-    updateEntry: (entry, changes, title) =>
+    updateEntry: (entry, changes, { title, siteName }) =>
       enqueue(({ id }) =>
         buildTimesheetUpdateItem({
           id,
           entry,
           changes,
           title,
-          subtitle: describeEntry({ ...entry, ...changes }),
+          subtitle: describeEntry({ ...entry, ...changes }, siteName),
         }),
       ),
   };

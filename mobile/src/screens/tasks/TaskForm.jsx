@@ -17,14 +17,12 @@ import Card from "../../components/ui/Card.jsx";
 import { useGetNow } from "../../hooks/useClock.js";
 import { useReminderPreferences } from "../../hooks/useReminderSettings.js";
 import { useSession } from "../../hooks/useSession.js";
-import { useSiteOptions } from "../../hooks/useSiteOptions.js";
 import { useTaskActions } from "../../hooks/useTasks.js";
 import FormScreen from "../shared/FormScreen.jsx";
+import SiteField from "../shared/SiteField.jsx";
 import AssigneeField from "./AssigneeField.jsx";
 import PermissionBanner from "./PermissionBanner.jsx";
 import TaskPinRow from "./TaskPinRow.jsx";
-
-const NO_SITE_OPTION = { value: null, label: "No site" };
 
 export default function TaskForm({ task, pinIds, initialTitle = "" }) {
   const { user, membership, timeZone } = useSession();
@@ -34,7 +32,6 @@ export default function TaskForm({ task, pinIds, initialTitle = "" }) {
   const [assigneeName, setAssigneeName] = useState(
     task ? task.assignee_name : membership.display_name,
   );
-  const sites = useSiteOptions(task?.site_id);
   const form = useForm({
     defaultValues: task
       ? getTaskFormValues(task, timeZone)
@@ -89,11 +86,11 @@ export default function TaskForm({ task, pinIds, initialTitle = "" }) {
         )}
         {!pinIds && (
           <ControlledField
-            as={SelectField}
+            as={SiteField}
             control={control}
             name="site_id"
             label="Site"
-            options={[NO_SITE_OPTION, ...sites.options]}
+            noSiteLabel="No site"
           />
         )}
       </Card>

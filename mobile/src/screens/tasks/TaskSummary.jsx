@@ -6,7 +6,7 @@ import Card from "../../components/ui/Card.jsx";
 import DetailItem from "../../components/ui/DetailItem.jsx";
 import { useNow } from "../../hooks/useClock.js";
 import { useSession } from "../../hooks/useSession.js";
-import { useSiteOptions } from "../../hooks/useSiteOptions.js";
+import { useSite } from "../../hooks/useSite.js";
 import { SPACING } from "../../styles/index.js";
 import SyncStateBadge from "../shared/SyncStateBadge.jsx";
 import { describeDueTime } from "./describeDueTime.js";
@@ -21,7 +21,7 @@ function getStateBadge(task, now, timeZone) {
 export default function TaskSummary({ task, pinRow }) {
   const { timeZone } = useSession();
   const now = useNow();
-  const siteName = useSiteOptions().getSiteName(task.site_id);
+  const { site } = useSite(task.site_id);
   const formatInstant = (instant) => formatDateTime(instant, timeZone);
   const formatEvent = (instant, name) => [name, formatInstant(instant)].filter(Boolean).join(", ");
   return (
@@ -48,7 +48,7 @@ export default function TaskSummary({ task, pinRow }) {
           value={task.remind_at ? formatInstant(task.remind_at) : "None"}
         />
         {task.assignee_name && <DetailItem label="Assigned to" value={task.assignee_name} />}
-        {siteName && <DetailItem label="Site" value={siteName} />}
+        {site && <DetailItem label="Site" value={site.name} />}
         <DetailItem label="Added" value={formatEvent(task.created_at, task.created_by_name)} />
         {task.completed_at && (
           <DetailItem

@@ -11,7 +11,7 @@ import { useNow } from "../../hooks/useClock.js";
 import { useDuePinCounts } from "../../hooks/useDuePinCounts.js";
 import { combineLists, useList } from "../../hooks/useList.js";
 import { useSession } from "../../hooks/useSession.js";
-import { useSiteOptions } from "../../hooks/useSiteOptions.js";
+import { useSiteNames } from "../../hooks/useSite.js";
 import { useOwnOpenTasks } from "../../hooks/useTasks.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import AppScreen from "../shared/AppScreen.jsx";
@@ -46,7 +46,6 @@ export default function TasksScreen({ navigation }) {
   const now = useNow();
   const [view, setView] = useState("mine");
   const [searchText, setSearchText] = useState("");
-  const { getSiteName } = useSiteOptions();
   const { toggleTask, canToggleTask } = useTaskCompletion();
   const ownTasks = useOwnOpenTasks();
   const pinCounts = useDuePinCounts();
@@ -60,10 +59,15 @@ export default function TasksScreen({ navigation }) {
     view === "mine"
       ? ownTasks.rows
       : otherTasks.rows.filter((task) => view === "done" || task.assignee_id !== user.id);
+  const viewPinCounts = view === "mine" ? pinCounts.rows : [];
+  const getSiteName = useSiteNames([
+    ...viewTasks.map((task) => task.site_id),
+    ...viewPinCounts.map((site) => site.id),
+  ]);
   const tasks = viewTasks.filter((task) =>
     matchesSearch(searchText, task.title, task.note, task.assignee_name, getSiteName(task.site_id)),
   );
-  const sitePinCounts = view === "mine" && !searchText ? pinCounts.rows : [];
+  const sitePinCounts = searchText ? [] : viewPinCounts;
   const sections =
     view === "done"
       ? buildDoneSections(tasks)

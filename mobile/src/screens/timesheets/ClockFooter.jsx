@@ -6,15 +6,15 @@ import {
 } from "@threadmark/domain";
 import { sortBy } from "es-toolkit";
 import { useState } from "react";
-import OptionSheet from "../../components/dialogs/OptionSheet.jsx";
 import FieldError from "../../components/inputs/FieldError.jsx";
 import ActionFooter from "../../components/ui/ActionFooter.jsx";
 import Button from "../../components/ui/Button.jsx";
 import { useAction } from "../../hooks/useAction.js";
 import { useGetNow } from "../../hooks/useClock.js";
 import { useServices } from "../../hooks/useServices.js";
-import { useSiteOptions } from "../../hooks/useSiteOptions.js";
+import { useSite } from "../../hooks/useSite.js";
 import { useTimesheetActions } from "../../hooks/useTimesheets.js";
+import SiteSheet from "../shared/SiteSheet.jsx";
 import ClockOutDialog from "./ClockOutDialog.jsx";
 
 /** Clock in, breaks and clock out. `clock` is from `useOwnTimesheets`. */
@@ -22,7 +22,7 @@ export default function ClockFooter({ clock, now, onAddEntry, onEditEntry }) {
   const { openEntry, latestEntry, isClockKnown } = clock;
   const getNow = useGetNow();
   const { haptics } = useServices();
-  const sites = useSiteOptions();
+  const { site } = useSite(openEntry?.site_id ?? null);
   const { createEntry, updateEntry } = useTimesheetActions();
   const [isChoosingSite, setIsChoosingSite] = useState(false);
   const [clockOutAt, setClockOutAt] = useState(null);
@@ -38,18 +38,27 @@ export default function ClockFooter({ clock, now, onAddEntry, onEditEntry }) {
 
   const isLatestSite = (option) => option.value === latestEntry?.site_id;
 
-  const clockIn = (site_id) =>
-    createEntry({ site_id, start_at: getClockTime(latestEntry?.end_at) });
+  const listLatestSiteFirst = (options) =>
+    sortBy(options, [(option) => Number(!isLatestSite(option))]).map((option) => ({
+      ...option,
+      icon: "office-building-outline",
+      description: isLatestSite(option) ? "Your last shift" : undefined,
+    }));
+
+  const clockIn = (site_id, siteName) =>
+    createEntry({ site_id, start_at: getClockTime(latestEntry?.end_at) }, { siteName });
+
+  const updateOpenEntry = (changes, title) =>
+    updateEntry(openEntry, changes, { title, siteName: site?.name });
 
   function toggleBreak() {
     const time = getClockTime(openEntry.start_at);
     return openEntry.break_started_at
-      ? updateEntry(
-          openEntry,
+      ? updateOpenEntry(
           { break_min: countBreakMinutes(openEntry, time), break_started_at: null },
           "Break ended",
         )
-      : updateEntry(openEntry, { break_started_at: time }, "Break started");
+      : updateOpenEntry({ break_started_at: time }, "Break started");
   }
 
   function handleClockOutPress() {
@@ -60,7 +69,7 @@ export default function ClockFooter({ clock, now, onAddEntry, onEditEntry }) {
   }
 
   async function handleClockOut(changes) {
-    await updateEntry(openEntry, changes, "Clock out");
+    await updateOpenEntry(changes, "Clock out");
     haptics.signalSuccess();
     setClockOutAt(null);
   }
@@ -104,22 +113,12 @@ export default function ClockFooter({ clock, now, onAddEntry, onEditEntry }) {
           <Button key={button.label} {...button} />
         ))}
       </ActionFooter>
-      <OptionSheet
+      <SiteSheet
         visible={isChoosingSite}
         title="Where are you working?"
-        options={sortBy(sites.options, [(option) => Number(!isLatestSite(option))]).map(
-          (option) => ({
-            ...option,
-            icon: "office-building-outline",
-            description: isLatestSite(option) ? "Your last shift" : undefined,
-          }),
-        )}
-        emptyMessage={
-          sites.list.status === "ready"
-            ? "You have no sites yet. Ask an admin for access."
-            : "Your sites are not on this phone yet. Connect to load them."
-        }
-        onSelect={(siteId) => clockAction.run(() => clockIn(siteId))}
+        mapOptions={listLatestSiteFirst}
+        emptyMessage="You have no sites yet. Ask an admin for access."
+        onSelect={(siteId, { label }) => clockAction.run(() => clockIn(siteId, label))}
         onDismiss={() => setIsChoosingSite(false)}
       />
       {openEntry && clockOutAt && (

@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import {
   addCalendarDays,
+  canReadSite,
   countDaysBetween,
   createEntryFormSchema,
   getEntryFormValues,
@@ -8,26 +9,30 @@ import {
   isEntryOpen,
 } from "@threadmark/domain";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
 import ControlledField from "../../components/inputs/ControlledField.jsx";
 import ControlledTextField from "../../components/inputs/ControlledTextField.jsx";
 import DateTimeField from "../../components/inputs/DateTimeField.jsx";
 import FieldRow, { DATE_AND_TIME_WIDTHS } from "../../components/inputs/FieldRow.jsx";
-import SelectField from "../../components/inputs/SelectField.jsx";
 import Card from "../../components/ui/Card.jsx";
 import { useAction } from "../../hooks/useAction.js";
 import { useGetNow, useToday } from "../../hooks/useClock.js";
 import { useSession } from "../../hooks/useSession.js";
-import { useSiteOptions } from "../../hooks/useSiteOptions.js";
+import { useSite } from "../../hooks/useSite.js";
 import { useOwnTimesheets, useTimesheetActions } from "../../hooks/useTimesheets.js";
 import FormScreen from "../shared/FormScreen.jsx";
+import SiteField from "../shared/SiteField.jsx";
 import ExtendedHoursFields from "./ExtendedHoursFields.jsx";
 import MinutesField from "./MinutesField.jsx";
 
-function suggestSiteId(siteOptions, latestSiteId) {
-  if (siteOptions.length === 1) return siteOptions[0].value;
-  return siteOptions.some((option) => option.value === latestSiteId) ? latestSiteId : null;
+/** The member's only site, or else `latestSiteId` while they can still work there. */
+function useSuggestedSiteId(latestSiteId = null) {
+  const { membership } = useSession();
+  const { site_ids } = membership.permissions;
+  const site_id = site_ids.length === 1 ? site_ids[0] : latestSiteId;
+  const { site } = useSite(site_id);
+  return canReadSite(membership, { site_id }) && !site?.archived ? site_id : null;
 }
 
 /** Edits `entry`, or adds one on `date` with `site_id` suggested. */
@@ -36,11 +41,11 @@ export default function EntryFormScreen({ route }) {
   const { company, timeZone } = useSession();
   const getNow = useGetNow();
   const today = useToday();
-  const sites = useSiteOptions(entry?.site_id);
+  const suggestedSiteId = useSuggestedSiteId(site_id);
   const { createEntry, updateEntry } = useTimesheetActions();
   const defaultValues = entry
     ? getEntryFormValues(entry, timeZone)
-    : getNewEntryFormValues({ date, site_id: suggestSiteId(sites.options, site_id) });
+    : getNewEntryFormValues({ date, site_id: suggestedSiteId });
   const [startDate, setStartDate] = useState(defaultValues.start_date);
   const { entries } = useOwnTimesheets(startDate, addCalendarDays(startDate, 1));
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
@@ -53,9 +58,10 @@ export default function EntryFormScreen({ route }) {
       ),
   });
   const { control } = form;
+  const siteName = useSite(useWatch({ control, name: "site_id" })).site?.name;
 
   const removal = useAction(async () => {
-    await updateEntry(entry, { archived: true }, "Hours removed");
+    await updateEntry(entry, { archived: true }, { title: "Hours removed", siteName });
     setIsRemoved(true);
   });
 
@@ -90,17 +96,13 @@ export default function EntryFormScreen({ route }) {
       form={form}
       isFinished={isRemoved}
       onSave={(fields) =>
-        entry ? updateEntry(entry, fields, "Hours changed") : createEntry(fields)
+        entry
+          ? updateEntry(entry, fields, { title: "Hours changed", siteName })
+          : createEntry(fields, { siteName })
       }
     >
       <Card>
-        <ControlledField
-          as={SelectField}
-          control={control}
-          name="site_id"
-          label="Site"
-          options={sites.options}
-        />
+        <ControlledField as={SiteField} control={control} name="site_id" label="Site" />
         <FieldRow minWidths={DATE_AND_TIME_WIDTHS}>
           <ControlledField
             {...dateProps}

@@ -6,7 +6,7 @@ import Card from "../../components/ui/Card.jsx";
 import Icon from "../../components/ui/Icon.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
 import { useSession } from "../../hooks/useSession.js";
-import { useSiteOptions } from "../../hooks/useSiteOptions.js";
+import { useSiteNames } from "../../hooks/useSite.js";
 import { SPACING, useAppTheme } from "../../styles/index.js";
 import ApproveButton from "./ApproveButton.jsx";
 import EntryRow from "./EntryRow.jsx";
@@ -30,8 +30,8 @@ export default function PersonHoursCard({
 }) {
   const { colors } = useAppTheme();
   const { timeZone } = useSession();
-  const { getSiteName } = useSiteOptions();
   const [isExpanded, setIsExpanded] = useState(false);
+  const getSiteName = useSiteNames(isExpanded ? entries.map((entry) => entry.site_id) : []);
   const dividerStyle = [styles.divider, { borderTopColor: colors.border }];
 
   return (

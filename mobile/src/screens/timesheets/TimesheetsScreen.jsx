@@ -5,7 +5,7 @@ import ListBody from "../../components/ui/ListBody.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
 import { useNow } from "../../hooks/useClock.js";
 import { useSession } from "../../hooks/useSession.js";
-import { useSiteOptions } from "../../hooks/useSiteOptions.js";
+import { useSiteNames } from "../../hooks/useSite.js";
 import { useOwnTimesheets } from "../../hooks/useTimesheets.js";
 import AppScreen from "../shared/AppScreen.jsx";
 import ClockFooter from "./ClockFooter.jsx";
@@ -34,13 +34,13 @@ export default function TimesheetsScreen({ navigation }) {
   const { membership, company, timeZone, isReadOnly } = useSession();
   const now = useNow();
   const week = useWeek();
-  const { getSiteName } = useSiteOptions();
   const clock = useOwnTimesheets(week.startDate, week.endDate);
   const { list, entries, openEntry } = clock;
   const isUnavailable = list.status === "unavailable";
   const rows = entries
     .filter((entry) => entry !== openEntry && hasTimeInPeriod(entry, week, timeZone))
     .reverse();
+  const getSiteName = useSiteNames([openEntry, ...rows].map((entry) => entry?.site_id));
 
   const addEntry = () =>
     navigation.navigate(TIMESHEET_ROUTES.TimesheetEntry, {

@@ -1,5 +1,5 @@
 import { sitesQuery } from "@threadmark/api";
-import { formatCount, matchesSearch } from "@threadmark/domain";
+import { compareText, formatCount, matchesSearch } from "@threadmark/domain";
 import { difference, union, xor } from "es-toolkit";
 import { useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
@@ -11,19 +11,24 @@ import ButtonRow from "../../../components/ui/ButtonRow.jsx";
 import ListStateView from "../../../components/ui/ListStateView.jsx";
 import SearchField from "../../../components/ui/SearchField.jsx";
 import { useList } from "../../../hooks/useList.js";
+import { useSiteNames } from "../../../hooks/useSite.js";
 import { SPACING } from "../../../styles/index.js";
 import { sortByName } from "../../sites/sortByName.js";
 
 const MAX_NAMED_SITE_COUNT = 2;
 const MIN_SEARCHABLE_SITE_COUNT = 9;
 
-function describeSelection(sites, siteIds) {
-  const names = sites.filter((site) => siteIds.includes(site.id)).map((site) => site.name);
-  const canName = names.length === siteIds.length && names.length <= MAX_NAMED_SITE_COUNT;
-  return canName ? names.join(", ") : formatCount(siteIds.length, "site");
+function useSelectionText(siteIds) {
+  const canName = siteIds.length <= MAX_NAMED_SITE_COUNT;
+  const getSiteName = useSiteNames(canName ? siteIds : []);
+  const names = siteIds.map(getSiteName);
+  return canName && names.every(Boolean)
+    ? names.sort(compareText).join(", ")
+    : formatCount(siteIds.length, "site");
 }
 
-function SitesSheet({ list, value, onChange, onDismiss }) {
+function SitesSheet({ value, onChange, onDismiss }) {
+  const list = useList(sitesQuery);
   const [searchText, setSearchText] = useState("");
   // An archived site is listed only so that it can be taken away.
   const [initialIds] = useState(value);
@@ -85,25 +90,20 @@ function SitesSheet({ list, value, onChange, onDismiss }) {
 
 /** `value` is a list of site ids. */
 export default function SitesField({ value, error, onChange }) {
-  const list = useList(sitesQuery);
+  const selectionText = useSelectionText(value);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <PickerField
         label="Sites"
         placeholder="Choose sites"
-        valueText={describeSelection(list.rows, value)}
+        valueText={selectionText}
         help={value.length === 0 ? "With none, they see no site or drawing." : undefined}
         error={error}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <SitesSheet
-          list={list}
-          value={value}
-          onChange={onChange}
-          onDismiss={() => setIsOpen(false)}
-        />
+        <SitesSheet value={value} onChange={onChange} onDismiss={() => setIsOpen(false)} />
       )}
     </>
   );
