@@ -7,7 +7,7 @@ import Button from "../../components/ui/Button.jsx";
 import { useToast } from "../../components/ui/useToast.js";
 import { useCanManageCompany } from "../../hooks/useCanManageCompany.js";
 import { useTemplateDrafts } from "../../hooks/useTemplateDrafts.js";
-import { useTemplateVersions } from "../../hooks/useTemplateVersions.js";
+import { useTemplateVersions } from "../../hooks/useTemplates.js";
 import AppScreen from "../shared/AppScreen.jsx";
 import { getTabForPath } from "./EditorTabs.jsx";
 import PublishDialog from "./PublishDialog.jsx";

@@ -11,7 +11,7 @@ import { useToast } from "../../components/ui/useToast.js";
 import { useCanManageCompany } from "../../hooks/useCanManageCompany.js";
 import { useCommand } from "../../hooks/useCommand.js";
 import { useTemplateDrafts } from "../../hooks/useTemplateDrafts.js";
-import { useTemplateVersions } from "../../hooks/useTemplateVersions.js";
+import { useTemplateVersions } from "../../hooks/useTemplates.js";
 import AppScreen from "../shared/AppScreen.jsx";
 import { TEMPLATE_ROUTES } from "./routeNames.js";
 import { toEditableContent } from "./templateDraft.js";

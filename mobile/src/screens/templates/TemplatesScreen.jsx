@@ -1,4 +1,3 @@
-import { templatesQuery } from "@threadmark/api";
 import { matchesSearch } from "@threadmark/domain";
 import { partition } from "es-toolkit";
 import { useState } from "react";
@@ -8,8 +7,8 @@ import ListBody from "../../components/ui/ListBody.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
 import SearchField from "../../components/ui/SearchField.jsx";
 import { useCanManageCompany } from "../../hooks/useCanManageCompany.js";
-import { useList } from "../../hooks/useList.js";
 import { useTemplateDrafts } from "../../hooks/useTemplateDrafts.js";
+import { useCurrentTemplates } from "../../hooks/useTemplates.js";
 import { DISCIPLINE_ICONS } from "../../styles/index.js";
 import AppScreen from "../shared/AppScreen.jsx";
 import { groupByDiscipline } from "./groupByDiscipline.js";
@@ -51,16 +50,15 @@ function TemplateRow({ template, onPress }) {
 
 export default function TemplatesScreen({ navigation }) {
   const canEdit = useCanManageCompany();
-  const list = useList(templatesQuery);
+  const list = useCurrentTemplates();
   const { editedDrafts } = useTemplateDrafts();
   const [searchText, setSearchText] = useState("");
   const [isArchiveChosen, setIsArchiveChosen] = useState(false);
 
-  const templates = list.rows.filter((template) => template.is_current);
-  const [archived, active] = partition(templates, (template) => template.archived);
+  const [archived, active] = partition(list.rows, (template) => template.archived);
   const showsArchived = isArchiveChosen && archived.length > 0;
   const drafts = canEdit && !showsArchived ? editedDrafts : [];
-  const hasRows = templates.length + drafts.length > 0;
+  const hasRows = list.rows.length + drafts.length > 0;
   const sections = [
     {
       title: "Unpublished",
