@@ -4,6 +4,7 @@ import * as liveSdk from "firebase/firestore";
 import * as liteSdk from "firebase/firestore/lite";
 import { getFunctions, httpsCallable } from "firebase/functions";
 import { createAuthClient } from "./createAuthClient.js";
+import { createCounter } from "./firestore/createCounter.js";
 import { createReader } from "./firestore/createReader.js";
 import { createWatcher } from "./firestore/createWatcher.js";
 import { createWriter } from "./firestore/createWriter.js";
@@ -37,6 +38,7 @@ export function createApi({ settings, persistence, appName }) {
   return {
     ...createAuthClient(auth),
     ...createReader(liteDatabase),
+    ...createCounter(liteDatabase),
     ...createWriter(liteDatabase),
     ...createWatcher(liveDatabase),
 

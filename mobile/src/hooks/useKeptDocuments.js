@@ -23,22 +23,25 @@ export function useKeptDocuments(documents) {
   const { isOnline } = useNetworkStatus();
   const [keptIds, setKeptIds] = useStoredValue(KEPT_DOCUMENTS_KEY, NO_IDS);
   const [localPaths, setLocalPaths] = useState([]);
+  // A string, so that a new array of the same documents does not repeat the effect.
+  const keptPathsJson = JSON.stringify(
+    documents.filter(({ id }) => keptIds.includes(id)).map(({ file_path }) => file_path),
+  );
 
   useEffect(() => {
     let isCurrent = true;
-    const paths = documents
-      .filter(({ id }) => keptIds.includes(id))
-      .map(({ file_path }) => file_path);
-    listLocalPaths(paths, isOnline ? fileCache.fetchFile : fileCache.getLocalUri).then(
+    const loadFile = isOnline ? fileCache.fetchFile : fileCache.getLocalUri;
+    listLocalPaths(JSON.parse(keptPathsJson), loadFile).then(
       (result) =>
         isCurrent && setLocalPaths((current) => (isEqual(current, result) ? current : result)),
     );
     return () => {
       isCurrent = false;
     };
-  }, [fileCache, documents, keptIds, isOnline]);
+  }, [fileCache, keptPathsJson, isOnline]);
 
   return {
+    keptIds,
     isKept: (document) => keptIds.includes(document.id),
     isOnPhone: (document) => localPaths.includes(document.file_path),
     setKept: (document, isKept) =>

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor, within } from "@testing-library/react-native";
 import { addCalendarDays, buildFilePath, getCalendarDate } from "@threadmark/domain";
 import { randomUUID } from "node:crypto";
 import { getInstantInDays } from "../../support/documentBuilders.js";
@@ -55,6 +55,10 @@ async function chooseMenuItem(label) {
 
 async function readPreviewedText({ controls }) {
   return String(controls.readUri(await waitUntil(() => controls.printedUris[0])));
+}
+
+async function readStoredText({ device: { storage } }) {
+  return JSON.stringify(await storage.multiGet(await storage.getAllKeys()));
 }
 
 beforeEach(async () => {
@@ -127,6 +131,120 @@ describe("reading", () => {
     await pressButton("Open");
 
     expect(await screen.findByText(/This is not on your phone yet/)).toBeOnTheScreen();
+  });
+});
+
+describe("folders", () => {
+  const getDate = (dayOffset) => getCalendarDate(getInstantInDays(dayOffset));
+
+  async function findFolder(title, countText) {
+    const row = await screen.findByRole("button", { name: title });
+    return within(row).findByText(countText);
+  }
+
+  test("the first screen reads no document that it does not show", async () => {
+    await addDocument();
+    const phone = await openLibrary();
+
+    await findFolder("Riverside Estate", "1 document");
+
+    expect(await readStoredText(phone)).not.toContain(TITLE);
+  });
+
+  test("a guest's count covers the company's and their sites' current documents", async () => {
+    const otherSite = await createSite(scenario.company, { name: "Depot" });
+    await addDocument();
+    await addDocument({ site_id: null });
+    await addDocument({ site_id: otherSite.id });
+    await addDocument({ archived: true });
+
+    await openLibrary(await scenario.addMember("guest"));
+
+    expect(await findFolder("Permits", "2 documents")).toBeOnTheScreen();
+    expect(screen.queryByText("Archived")).toBeNull();
+  });
+
+  test("a site admin's archive counts only the documents that they manage", async () => {
+    await addDocument({ archived: true });
+    await addDocument({ archived: true, site_id: null });
+
+    await openLibrary(await scenario.addMember("site_admin"));
+
+    expect(await findFolder("Archived", "1 document")).toBeOnTheScreen();
+  });
+
+  test("more than three renewals share a folder, which ends at 30 days", async () => {
+    await Promise.all(
+      [-2, -1, 0, 30, 31].map((days) => addDocument({ expiry_date: getDate(days) })),
+    );
+
+    await openLibrary();
+
+    expect(await findFolder("All expired or expiring", "4 documents")).toBeOnTheScreen();
+  });
+
+  test("the counts follow a change on the way back", async () => {
+    await addDocument();
+    await openDocument();
+    await chooseMenuItem("Archive");
+    await screen.findByText("Archived.");
+
+    await pressButton("Back");
+    await pressButton("Back");
+
+    expect(await findFolder("Archived", "1 document")).toBeOnTheScreen();
+  });
+});
+
+describe("offline", () => {
+  async function reopenLibraryOffline(phone) {
+    phone.goOffline();
+    await phone.restart();
+    await pressText("Documents");
+  }
+
+  test("a search finds a document of a folder that was opened", async () => {
+    await addDocument();
+    const phone = await openLibrary();
+    await pressText("Permits");
+    await waitUntil(async () => (await readStoredText(phone)).includes("lists/categoryDocuments"));
+    await reopenLibraryOffline(phone);
+
+    await typeInto("Search documents", "hot works");
+
+    expect(await screen.findByText(TITLE)).toBeOnTheScreen();
+  });
+
+  test("a document opens from a stored list of the whole library", async () => {
+    await addDocument();
+    const phone = await openLibrary();
+    await typeInto("Search documents", "hot works");
+    await waitUntil(async () => (await readStoredText(phone)).includes("lists/companyDocuments"));
+    await reopenLibraryOffline(phone);
+
+    await pressText("Permits");
+    await pressText(TITLE);
+
+    expect(await screen.findByText("Keep offline")).toBeOnTheScreen();
+  });
+
+  test("a kept document's new version is fetched on opening the library", async () => {
+    const { id } = await addDocument();
+    const phone = await openDocument();
+    await pressText("Keep offline");
+    await screen.findByText("On this phone. It opens with no signal.");
+    await phone.restart();
+    const file_path = buildFilePath(scenario.company.id, "documents", id, "2.pdf");
+    await writeObject(file_path, "second version");
+    await writeDocument("documents", { id, file_path });
+
+    await pressText("Documents");
+
+    const listLocalPaths = async () =>
+      (await phone.device.files.listFiles("v1")).map(({ path }) => path);
+    await waitFor(async () =>
+      expect(await listLocalPaths()).toContainEqual(expect.stringContaining(file_path)),
+    );
   });
 });
 

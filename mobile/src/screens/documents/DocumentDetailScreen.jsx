@@ -1,3 +1,4 @@
+import { documentQuery } from "@threadmark/api";
 import { formatDate, formatDateTime, getErrorMessage } from "@threadmark/domain";
 import { useState } from "react";
 import SwitchRow from "../../components/inputs/SwitchRow.jsx";
@@ -34,13 +35,13 @@ function describeVersion({ uploaded_by_name, uploaded_at, expiry_date }, timeZon
 export default function DocumentDetailScreen({ navigation, route }) {
   const { document_id } = route.params;
   const { timeZone } = useSession();
-  const { documents, list } = useDocuments();
+  const { documents, list } = useDocuments(documentQuery, { id: document_id });
   const kept = useKeptDocuments(documents);
   const file = useFileOpener();
   const archiving = useCommand("setDocumentArchived");
   const showToast = useToast();
   const [isEditing, setIsEditing] = useState(false);
-  const document = documents.find(({ id }) => id === document_id);
+  const [document] = documents;
 
   if (!document) {
     return (
@@ -69,7 +70,7 @@ export default function DocumentDetailScreen({ navigation, route }) {
     {
       label: "Replace file",
       icon: "file-replace-outline",
-      onPress: () => navigation.navigate(DOCUMENT_ROUTES.Upload, { document_id }),
+      onPress: () => navigation.navigate(DOCUMENT_ROUTES.Upload, { document }),
     },
     {
       label: "Archive",

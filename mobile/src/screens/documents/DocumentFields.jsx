@@ -11,7 +11,7 @@ import DateTimeField from "../../components/inputs/DateTimeField.jsx";
 import SelectField from "../../components/inputs/SelectField.jsx";
 import { WHOLE_COMPANY_LABEL } from "../../hooks/useDocuments.js";
 import { useSession } from "../../hooks/useSession.js";
-import { useSiteOptions } from "../../hooks/useSiteOptions.js";
+import SiteField from "../shared/SiteField.jsx";
 import { CATEGORY_ICONS } from "./documentAppearance.js";
 
 const CATEGORY_OPTIONS = DOCUMENT_CATEGORIES.map((value) => ({
@@ -20,17 +20,10 @@ const CATEGORY_OPTIONS = DOCUMENT_CATEGORIES.map((value) => ({
   icon: CATEGORY_ICONS[value],
 }));
 
-const WHOLE_COMPANY_OPTION = {
-  value: null,
-  label: WHOLE_COMPANY_LABEL,
-  description: "Everyone with access to documents",
-};
-
 /** The fields of `documentDetailsSchema`. A new version, `isReplacing`, changes only the expiry. */
 export default function DocumentFields({ control, isReplacing = false }) {
   const { membership } = useSession();
-  const [category, siteId] = useWatch({ control, name: ["category", "site_id"] });
-  const sites = useSiteOptions(siteId);
+  const category = useWatch({ control, name: "category" });
   return (
     <>
       {!isReplacing && (
@@ -49,13 +42,11 @@ export default function DocumentFields({ control, isReplacing = false }) {
             options={CATEGORY_OPTIONS}
           />
           <ControlledField
-            as={SelectField}
+            as={SiteField}
             control={control}
             name="site_id"
             label="Site"
-            options={
-              isCompanyAdmin(membership) ? [WHOLE_COMPANY_OPTION, ...sites.options] : sites.options
-            }
+            noSiteLabel={isCompanyAdmin(membership) ? WHOLE_COMPANY_LABEL : undefined}
           />
         </>
       )}

@@ -3,12 +3,13 @@ import { useState } from "react";
 import FloatingAction from "../../components/ui/FloatingAction.jsx";
 import ListBody from "../../components/ui/ListBody.jsx";
 import SearchField from "../../components/ui/SearchField.jsx";
-import { useDocuments } from "../../hooks/useDocuments.js";
+import { useFolderDocuments } from "../../hooks/useDocuments.js";
 import { useKeptDocuments } from "../../hooks/useKeptDocuments.js";
 import AppScreen from "../shared/AppScreen.jsx";
 import { CATEGORY_FOLDER_TITLES } from "./documentAppearance.js";
-import { listFolderDocuments, searchDocuments } from "./documentFolders.js";
+import { searchDocuments } from "./documentFolders.js";
 import DocumentRow from "./DocumentRow.jsx";
+import StoredDocumentsBanner from "./StoredDocumentsBanner.jsx";
 import { useUploadAction } from "./useUploadAction.js";
 
 function groupByCategory(documents) {
@@ -20,12 +21,12 @@ function groupByCategory(documents) {
 
 export default function DocumentFolderScreen({ route }) {
   const { title, filter } = route.params;
-  const { documents, list } = useDocuments();
+  const { documents, list } = useFolderDocuments(filter);
   const { isOnPhone } = useKeptDocuments(documents);
   const uploadAction = useUploadAction(filter);
   const [searchText, setSearchText] = useState("");
-  const folderDocuments = listFolderDocuments(documents, filter);
-  const rows = searchDocuments(folderDocuments, searchText);
+  const rows = searchDocuments(documents, searchText);
+  const hasDocuments = documents.length > 0;
   const empty = searchText.trim()
     ? { icon: "magnify", title: "No documents match", message: "Try part of a title." }
     : {
@@ -37,14 +38,23 @@ export default function DocumentFolderScreen({ route }) {
   return (
     <AppScreen
       title={title}
-      subtitle={formatCount(folderDocuments.length, "document")}
+      subtitle={hasDocuments ? formatCount(documents.length, "document") : undefined}
       floatingAction={!filter.archived && uploadAction && <FloatingAction {...uploadAction} />}
     >
       <ListBody
         list={list}
         sections={filter.category ? [{ rows }] : groupByCategory(rows)}
         header={
-          <SearchField label="Search this folder" value={searchText} onChangeText={setSearchText} />
+          hasDocuments && (
+            <>
+              <SearchField
+                label="Search this folder"
+                value={searchText}
+                onChangeText={setSearchText}
+              />
+              {!list.isComplete && <StoredDocumentsBanner />}
+            </>
+          )
         }
         renderRow={(document) => (
           <DocumentRow document={document} isOnPhone={isOnPhone(document)} />

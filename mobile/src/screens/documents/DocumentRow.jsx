@@ -11,12 +11,13 @@ import ExpiryBadge from "./ExpiryBadge.jsx";
 export default function DocumentRow({ document, isOnPhone }) {
   const navigation = useNavigation();
   const fileType = getFileType(document.file_path);
+  const fileDetails = `${fileType.label}, ${formatByteCount(document.size_bytes)}`;
   return (
     <ListRow
       icon={fileType.icon}
       iconTone="neutral"
       title={document.title}
-      subtitle={`${document.site_name} · ${fileType.label}, ${formatByteCount(document.size_bytes)}`}
+      subtitle={[document.site_name, fileDetails].filter(Boolean).join(" · ")}
       showChevron
       onPress={() => navigation.navigate(DOCUMENT_ROUTES.Detail, { document_id: document.id })}
     >

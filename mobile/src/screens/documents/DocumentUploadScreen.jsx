@@ -10,7 +10,6 @@ import {
 import { useForm } from "react-hook-form";
 import Card from "../../components/ui/Card.jsx";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
-import { useDocuments } from "../../hooks/useDocuments.js";
 import { useDocumentSubmission } from "../../hooks/useDocumentSubmission.js";
 import { useSession } from "../../hooks/useSession.js";
 import AppScreen from "../shared/AppScreen.jsx";
@@ -28,14 +27,12 @@ function getDefaultValues(membership, { title = "", category, site_id }) {
   return { title, category, site_id: site_id ?? defaultSiteId, expiry_date: null };
 }
 
-/** With a `document_id`, uploads a new version of that document. */
+/** With a `document`, uploads a new version of it. */
 export default function DocumentUploadScreen({ navigation, route }) {
-  const { document_id, defaults = {} } = route.params ?? {};
+  const { document, defaults = {} } = route.params ?? {};
   const { membership } = useSession();
-  const { documents } = useDocuments();
-  const submission = useDocumentSubmission(document_id);
+  const submission = useDocumentSubmission(document?.id);
   const { file, picking } = submission;
-  const document = documents.find(({ id }) => id === document_id);
   const hasFields = !document || canCategoryExpire(document.category);
   const { control, handleSubmit, setValue, getValues } = useForm({
     resolver: zodResolver(documentDetailsSchema),
@@ -49,18 +46,18 @@ export default function DocumentUploadScreen({ navigation, route }) {
   }
 
   function handleSaved() {
-    if (document_id) navigation.goBack();
+    if (document) navigation.goBack();
     else navigation.replace(DOCUMENT_ROUTES.Detail, { document_id: submission.documentId });
   }
 
   return (
     <AppScreen
-      title={document_id ? "Replace file" : "Upload document"}
+      title={document ? "Replace file" : "Upload document"}
       subtitle={document?.title}
       footer={
         file && (
           <UploadFooter
-            label={document_id ? "Save new version" : "Save document"}
+            label={document ? "Save new version" : "Save document"}
             submission={submission}
             onPress={handleSubmit(submission.run)}
             onSaved={handleSaved}
@@ -73,14 +70,14 @@ export default function DocumentUploadScreen({ navigation, route }) {
         <FileSourceCard
           file={file}
           icon="file-upload-outline"
-          title={document_id ? "Choose the new version" : "Choose the document"}
-          message={document_id ? `${FILE_HELP} The current version is kept.` : FILE_HELP}
+          title={document ? "Choose the new version" : "Choose the document"}
+          message={document ? `${FILE_HELP} The current version is kept.` : FILE_HELP}
           disabled={submission.isRunning}
           onChoose={handleChoose}
         />
         {file && hasFields && (
           <Card>
-            <DocumentFields control={control} isReplacing={Boolean(document_id)} />
+            <DocumentFields control={control} isReplacing={Boolean(document)} />
           </Card>
         )}
       </ScrollBody>

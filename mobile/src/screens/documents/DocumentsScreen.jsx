@@ -1,19 +1,21 @@
 import { canViewDocuments, formatCount } from "@threadmark/domain";
-import { sortBy } from "es-toolkit";
 import { useState } from "react";
 import FloatingAction from "../../components/ui/FloatingAction.jsx";
 import ListBody from "../../components/ui/ListBody.jsx";
 import SearchField from "../../components/ui/SearchField.jsx";
-import { useDocuments } from "../../hooks/useDocuments.js";
 import { useKeptDocuments } from "../../hooks/useKeptDocuments.js";
 import { useSession } from "../../hooks/useSession.js";
 import AppScreen from "../shared/AppScreen.jsx";
-import { buildFolderSections, listFolderDocuments, searchDocuments } from "./documentFolders.js";
+import { searchDocuments } from "./documentFolders.js";
 import DocumentRow from "./DocumentRow.jsx";
 import FolderRow from "./FolderRow.jsx";
+import KeptDocumentUpdater from "./KeptDocumentUpdater.jsx";
+import StoredDocumentsBanner from "./StoredDocumentsBanner.jsx";
+import { useLibrary } from "./useLibrary.js";
 import { useUploadAction } from "./useUploadAction.js";
 
-const MAX_RENEWAL_ROWS = 3;
+// In screen heights. Each site's row that is mounted costs a read.
+const LIST_WINDOW_SIZE = 3;
 
 function getEmptyState({ isSearching, canView, uploadAction }) {
   if (isSearching) {
@@ -40,61 +42,63 @@ function getEmptyState({ isSearching, canView, uploadAction }) {
   };
 }
 
-/** The soonest few, and a folder of them all when there are more. */
-function buildRenewalRows(documents) {
-  const filter = { needs_renewal: true };
-  const dueDocuments = sortBy(listFolderDocuments(documents, filter), ["expiry_date"]);
-  if (dueDocuments.length <= MAX_RENEWAL_ROWS) return dueDocuments;
-  const folder = {
-    id: "renewal",
-    title: "All expired or expiring",
-    icon: "clock-alert-outline",
-    filter,
-    documentCount: dueDocuments.length,
-  };
-  return [...dueDocuments.slice(0, MAX_RENEWAL_ROWS - 1), folder];
-}
-
 export default function DocumentsScreen() {
   const { membership } = useSession();
-  const { documents, sites, list } = useDocuments();
-  const { isOnPhone } = useKeptDocuments(documents);
-  const uploadAction = useUploadAction();
   const [searchText, setSearchText] = useState("");
-  const currentDocuments = listFolderDocuments(documents, {});
+  // Stays true, so that a second search does not read the library again.
+  const [hasSearched, setHasSearched] = useState(false);
+  const library = useLibrary(hasSearched);
+  const { documents, hasDocuments } = library;
+  const { keptIds, isOnPhone } = useKeptDocuments(documents);
+  const uploadAction = useUploadAction();
   const isSearching = searchText.trim() !== "";
-  const hasDocuments = documents.length > 0;
 
-  const sections = isSearching
-    ? [{ rows: searchDocuments(currentDocuments, searchText) }]
-    : [
-        { title: "Expired or expiring", rows: buildRenewalRows(currentDocuments) },
-        ...buildFolderSections(documents, sites),
-      ];
+  function handleSearch(text) {
+    setSearchText(text);
+    setHasSearched(true);
+  }
+
+  const renderRow = (row) =>
+    row.filter ? (
+      <FolderRow
+        folder={row}
+        knownCount={library.countsById[row.id]}
+        countRevision={library.countRevision}
+      />
+    ) : (
+      <DocumentRow document={row} isOnPhone={isOnPhone(row)} />
+    );
 
   return (
     <AppScreen
       title="Documents"
-      subtitle={hasDocuments ? formatCount(currentDocuments.length, "document") : undefined}
+      subtitle={hasDocuments ? formatCount(library.documentCount, "document") : undefined}
       floatingAction={hasDocuments && uploadAction && <FloatingAction {...uploadAction} />}
     >
       <ListBody
-        list={list}
-        sections={sections}
+        list={library.list}
+        sections={
+          isSearching ? [{ rows: searchDocuments(documents, searchText) }] : library.sections
+        }
         header={
           hasDocuments && (
-            <SearchField label="Search documents" value={searchText} onChangeText={setSearchText} />
+            <>
+              <SearchField
+                label="Search documents"
+                value={searchText}
+                onChangeText={handleSearch}
+              />
+              {library.isOffline && <StoredDocumentsBanner />}
+            </>
           )
         }
-        renderRow={(row) =>
-          row.filter ? (
-            <FolderRow folder={row} />
-          ) : (
-            <DocumentRow document={row} isOnPhone={isOnPhone(row)} />
-          )
-        }
+        renderRow={renderRow}
+        windowSize={LIST_WINDOW_SIZE}
         empty={getEmptyState({ isSearching, canView: canViewDocuments(membership), uploadAction })}
       />
+      {keptIds.map((id) => (
+        <KeptDocumentUpdater key={id} documentId={id} />
+      ))}
     </AppScreen>
   );
 }
