@@ -178,11 +178,24 @@ describe("valuation", () => {
     ]);
   });
 
+  test("a named period sets both dates", async () => {
+    const page = await openDesktop(scenario.admin, "/valuation");
+    await chooseOption(page, "Period", "Last week");
+    expect(page.url()).toContain(`from=${lastMonday}&to=${addCalendarDays(lastMonday, 6)}`);
+  });
+
   test("a guest who opens its address is sent to the overview", async () => {
     const page = await openDesktop(await scenario.addMember("guest"), "/valuation");
     await page.getByRole("heading", { name: "Overview" }).waitFor();
     expect(await page.locator("body").innerText()).not.toContain("£");
   });
+});
+
+test("the payroll CSV has a row a person when hours are shown by person", async () => {
+  const page = await openDesktop(scenario.admin, "/timesheets");
+  await clickButton(page, "By person");
+  const [row] = await downloadCsvRows(page);
+  expect(Object.values(row).slice(0, 5)).toEqual(["Zoë Łukasiewicz", "7", "1", "0", "8"]);
 });
 
 test("approved hours reach the payroll workbook", async () => {

@@ -148,6 +148,19 @@ describe("payroll", () => {
     expect(rows.map((row) => row.worked_min)).toEqual([360, 360]);
   });
 
+  test("a person's total covers all of their weeks and sites, and nobody else's hours", () => {
+    const entries = [
+      SUNDAY_NIGHT_SHIFT,
+      { ...SUNDAY_NIGHT_SHIFT, site_id: "north" },
+      { ...SUNDAY_NIGHT_SHIFT, user_id: "ada", person_name: "Ada Byrne" },
+    ];
+    const { people } = buildPayroll(entries, { from: "2027-01-01", to: "2027-01-31" }, "UTC");
+    expect(people).toMatchObject([
+      { person_name: "Ada Byrne", worked_min: 480 },
+      { person_name: "Sam Okafor", worked_min: 960 },
+    ]);
+  });
+
   test("a deleted shift is neither counted nor listed", () => {
     const payroll = buildJanuaryPayroll({ ...SUNDAY_NIGHT_SHIFT, archived: true });
     expect(payroll).toMatchObject({ rows: [], uncounted_entries: [] });

@@ -7,26 +7,34 @@ import { compareText } from "../vocabulary/formatting.js";
 
 const sumWorkedMinutes = (days) => sumBy(days, (day) => day.worked_min);
 
-function buildPayrollRow([id, days]) {
-  const [{ entry, date }] = days;
+function summarizeDays(days) {
   return {
-    id,
-    person_name: entry.person_name,
-    site_name: entry.site_name,
-    week_start_on: getWeekStart(date),
     ...sumMinutes(days),
     approved_min: sumWorkedMinutes(days.filter((day) => day.entry.approved_at)),
-    weekday_minutes: range(7).map((index) =>
-      sumWorkedMinutes(days.filter((day) => getWeekdayIndex(day.date) === index)),
-    ),
     entries: uniq(days.map((day) => day.entry)),
   };
 }
 
+function buildPersonRow([id, days]) {
+  return { id, person_name: days[0].entry.person_name, ...summarizeDays(days) };
+}
+
+function buildWeekRow([id, days]) {
+  const [{ entry, date }] = days;
+  return {
+    ...buildPersonRow([id, days]),
+    site_name: entry.site_name,
+    week_start_on: getWeekStart(date),
+    weekday_minutes: range(7).map((index) =>
+      sumWorkedMinutes(days.filter((day) => getWeekdayIndex(day.date) === index)),
+    ),
+  };
+}
+
 /**
- * Hours from `from` to `to` by person, week and site, from entries that have `person_name` and
- * `site_name`. A shift across midnight counts on each date. `uncounted_entries` start in the period
- * and are open or invalid, so their hours are not known.
+ * Hours from `from` to `to`, as `rows` by person, week and site and as `people` by person, from
+ * entries that have `person_name` and `site_name`. A shift across midnight counts on each date.
+ * `uncounted_entries` start in the period and are open or invalid, so their hours are not known.
  */
 export function buildPayroll(entries, { from, to }, timeZone) {
   const isInPeriod = (date) => date >= from && date <= to;
@@ -37,7 +45,7 @@ export function buildPayroll(entries, { from, to }, timeZone) {
     .filter((day) => isInPeriod(day.date));
   const getRowId = ({ entry, date }) => `${entry.user_id}_${getWeekStart(date)}_${entry.site_id}`;
   const rows = Object.entries(groupBy(days, getRowId))
-    .map(buildPayrollRow)
+    .map(buildWeekRow)
     .sort(
       (left, right) =>
         compareText(right.week_start_on, left.week_start_on) ||
@@ -47,7 +55,10 @@ export function buildPayroll(entries, { from, to }, timeZone) {
   return {
     rows,
     days,
-    totals: { ...sumMinutes(rows), approved_min: sumBy(rows, (row) => row.approved_min) },
+    people: Object.entries(groupBy(days, (day) => day.entry.user_id))
+      .map(buildPersonRow)
+      .sort((left, right) => compareText(left.person_name, right.person_name)),
+    totals: summarizeDays(days),
     uncounted_entries: entries.filter(
       (entry) =>
         !entry.archived &&

@@ -1,6 +1,7 @@
 import { range } from "es-toolkit";
 import { addCalendarDays, getInstant, isCalendarDate } from "../calendar/calendarDates.js";
 import { formatDate } from "../calendar/dateFormatting.js";
+import { getWeekStart } from "../timesheets/timesheetWeeks.js";
 
 export const REPORT_DATE_RANGE = { min: "1990-01-01", max: "2099-12-31" };
 
@@ -47,6 +48,33 @@ export function getMonth(date) {
 /** "Jan 2027", from "2027-01". */
 export function formatMonth(month) {
   return formatDate(`${month}-01`).replace("1 ", "");
+}
+
+/** The calendar month that is `monthOffset` months after that of `date`, as `{ from, to }`. */
+export function getMonthPeriod(date, monthOffset) {
+  const [year, month] = date.split("-").map(Number);
+  const getMonthStart = (offset) =>
+    new Date(Date.UTC(year, month - 1 + offset)).toISOString().slice(0, 10);
+  return {
+    from: getMonthStart(monthOffset),
+    to: addCalendarDays(getMonthStart(monthOffset + 1), -1),
+  };
+}
+
+/** The week, Monday to Sunday, that is `weekOffset` weeks after that of `date`. */
+export function getWeekPeriod(date, weekOffset) {
+  const from = addCalendarDays(getWeekStart(date), 7 * weekOffset);
+  return { from, to: addCalendarDays(from, 6) };
+}
+
+/** The periods that work is usually invoiced and paid by, as `{ label, from, to }`. */
+export function listNamedPeriods(today) {
+  return [
+    { label: "This week", ...getWeekPeriod(today, 0) },
+    { label: "Last week", ...getWeekPeriod(today, -1) },
+    { label: "This month", ...getMonthPeriod(today, 0) },
+    { label: "Last month", ...getMonthPeriod(today, -1) },
+  ];
 }
 
 export function formatPeriod({ from, to }) {

@@ -1,4 +1,9 @@
-import { getPeriodBounds, parseTypedDate, resolvePeriod } from "./reportPeriods.js";
+import {
+  getPeriodBounds,
+  listNamedPeriods,
+  parseTypedDate,
+  resolvePeriod,
+} from "./reportPeriods.js";
 
 test.each([
   ["8/1/2027", "2027-01-08"],
@@ -17,6 +22,16 @@ test("a period includes the whole of its last day in the company's time zone", (
     start_at: "2027-05-31T23:00:00.000Z",
     end_at: "2027-06-30T23:00:00.000Z",
   });
+});
+
+test.each([
+  ["2027-01-10", "This week", "2027-01-04", "2027-01-10"],
+  ["2027-01-04", "Last week", "2026-12-28", "2027-01-03"],
+  ["2027-12-31", "This month", "2027-12-01", "2027-12-31"],
+  ["2027-01-31", "Last month", "2026-12-01", "2026-12-31"],
+  ["2028-03-31", "Last month", "2028-02-01", "2028-02-29"],
+])("on %s, %s runs from %s to %s", (today, label, from, to) => {
+  expect(listNamedPeriods(today)).toContainEqual({ label, from, to });
 });
 
 test("a period that starts after its default end is put in order", () => {

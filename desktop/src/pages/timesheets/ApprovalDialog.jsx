@@ -5,6 +5,7 @@ import {
   formatHours,
   getErrorMessage,
   MAX_APPROVAL_COUNT,
+  splitEntryByDay,
 } from "@threadmark/domain";
 import { chunk, sumBy } from "es-toolkit";
 import { Button } from "primereact/button";
@@ -13,7 +14,7 @@ import Notice from "../../components/Notice.jsx";
 import { useSession } from "../../hooks/useSession.js";
 
 export default function ApprovalDialog({ entries, onClose }) {
-  const { runCommand } = useSession();
+  const { runCommand, timeZone } = useSession();
   const queryClient = useQueryClient();
   const approval = useMutation({
     async mutationFn() {
@@ -24,6 +25,7 @@ export default function ApprovalDialog({ entries, onClose }) {
     onSettled: () => queryClient.invalidateQueries(),
   });
   const hours = formatHours(sumBy(entries, calculateWorkedMinutes));
+  const hasNightShift = entries.some((entry) => splitEntryByDay(entry, timeZone).length > 1);
 
   return (
     <Dialog visible header={`Approve ${hours} hours?`} draggable={false} onHide={onClose}>
@@ -32,6 +34,12 @@ export default function ApprovalDialog({ entries, onClose }) {
           This locks {formatCount(entries.length, "shift")} for payroll. An approved shift cannot be
           changed.
         </p>
+        {hasNightShift && (
+          <p className="secondary">
+            A shift that crosses midnight is approved whole, so this can be more than the hours in
+            the table.
+          </p>
+        )}
         {approval.isError && <Notice tone="danger">{getErrorMessage(approval.error)}</Notice>}
         <div className="actions">
           <Button outlined label="Cancel" onClick={onClose} />

@@ -1,10 +1,7 @@
 import { formatCount, formatHours } from "@threadmark/domain";
-import { uniq, uniqBy } from "es-toolkit";
 import MetricCard from "../../components/MetricCard.jsx";
 
-export default function PayrollMetrics({ payroll: { totals, days }, isExtended }) {
-  const personCount = uniqBy(days, (day) => day.entry.user_id).length;
-  const shiftCount = uniq(days.map((day) => day.entry)).length;
+export default function PayrollMetrics({ payroll: { totals, people }, isExtended }) {
   return (
     <div className="metric-cards">
       <MetricCard
@@ -14,8 +11,8 @@ export default function PayrollMetrics({ payroll: { totals, days }, isExtended }
       />
       <MetricCard
         label="Shifts"
-        value={shiftCount}
-        caption={`By ${formatCount(personCount, "person", "people")}`}
+        value={totals.entries.length}
+        caption={`By ${formatCount(people.length, "person", "people")}`}
       />
       {isExtended && (
         <>

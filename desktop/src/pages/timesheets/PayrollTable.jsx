@@ -7,17 +7,38 @@ import {
   formatTime,
   WEEKDAY_NAMES,
 } from "@threadmark/domain";
-import { Button } from "primereact/button";
 import { useState } from "react";
-import Badge from "../../components/Badge.jsx";
 import ReportTable from "../../components/ReportTable.jsx";
 import TwoLineCell from "../../components/TwoLineCell.jsx";
+import ViewTabs from "../../components/ViewTabs.jsx";
 import { useSession } from "../../hooks/useSession.js";
+import ApprovalCell from "./ApprovalCell.jsx";
+import { EXTENDED_HOURS } from "./payrollTables.js";
+
+const VIEW_LABELS = { week: "By week", person: "By person" };
 
 const formatOptionalHours = (minutes) => (minutes > 0 ? formatHours(minutes) : "–");
 
-const HOURS_COLUMNS = [
-  { header: "Shifts", expander: true, className: "narrow-column" },
+const SHIFTS_COLUMN = { header: "Shifts", expander: true, className: "narrow-column" };
+const PERSON_COLUMN = {
+  header: "Person",
+  field: "person_name",
+  body: (row) => <strong>{row.person_name}</strong>,
+};
+const TOTAL_COLUMN = {
+  header: "Hours",
+  field: "worked_min",
+  align: "right",
+  body: (row) => <strong>{formatHours(row.worked_min)}</strong>,
+};
+const EXTENDED_COLUMNS = Object.entries(EXTENDED_HOURS).map(([field, header]) => ({
+  header,
+  field,
+  align: "right",
+  body: (row) => formatOptionalHours(row[field]),
+}));
+
+const WEEK_COLUMNS = [
   {
     header: "Person and site",
     field: "person_name",
@@ -38,12 +59,6 @@ const HOURS_COLUMNS = [
     align: "right",
     body: (row) => formatOptionalHours(row.weekday_minutes[index]),
   })),
-  {
-    header: "Hours",
-    field: "worked_min",
-    align: "right",
-    body: (row) => <strong>{formatHours(row.worked_min)}</strong>,
-  },
 ];
 
 function ShiftList({ row }) {
@@ -70,44 +85,49 @@ function ShiftList({ row }) {
   );
 }
 
-export default function PayrollTable({ rows, canApprove, onApprove }) {
-  const { company } = useSession();
+function describeRow({ person_name, site_name, week_start_on }) {
+  return week_start_on
+    ? `${person_name}, ${site_name}, week starting ${formatDate(week_start_on)}`
+    : person_name;
+}
+
+export default function PayrollTable({ payroll, view, onViewChange, canApprove, onApprove }) {
+  const isExtended = useSession().company.extended_timesheets;
   const [expandedRows, setExpandedRows] = useState({});
-
-  function renderApproval(row) {
-    const approvableEntries = row.entries.filter(canApprove);
-    if (approvableEntries.length > 0) {
-      const name = `Approve ${row.person_name}, ${row.site_name}, week starting ${formatDate(row.week_start_on)}`;
-      return (
-        <Button
-          outlined
-          size="small"
-          label="Approve"
-          aria-label={name}
-          onClick={() => onApprove(approvableEntries)}
-        />
-      );
-    }
-    return row.entries.every((entry) => entry.approved_at) ? (
-      <Badge tone="success">Approved</Badge>
-    ) : (
-      <Badge tone="warning" icon="clock">
-        Waiting
-      </Badge>
-    );
-  }
-
-  const approvalColumn = { header: "Approval", align: "right", body: renderApproval };
+  const personColumns = isExtended ? [PERSON_COLUMN, ...EXTENDED_COLUMNS] : [PERSON_COLUMN];
+  const approvalColumn = {
+    header: "Approval",
+    align: "right",
+    body: (row) => (
+      <ApprovalCell
+        entries={row.entries}
+        subject={describeRow(row)}
+        canApprove={canApprove}
+        onApprove={onApprove}
+      />
+    ),
+  };
+  const columns = [
+    SHIFTS_COLUMN,
+    ...(view === "week" ? WEEK_COLUMNS : personColumns),
+    TOTAL_COLUMN,
+    ...(isExtended ? [approvalColumn] : []),
+  ];
   return (
-    <div className="card table-card page-table">
+    <section className="card table-card page-table">
+      <div className="row table-card-header">
+        <h2>Hours</h2>
+        <ViewTabs label="Show" views={VIEW_LABELS} value={view} onChange={onViewChange} />
+      </div>
       <ReportTable
+        key={view}
         label="Hours"
-        rows={rows}
-        columns={company.extended_timesheets ? [...HOURS_COLUMNS, approvalColumn] : HOURS_COLUMNS}
+        rows={view === "week" ? payroll.rows : payroll.people}
+        columns={columns}
         expandedRows={expandedRows}
         onRowToggle={(event) => setExpandedRows(event.data)}
         rowExpansionTemplate={(row) => <ShiftList row={row} />}
       />
-    </div>
+    </section>
   );
 }

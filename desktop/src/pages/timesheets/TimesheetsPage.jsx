@@ -1,16 +1,15 @@
 import {
-  addCalendarDays,
   buildPayroll,
   canApproveEntry,
   formatPeriod,
-  getWeekStart,
+  getWeekPeriod,
   isSubscriptionActive,
   resolvePeriod,
 } from "@threadmark/domain";
-import { uniq } from "es-toolkit";
 import { Button } from "primereact/button";
 import { useMemo, useState } from "react";
 import EmptyState from "../../components/EmptyState.jsx";
+import NamedPeriodFilter from "../../components/NamedPeriodFilter.jsx";
 import PageHeader from "../../components/PageHeader.jsx";
 import PeriodFilters from "../../components/PeriodFilters.jsx";
 import QueryResult from "../../components/QueryResult.jsx";
@@ -32,10 +31,10 @@ export default function TimesheetsPage() {
   const { company, membership, timeZone, today } = useSession();
   const { filters, setFilters, bindFilter } = useFilters();
   const [entriesToApprove, setEntriesToApprove] = useState(null);
-  const weekStart = getWeekStart(today);
+  const [view, setView] = useState("week");
   const { from, to } = resolvePeriod(filters, {
-    from: addCalendarDays(weekStart, -7),
-    to: addCalendarDays(weekStart, 6),
+    from: getWeekPeriod(today, -1).from,
+    to: getWeekPeriod(today, 0).to,
   });
   const query = useReportQuery("timesheets", readTimesheets, { from, to });
   const { data: periodEntries } = query;
@@ -51,7 +50,7 @@ export default function TimesheetsPage() {
   const isExtended = company.extended_timesheets;
   const canApprove = (entry) =>
     isSubscriptionActive(company) && canApproveEntry(membership, company, entry);
-  const approvableEntries = uniq(payroll.days.map((day) => day.entry)).filter(canApprove);
+  const approvableEntries = payroll.totals.entries.filter(canApprove);
 
   function renderPayroll() {
     if (payroll.rows.length === 0) {
@@ -66,7 +65,13 @@ export default function TimesheetsPage() {
     return (
       <>
         <PayrollMetrics payroll={payroll} isExtended={isExtended} />
-        <PayrollTable rows={payroll.rows} canApprove={canApprove} onApprove={setEntriesToApprove} />
+        <PayrollTable
+          payroll={payroll}
+          view={view}
+          onViewChange={setView}
+          canApprove={canApprove}
+          onApprove={setEntriesToApprove}
+        />
       </>
     );
   }
@@ -84,7 +89,7 @@ export default function TimesheetsPage() {
         <TableExportButtons
           name={`Payroll ${from} to ${to}`}
           disabled={payroll.rows.length === 0}
-          buildTables={() => buildPayrollTables(payroll, { isExtended, timeZone })}
+          buildTables={() => buildPayrollTables(payroll, { view, isExtended, timeZone })}
         />
       </PageHeader>
       <search className="card filter-bar" aria-label="Filters">
@@ -98,6 +103,7 @@ export default function TimesheetsPage() {
           )}
           {...bindFilter("person_id")}
         />
+        <NamedPeriodFilter period={{ from, to }} onChange={setFilters} />
         <PeriodFilters period={{ from, to }} onChange={setFilters} />
       </search>
       {payroll.uncounted_entries.length > 0 && (

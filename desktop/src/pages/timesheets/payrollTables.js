@@ -6,7 +6,11 @@ import {
 } from "@threadmark/domain";
 import { buildTable } from "../../exporters/buildTable.js";
 
-const EXTENDED_HOURS = { standard_min: "Standard", overtime_min: "Overtime", travel_min: "Travel" };
+export const EXTENDED_HOURS = {
+  standard_min: "Standard",
+  overtime_min: "Overtime",
+  travel_min: "Travel",
+};
 
 const buildHoursColumn = ([field, label]) => [
   `${label} hours`,
@@ -23,7 +27,9 @@ export function describeUncountedEntry(entry) {
     : "Still clocked in";
 }
 
-export function buildPayrollTables({ rows, days, uncounted_entries }, { isExtended, timeZone }) {
+/** The table of `view`, "week" or "person", is first, because a CSV holds only the first. */
+export function buildPayrollTables(payroll, { view, isExtended, timeZone }) {
+  const { rows, people, days, uncounted_entries } = payroll;
   const hoursColumns = Object.entries({
     ...(isExtended && EXTENDED_HOURS),
     worked_min: "Total",
@@ -35,13 +41,17 @@ export function buildPayrollTables({ rows, days, uncounted_entries }, { isExtend
     ["Shift end", "instant", (item) => getEntry(item).end_at],
     ["Note", "text", (item) => getEntry(item).note],
   ];
-  const weekColumns = [
-    ["Person", "text", (row) => row.person_name],
-    ["Week starting", "date", (row) => row.week_start_on],
-    ["Site", "text", (row) => row.site_name],
+  const personColumn = ["Person", "text", (row) => row.person_name];
+  const totalColumns = [
     ...hoursColumns,
     ...(isExtended ? [buildHoursColumn(["approved_min", "Approved"])] : []),
     ["Total minutes", "number", (row) => row.worked_min],
+  ];
+  const weekColumns = [
+    personColumn,
+    ["Week starting", "date", (row) => row.week_start_on],
+    ["Site", "text", (row) => row.site_name],
+    ...totalColumns,
   ];
   const dayColumns = [
     ["Date", "date", (day) => day.date],
@@ -53,8 +63,10 @@ export function buildPayrollTables({ rows, days, uncounted_entries }, { isExtend
     ...listEntryColumns((entry) => entry),
     ["Reason", "text", describeUncountedEntry],
   ];
+  const weekTable = buildTable("Payroll", weekColumns, rows);
+  const personTable = buildTable("By person", [personColumn, ...totalColumns], people);
   return [
-    buildTable("Payroll", weekColumns, rows),
+    ...(view === "week" ? [weekTable, personTable] : [personTable, weekTable]),
     buildTable("Days", dayColumns, days, timeZone),
     buildTable("Not counted", uncountedColumns, uncounted_entries, timeZone),
   ];

@@ -1,15 +1,15 @@
 import {
-  addCalendarDays,
   formatCount,
   formatMoney,
   formatMoneyDifference,
   formatPeriod,
-  getMonth,
+  getMonthPeriod,
   resolvePeriod,
 } from "@threadmark/domain";
 import { uniq } from "es-toolkit";
 import EmptyState from "../../components/EmptyState.jsx";
 import MetricCard from "../../components/MetricCard.jsx";
+import NamedPeriodFilter from "../../components/NamedPeriodFilter.jsx";
 import Notice from "../../components/Notice.jsx";
 import PageHeader from "../../components/PageHeader.jsx";
 import PeriodFilters from "../../components/PeriodFilters.jsx";
@@ -25,11 +25,6 @@ import SiteValuation from "./SiteValuation.jsx";
 import { buildValuationTables } from "./valuationTables.js";
 
 const MAX_NAMED_ASSET_COUNT = 10;
-
-function getPreviousMonthStart(date) {
-  const getMonthStart = (dateInMonth) => `${getMonth(dateInMonth)}-01`;
-  return getMonthStart(addCalendarDays(getMonthStart(date), -1));
-}
 
 function RejectedWorkNotice({ items }) {
   const references = uniq(items.map((item) => item.pin.asset_ref));
@@ -86,7 +81,7 @@ function Valuation({ sites, items, total, subtotal, rounding_difference: differe
 export default function ValuationPage() {
   const { timeZone, today } = useSession();
   const { filters, setFilters, bindFilter } = useFilters();
-  const period = resolvePeriod(filters, { from: getPreviousMonthStart(today), to: today });
+  const period = resolvePeriod(filters, { from: getMonthPeriod(today, -1).from, to: today });
   const query = useReportQuery("valuation", readValuation, { ...period, site_id: filters.site_id });
   const rejectedItems = query.data?.rejected_items ?? [];
   return (
@@ -100,6 +95,7 @@ export default function ValuationPage() {
       </PageHeader>
       <search className="card filter-bar" aria-label="Filters">
         <SiteFilter {...bindFilter("site_id")} />
+        <NamedPeriodFilter period={period} onChange={setFilters} />
         <PeriodFilters period={period} onChange={setFilters} />
       </search>
       {rejectedItems.length > 0 && <RejectedWorkNotice items={rejectedItems} />}
