@@ -10,6 +10,7 @@ import { createHash, randomUUID } from "node:crypto";
 import readExcelFile from "read-excel-file/node";
 import { getInstantInDays } from "../support/documentBuilders.js";
 import { readDocument, TEST_PASSWORD, writeDocument } from "../support/emulatorClient.js";
+import { buildMessage } from "../support/messageFixtures.js";
 import { writeObject } from "../support/objectStoreClient.js";
 import { readPdfPages, readPdfText } from "../support/readPdfPages.js";
 import { runCommandAs } from "../support/runCommandAs.js";
@@ -230,6 +231,38 @@ describe("exports", () => {
       "Documents/Door certificate/Version 1.pdf",
     ]);
     expect(manifest.missing_files).toHaveLength(1);
+  });
+});
+
+describe("a pin's whole record", () => {
+  let guest;
+
+  beforeAll(async () => {
+    const { admin, addPin, addHistory, addMember } = await createReportScenario();
+    const pin = await addPin({ asset_ref: "FD-7" });
+    await addHistory(pin, { answers: { closes: "pass", gap: "3" } });
+    const threadScope = { ...pin, pin_id: pin.id };
+    const message = buildMessage({ site: threadScope, author: admin }, { body: "Door replaced" });
+    await writeDocument("messages", message);
+    await runCommandAs(admin, "setPinArchived", { pin_id: pin.id, archived: true });
+    guest = await addMember("guest");
+  });
+
+  async function openArchivedPin() {
+    const page = await openDesktop(guest, "/audit");
+    await page.getByRole("button", { name: "FD-7", exact: true }).first().click();
+    await page.getByRole("region", { name: "Histories" }).waitFor();
+    return page;
+  }
+
+  test("a guest opens an archived pin's messages and answers from the audit trail", async () => {
+    const dialog = (await openArchivedPin()).getByRole("dialog");
+    expect(await dialog.innerText()).toMatch(/Archived.*Door replaced.*3 mm/s);
+  });
+
+  test("its PDF prints the answers, messages and changes", async () => {
+    const text = await readPdfText(await downloadBytes(await openArchivedPin(), "Pin PDF"));
+    expect(text).toMatch(/3 mm.*Door replaced.*Pin archived/s);
   });
 });
 

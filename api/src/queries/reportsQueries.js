@@ -134,3 +134,9 @@ export const pinChangesQuery = {
   ],
   order: ["occurred_at", "desc"],
 };
+
+export const pinMessagesQuery = {
+  name: "pinMessages",
+  collection: "messages",
+  parameters: ["site_id", "drawing_id", "pin_id"],
+};

@@ -13,7 +13,7 @@ export default function SummaryCards({ summary, filters }) {
     compliant_in_date: {
       value: `${summary.compliant_percent}%`,
       caption: `${compliantCount} of ${formatCount(summary.total, "pin")} in date`,
-      tone: "success",
+      tone: summary.compliant_in_date > 0 && "success",
     },
     defect: {
       caption: `Remedial done on ${formatCount(summary.remedial_done, "pin")}`,

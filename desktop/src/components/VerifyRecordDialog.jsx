@@ -1,8 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 import {
+  describeAuditActor,
   formatAuditAction,
   formatCount,
-  formatDateTime,
   listAuditChanges,
 } from "@threadmark/domain";
 import { sortBy } from "es-toolkit";
@@ -85,9 +85,7 @@ function Verification({ pin, events, historyCount, problems, catalog }) {
       <ol className="chain-entries" tabIndex={0} aria-label="Chain entries">
         {sortBy(events, ["sequence"]).map((event) => (
           <li key={event.id} className="row">
-            <TwoLineCell
-              caption={`${event.actor_name} · ${formatDateTime(event.occurred_at, timeZone)}`}
-            >
+            <TwoLineCell caption={describeAuditActor(event, timeZone)}>
               <strong>
                 {event.sequence}. {formatAuditAction(event.action)}
               </strong>

@@ -1,3 +1,4 @@
+import { QueryClient } from "@tanstack/react-query";
 import pLimit from "p-limit";
 
 const MAX_CONCURRENT_READS = 8;
@@ -18,4 +19,12 @@ export function createListReader({ api, membership, queryClient, signal }) {
         }),
     });
   };
+}
+
+/** A `readList` with a cache of its own, so that the lists are all read now, and agree. */
+export function createFreshListReader({ api, membership }, signal) {
+  // With no collection timer, the cache is freed together with the reader.
+  const queries = { staleTime: Infinity, gcTime: Infinity, networkMode: "always" };
+  const queryClient = new QueryClient({ defaultOptions: { queries } });
+  return createListReader({ api, membership, queryClient, signal });
 }

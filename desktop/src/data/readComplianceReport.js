@@ -8,7 +8,8 @@ import {
   hasHistoryFilter,
   summarizePinRows,
 } from "@threadmark/domain";
-import { compact, groupBy, keyBy } from "es-toolkit";
+import { groupBy, keyBy } from "es-toolkit";
+import { describeExport } from "./describeExport.js";
 import {
   attachMedia,
   readPinDocuments,
@@ -34,21 +35,19 @@ async function readRowHistories(readList, rows, { needsOnlyLatest }) {
 /**
  * Everything that an export of the filtered pins prints, as plain data for the worker. Each of its
  * `records` is `{ number, row, histories }`, and each history has its `media` and `price`.
- * `options.pin` narrows the report to that pin.
  */
 export async function readComplianceReport({ readList, session }, filters, options) {
-  const { company, membership, timeZone, today } = session;
-  const { format, pin, isLatestOnly = false, withPrices = false } = options;
-  const reportDate = filters.as_at ?? today;
+  const exportDetails = describeExport(session, filters.as_at);
+  const { timeZone, reportDate } = exportDetails;
+  const { format, isLatestOnly = false, withPrices = false } = options;
   const withHistories = hasHistoryFilter(filters);
   const { catalog, ...scope } = await readPinRows(readList, {
     ...filters,
     withHistories,
     timeZone,
   });
-  const candidateRows = pin ? scope.rows.filter((row) => row.id === pin.id) : scope.rows;
   const rows = sortRows(
-    filterPinRows(candidateRows, filters, { ...scope, reportDate, timeZone }),
+    filterPinRows(scope.rows, filters, { ...scope, reportDate, timeZone }),
     filters.sort,
   );
   const [historiesByPin, mediaItems, prices] = await Promise.all([
@@ -69,16 +68,11 @@ export async function readComplianceReport({ readList, session }, filters, optio
   );
 
   return {
+    ...exportDetails,
     catalog,
-    timeZone,
-    reportDate,
-    scopeName: compact([pin?.asset_ref, getScopeName(catalog, filters)]).join(", "),
-    companyName: company.name,
-    authorName: membership.display_name,
-    createdAt: new Date().toISOString(),
+    scopeName: getScopeName(catalog, filters),
     filterLines: [
       ...describeReportFilters(filters, { catalog, personName: personHistory?.created_by_name }),
-      ...(pin ? [{ label: "Asset", text: pin.asset_ref }] : []),
       ...(isLatestOnly ? [{ label: "Histories", text: "Latest only" }] : []),
     ],
     summary: summarizePinRows(rows, reportDate),

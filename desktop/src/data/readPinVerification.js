@@ -1,12 +1,12 @@
 import { pinEventsQuery, pinHistoriesQuery, pinMediaQuery } from "@threadmark/api";
-import { AppError, verifyPinRecord } from "@threadmark/domain";
+import { verifyPinRecord } from "@threadmark/domain";
 import { getPinParams } from "./readPinDocuments.js";
+import { readPin } from "./readPinRecord.js";
 
 /** Reads a pin's record from the server, never from a cache, and verifies it. */
 export async function readPinVerification(session, pinId) {
   const { api, membership, timeZone } = session;
-  const pin = await api.readDocument("pins", pinId);
-  if (!pin) throw new AppError("not_found", `Pin "${pinId}" does not exist`);
+  const pin = await readPin(api, pinId);
   const [events, histories, mediaItems] = await Promise.all(
     [pinEventsQuery, pinHistoriesQuery, pinMediaQuery].map(
       async (query) => (await api.readList({ query, params: getPinParams(pin), membership })).rows,

@@ -113,6 +113,11 @@ describe("PDF", () => {
     expect(text.match(/\bw\d+\b/g)).toEqual(words);
   });
 
+  test("a page that continues a history names it", async () => {
+    const pages = await readPdfPages((await writePdf({ photoCount: 20 })).bytes);
+    expect(pages.at(-1).text).toMatch(/\d{4}, \d\d:\d\d · .+, continued/);
+  });
+
   test("every page after the cover is numbered", async () => {
     const [, ...pages] = await readPdfPages((await writePdf({ pinCount: 3, photoCount: 9 })).bytes);
     expect(pages.map((page) => page.text.match(/Page \d+ of \d+/)[0])).toEqual(

@@ -1,7 +1,6 @@
-import { QueryClient } from "@tanstack/react-query";
 import FileSaver from "file-saver";
 import { useEffect, useRef, useState } from "react";
-import { createListReader } from "../data/createListReader.js";
+import { createFreshListReader } from "../data/createListReader.js";
 import { runExportJob } from "../exporters/runExportJob.js";
 import { useSession } from "./useSession.js";
 
@@ -19,11 +18,7 @@ export function useExport() {
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
     const showState = (fields) => signal.aborted || setState({ title, ...fields });
-    // Its own cache, so that an export's pins and histories are all read now, and agree.
-    const queryClient = new QueryClient({
-      defaultOptions: { queries: { staleTime: Infinity, networkMode: "always" } },
-    });
-    const readList = createListReader({ ...session, queryClient, signal });
+    const readList = createFreshListReader(session, signal);
     showState({ progress: { fraction: null, text: "Reading the records" } });
     try {
       const { files, missingCount } = await runExportJob(await prepareJob({ readList, session }), {
@@ -36,8 +31,6 @@ export function useExport() {
       else setState(null);
     } catch (error) {
       showState({ error, onRetry: () => startExport(title, prepareJob) });
-    } finally {
-      queryClient.clear();
     }
   }
 

@@ -5,3 +5,4 @@
 @import "./tables.css";
 @import "./overview.css";
 @import "./pinPanel.css";
+@import "./pinRecord.css";

@@ -105,7 +105,6 @@ td > .two-line-cell {
   color: var(--primary-text);
   font-weight: 600;
 }
-a.asset-link:hover,
 .figure-link:hover {
   text-decoration: underline;
 }

@@ -4,6 +4,7 @@ import path from "node:path";
 import * as actions from "../../desktop/desktopActions.js";
 import { buildDesktop, serveDesktopBuild } from "../../desktop/serveDesktopBuild.js";
 import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from "../../testLogins.js";
+import { replaceInResponses } from "../replaceInResponses.js";
 
 const { chooseOption, clickButton, goToReport, openReport, startDownload, waitUntilLoaded } =
   actions;
@@ -23,7 +24,13 @@ const NARROW_VIEWPORTS = [
 ];
 const NAME_FIELD_PATTERN =
   /("(?:name|title|description|entity_label|\w+_name)":\s*\{\s*"stringValue":\s*"[^"\\]*)"/g;
+const FORMAT_VERSION_PATTERN = /("format_version":\s*\{\s*"integerValue":\s*)"\d+"/g;
 const REFERENCE_FIELD_PATTERN = /("asset_ref":\s*\{\s*"stringValue":\s*"[^"\\]*)"/g;
+
+async function saveDownload({ page, outputDirectory }, buttonName, fileName) {
+  const download = await startDownload(page, buttonName);
+  await download.saveAs(path.join(outputDirectory, fileName));
+}
 
 async function captureReports({ page, capture }, suffix) {
   for (const title of REPORT_TITLES) {
@@ -53,16 +60,18 @@ async function captureComplianceStates({ page, capture, outputDirectory }) {
     .click();
   await capture("compliance photo");
   await page.keyboard.press("Escape");
+  await clickButton(page, "Whole record");
+  await capture("whole record");
+  await page.keyboard.press("Escape");
   await clickButton(page, "Verify record");
   await capture("verify record");
   await page.keyboard.press("Escape");
   await clickButton(page, "Handover archive");
   await capture("handover options");
-  await clickButton(page, "Cancel");
+  await saveDownload({ page, outputDirectory }, "Download archive", "handover.zip");
   await clickButton(page, "Export PDF");
   await capture("pdf options");
-  const download = await startDownload(page, "Download PDF");
-  await download.saveAs(path.join(outputDirectory, "compliance-report.pdf"));
+  await saveDownload({ page, outputDirectory }, "Download PDF", "compliance-report.pdf");
   await clickButton(page, "More filters");
   await page
     .getByRole("textbox", { name: "As at" })
@@ -94,6 +103,8 @@ async function captureDetails({ page, capture }) {
     await page.locator(".p-row-toggler").first().click();
     await capture(`${title} expanded`);
   }
+  await clickButton(page, "By person");
+  await capture("timesheets by person");
   await clickButton(page, "Approve all");
   await capture("timesheets approval");
   await clickButton(page, "Cancel");
@@ -124,8 +135,9 @@ async function captureLongNames({ page, capture, outputDirectory }) {
   await openReport(page, "Compliance report");
   await clickButton(page, "More filters");
   await capture("compliance more filters long 1024");
-  const download = await startDownload(page, "Pin PDF");
-  await download.saveAs(path.join(outputDirectory, "pin-long.pdf"));
+  await saveDownload({ page, outputDirectory }, "Pin PDF", "pin-long.pdf");
+  await clickButton(page, "Whole record");
+  await capture("whole record long 1024");
 }
 
 async function captureGuestReports({ page, capture }) {
@@ -135,6 +147,21 @@ async function captureGuestReports({ page, capture }) {
   }
 }
 
+/** Reloads with `pattern` replaced in every response from Firestore. */
+async function reloadWithReplacement(page, pattern, replacement) {
+  await replaceInResponses({ page }, pattern, replacement);
+  await page.reload();
+}
+
+async function captureReloadNotices({ page, capture }) {
+  await reloadWithReplacement(page, '"asset_ref"', '"unknown_field"');
+  await goToReport(page, "Compliance report");
+  await capture("page failure");
+  await reloadWithReplacement(page, FORMAT_VERSION_PATTERN, '$1"999"');
+  await page.getByText("Threadmark has been updated").waitFor();
+  await capture("reload notice");
+}
+
 const SCENES = [
   { login: "companyAdmin", run: (scene) => captureReports(scene, "") },
   { login: "companyAdmin", run: captureComplianceStates },
@@ -142,6 +169,7 @@ const SCENES = [
   { login: "emptyAdmin", run: (scene) => captureReports(scene, "empty") },
   { login: "companyAdmin", run: captureLongNames },
   { login: "guest", run: captureGuestReports },
+  { login: "companyAdmin", run: captureReloadNotices },
   { login: "lapsedAdmin", run: ({ capture }) => capture("overview lapsed") },
   {
     login: "companyAdmin",

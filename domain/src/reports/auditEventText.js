@@ -42,6 +42,10 @@ export function formatAuditAction(action) {
   return humanizeName(action);
 }
 
+export function describeAuditActor(event, timeZone) {
+  return `${event.actor_name} · ${formatDateTime(event.occurred_at, timeZone)}`;
+}
+
 function formatValue(field, value, { catalog, timeZone }) {
   if (value === null || value === undefined || value === "") return "none";
   if (typeof value === "boolean") return value ? "Yes" : "No";

@@ -4,6 +4,7 @@ export * from "./defects.js";
 export * from "./historyText.js";
 export * from "./overview.js";
 export * from "./payroll.js";
+export * from "./pinRecord.js";
 export * from "./pinRows.js";
 export * from "./reportFilters.js";
 export * from "./reportPeriods.js";

@@ -1,5 +1,6 @@
 import { listAuditChanges } from "./auditEventText.js";
 import { listNoAccessPins, listOpenDefects } from "./defects.js";
+import { buildPinRecord, listPinDetails } from "./pinRecord.js";
 import { buildCatalog, groupHistoriesByPin, listPinRows, rewindPins } from "./pinRows.js";
 import {
   createHistorySelector,
@@ -214,4 +215,45 @@ test("an audit event's changes are in a reader's words, with no id or hash", () 
     "Role: Operative → Site admin",
     "Sites: none → site",
   ]);
+});
+
+describe("a pin's whole record", () => {
+  const RENAME_EVENT = {
+    pin_id: "pin",
+    sequence: 2,
+    entity_collection: "pins",
+    occurred_at: "2027-05-01T09:00:00.000Z",
+    before: { asset_ref: "FD-0" },
+  };
+
+  function buildRecord(documents, asAt) {
+    const emptyLists = { histories: [], tags: [], messages: [], events: [] };
+    const options = { catalog: createCatalog(), asAt, timeZone };
+    return buildPinRecord(
+      { pin: { next_due: null, ...PIN }, ...emptyLists, ...documents },
+      options,
+    );
+  }
+
+  test("an archived pin's details say so", () => {
+    const record = buildRecord({ pin: { ...PIN, next_due: null, archived: true } });
+    expect(listPinDetails(record, today).at(-1).label).toBe("Archived");
+  });
+
+  test("as at a past date, the pin has the reference that it had then", () => {
+    expect(buildRecord({ events: [RENAME_EVENT] }, "2027-04-30").row.asset_ref).toBe("FD-0");
+  });
+
+  test("as at a past date, later changes, messages and today's tags are left out", () => {
+    const documents = {
+      events: [RENAME_EVENT],
+      messages: [{ received_at: "2027-04-30T23:00:00.000Z" }],
+      tags: [{ kind: "qr", code: "A1" }],
+    };
+    expect(buildRecord(documents, "2027-04-30")).toMatchObject({
+      events: [],
+      messages: [],
+      tags: [],
+    });
+  });
 });

@@ -9,10 +9,10 @@ import { COLORS, STATUS_SHARE_COLORS } from "../../styles/colors.js";
 import {
   CONTENT_WIDTH,
   drawLabelledRow,
+  drawSubheading,
   drawTable,
   drawText,
   LEFT,
-  reserveHeight,
   TEXT_STYLES,
 } from "./pageLayout.js";
 
@@ -20,9 +20,11 @@ const BANNER_HEIGHT = 290;
 const LOGO_PIN_PATH =
   "M24 8a10.5 10.5 0 0 0-10.5 10.5C13.5 26 24 38 24 38s10.5-12 10.5-19.5A10.5 10.5 0 0 0 24 8Z";
 const LOGO_THREAD_PATH = "M2 40c8-8 14 2 22-1s13-7 22-4";
-const READING_NOTES = [
+const SUMMARY_NOTES = [
   "A pin is compliant when its latest history is a pass and its next inspection is not overdue. Overdue and due soon overlap the other figures.",
   "This report holds the pins that match its filters, on the drawings that the person who exported it can see. Archived pins are left out.",
+];
+const RECORD_NOTES = [
   "A submitted history is never changed. A correction is a further history, and both are printed.",
   "Each record ends with its pin's chain hash, which covers every change and history up to this export. Choose the pin in Compliance report, then Verify record, and enter the hash to confirm that none has been altered since.",
 ];
@@ -38,11 +40,13 @@ function drawLogo(document, x, y) {
   document.restore();
 }
 
-function drawSubheading(document, text) {
-  document.y += 22;
-  reserveHeight(document, 80);
-  drawText(document, text, TEXT_STYLES.subheading);
-  document.y += 4;
+function drawReadingNotes(document, notes) {
+  drawSubheading(document, "Reading this report");
+  for (const note of notes) drawText(document, note, TEXT_STYLES.label, { paragraphGap: 5 });
+}
+
+export function getReportTitle(report) {
+  return report.isPinRecord ? "Pin record" : "Compliance report";
 }
 
 export function drawCover(document, report, volume) {
@@ -50,14 +54,14 @@ export function drawCover(document, report, volume) {
   drawLogo(document, LEFT, 48);
   const brandStyle = { ...TEXT_STYLES.title, size: 14 };
   drawText(document, "Threadmark", brandStyle, { x: LEFT + 38, y: 54 });
-  drawText(document, "Compliance report", TEXT_STYLES.title, { y: 165 });
+  drawText(document, getReportTitle(report), TEXT_STYLES.title, { y: 165 });
   const subtitleStyle = { font: "regular", size: 14, color: COLORS.navyText };
   drawText(document, report.scopeName, subtitleStyle, { y: 208, height: 70, ellipsis: true });
 
   document.y = BANNER_HEIGHT + 24;
   drawLabelledRow(document, "Company", report.companyName);
   drawLabelledRow(document, "Position at", formatDate(report.reportDate));
-  drawLabelledRow(document, "Pins", formatNumber(report.summary.total));
+  if (!report.isPinRecord) drawLabelledRow(document, "Pins", formatNumber(report.summary.total));
   if (volume.count > 1) {
     const range = [volume.records[0], volume.records.at(-1)].map((record) => record.number);
     const text = `${volume.number} of ${volume.count}, records ${range.join(" to ")}`;
@@ -67,6 +71,10 @@ export function drawCover(document, report, volume) {
   const exportTime = formatDateTime(report.createdAt, report.timeZone);
   drawLabelledRow(document, "Exported", `${exportTime} (all times are ${report.timeZone})`);
 
+  if (report.isPinRecord) {
+    drawReadingNotes(document, RECORD_NOTES);
+    return;
+  }
   drawSubheading(document, "Filters");
   for (const { label, text } of report.filterLines) drawLabelledRow(document, label, text);
 }
@@ -132,7 +140,5 @@ export function drawSummary(document, { summary, reportDate, groups }) {
   drawStatusShares(document, summary);
   drawGroupTable(document, "Building", groups.building);
   drawGroupTable(document, "Discipline", groups.discipline);
-  drawSubheading(document, "Reading this report");
-  for (const note of READING_NOTES)
-    drawText(document, note, TEXT_STYLES.label, { paragraphGap: 5 });
+  drawReadingNotes(document, [...SUMMARY_NOTES, ...RECORD_NOTES]);
 }

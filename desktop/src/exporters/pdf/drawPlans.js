@@ -51,8 +51,8 @@ function drawPlanImage(document, image, { x, y, width, height }) {
   if (image) document.image(image, x, y, { width, height });
 }
 
-/** A page with the whole plan and its numbered pins, and then their key. */
-export function drawPlan(document, { drawing, image, records, reportDate }) {
+/** A page with the whole plan and its numbered pins, and then their key if it needs one. */
+export function drawPlan(document, { drawing, image, records, reportDate, withKey }) {
   const title = `${records[0].row.floor_name}: ${drawing.name}`;
   const layout = drawing.width_px > drawing.height_px ? "landscape" : "portrait";
   document.addPage({ ...document.options, layout }).outline.addItem(`Plan, ${title}`);
@@ -70,6 +70,7 @@ export function drawPlan(document, { drawing, image, records, reportDate }) {
   drawFrame(document, box);
   const radius = records.length > CROWDED_PLAN_PIN_COUNT ? 4.5 : 7;
   for (const record of records) drawMarker(document, record, { planBox: box, radius, reportDate });
+  if (!withKey) return;
 
   // The key shares the page only if it is upright and has room for all of it.
   document.y = box.y + box.height + 14;

@@ -1,16 +1,16 @@
 import {
-  DISCIPLINE_LABELS,
   formatDateTime,
   formatMoney,
-  formatPinLocation,
   listAnswerLines,
   listHistoryNotes,
+  listPinDetails,
   SIGNATURE_BOX,
 } from "@threadmark/domain";
 import { describeOutcome } from "../../components/describeOutcome.js";
 import { COLORS } from "../../styles/colors.js";
 import { drawMediaGrid } from "./drawMediaGrid.js";
 import { drawPlanCrop, getRecordAnchor } from "./drawPlans.js";
+import { drawChanges, drawMessages } from "./drawRecordLogs.js";
 import {
   CONTENT_WIDTH,
   drawBadge,
@@ -18,11 +18,12 @@ import {
   drawRow,
   drawRule,
   drawText,
+  drawWithRunningHead,
   LEFT,
   reserveHeight,
   TEXT_STYLES,
 } from "./pageLayout.js";
-import { buildDueCell, describePinStatus } from "./pinStatusText.js";
+import { describePinStatus } from "./pinStatusText.js";
 
 const CROP_SIZE = { width: 210, height: 124 };
 const QUESTION_WIDTH = 230;
@@ -47,12 +48,10 @@ function drawRecordHead(document, record, { report, images }) {
   drawPlanCrop(document, { drawing, image, record, reportDate }, cropBox);
   document.y = top;
   const layout = { labelWidth: 72, width: CONTENT_WIDTH - CROP_SIZE.width - 14 };
-  const { text: dueText, style: dueStyle } = buildDueCell(row, reportDate);
-  drawLabelledRow(document, "Location", formatPinLocation(row), layout);
-  drawLabelledRow(document, "Drawing", row.drawing_name, layout);
-  drawLabelledRow(document, "Discipline", DISCIPLINE_LABELS[row.discipline], layout);
-  drawLabelledRow(document, "Template", row.template_name, layout);
-  drawLabelledRow(document, "Next due", dueText, { ...layout, style: dueStyle });
+  for (const { label, text, is_finding } of listPinDetails(record, reportDate)) {
+    const style = is_finding ? TEXT_STYLES.finding : TEXT_STYLES.body;
+    drawLabelledRow(document, label, text, { ...layout, style });
+  }
   document.y = Math.max(document.y, top + CROP_SIZE.height);
 }
 
@@ -121,14 +120,16 @@ function drawHistory(document, history, record, context) {
     drawText(document, note, TEXT_STYLES.note, { paragraphGap: 3 });
   }
   drawRule(document, document.y);
-  for (const line of listAnswerLines(history, template)) drawAnswerLine(document, line);
-  if (history.price) drawPrice(document, history.price);
-  drawMediaGrid(document, history.media, { template, timeZone, images: context.images });
+  drawWithRunningHead(document, `${title}, continued`, () => {
+    for (const line of listAnswerLines(history, template)) drawAnswerLine(document, line);
+    if (history.price) drawPrice(document, history.price);
+    drawMediaGrid(document, history.media, { template, timeZone, images: context.images });
+  });
 }
 
 /** A pin's record, from the top of a new page. `context` is `{ report, images }`. */
 export function drawRecord(document, record, context) {
-  const { row, histories, number } = record;
+  const { row, histories, number, messages = [], events = [] } = record;
   document.addPage().outline.addItem(`${number}. ${row.asset_ref}`);
   document.addNamedDestination(getRecordAnchor(record));
   drawRecordHead(document, record, context);
@@ -136,6 +137,8 @@ export function drawRecord(document, record, context) {
   if (histories.length === 0) {
     drawText(document, "No history has been recorded.", TEXT_STYLES.label, { y: document.y + 18 });
   }
+  drawMessages(document, messages, context.report);
+  drawChanges(document, events, context.report);
   const chainText = row.chain_hash
     ? `Chain hash after entry ${row.chain_length}: ${row.chain_hash}`
     : "Chain hash: not yet issued";

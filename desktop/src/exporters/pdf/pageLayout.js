@@ -1,3 +1,4 @@
+import { range } from "es-toolkit";
 import { COLORS } from "../../styles/colors.js";
 
 export const MARGINS = { top: 48, right: 42, bottom: 56, left: 42 };
@@ -45,6 +46,29 @@ export function measureText(document, text, { font, size }, width) {
 export function reserveHeight(document, height) {
   const isAtPageTop = document.y <= MARGINS.top;
   if (document.y + height > document.page.maxY() && !isAtPageTop) document.addPage();
+}
+
+export function drawSubheading(document, text) {
+  document.y += 22;
+  reserveHeight(document, 80);
+  drawText(document, text, TEXT_STYLES.subheading);
+  document.y += 4;
+}
+
+/** Prints `text` in the top margin of each page that `drawContent` adds. */
+export function drawWithRunningHead(document, text, drawContent) {
+  const firstPageIndex = document.bufferedPageRange().count;
+  drawContent();
+  const { y } = document;
+  for (const pageIndex of range(firstPageIndex, document.bufferedPageRange().count)) {
+    document.switchToPage(pageIndex);
+    drawText(document, text, TEXT_STYLES.strong, {
+      y: MARGINS.top - 18,
+      height: 12,
+      ellipsis: true,
+    });
+  }
+  document.y = y;
 }
 
 export function drawRule(document, y, width = CONTENT_WIDTH) {

@@ -3,7 +3,7 @@ import { chunk, groupBy, sumBy, uniq } from "es-toolkit";
 import PDFDocument from "pdfkit";
 import { toBlob } from "pdfkit/output";
 import { readBlobBytes } from "../createZipWriter.js";
-import { drawCover, drawSummary } from "./drawFrontPages.js";
+import { drawCover, drawSummary, getReportTitle } from "./drawFrontPages.js";
 import { getPrintedImagePath } from "./drawMediaGrid.js";
 import { drawPlan } from "./drawPlans.js";
 import { drawRecord } from "./drawRecord.js";
@@ -91,7 +91,7 @@ function createDocument(report, fonts) {
     displayTitle: true,
     lang: "en-GB",
     info: {
-      Title: `Compliance report: ${report.scopeName}`,
+      Title: `${getReportTitle(report)}: ${report.scopeName}`,
       Author: report.companyName,
       Creator: "Threadmark",
     },
@@ -116,10 +116,15 @@ async function writeVolume(report, volume, { fonts, loadFiles, reportFraction })
   });
 
   drawCover(document, report, volume);
-  drawSummary(document, report);
+  if (!report.isPinRecord) drawSummary(document, report);
   for (const plan of plans) {
     const image = images.get(plan.drawing.file_path);
-    drawPlan(document, { ...plan, image, reportDate: report.reportDate });
+    drawPlan(document, {
+      ...plan,
+      image,
+      reportDate: report.reportDate,
+      withKey: !report.isPinRecord,
+    });
   }
   const recordsByPageIndex = [];
   for (const record of records) {

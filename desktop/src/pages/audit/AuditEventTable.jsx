@@ -1,5 +1,6 @@
 import { formatAuditAction, formatDateTime, listAuditChanges } from "@threadmark/domain";
 import { Button } from "primereact/button";
+import PinRecordButton from "../../components/pin/PinRecordButton.jsx";
 import ReportTable from "../../components/ReportTable.jsx";
 import TwoLineCell from "../../components/TwoLineCell.jsx";
 import { useSession } from "../../hooks/useSession.js";
@@ -28,7 +29,11 @@ export default function AuditEventTable({ events, catalog, onVerify }) {
       field: "entity_label",
       body: (event) => (
         <TwoLineCell caption={event.location_name}>
-          <strong>{event.entity_label}</strong>
+          {event.pin_id ? (
+            <PinRecordButton pinId={event.pin_id}>{event.entity_label}</PinRecordButton>
+          ) : (
+            <strong>{event.entity_label}</strong>
+          )}
         </TwoLineCell>
       ),
     },

@@ -1,11 +1,11 @@
 import { Button } from "primereact/button";
 import { useState } from "react";
 import ExportProgressDialog from "../../components/ExportProgressDialog.jsx";
+import { readComplianceReport } from "../../data/readComplianceReport.js";
 import { readHandover } from "../../data/readHandover.js";
 import { useExport } from "../../hooks/useExport.js";
 import { useCatalog } from "../../hooks/useReportQuery.js";
 import { HandoverDialog, PdfOptionsDialog } from "./exportDialogs.jsx";
-import { prepareReportJob } from "./prepareReportJob.js";
 
 export default function ComplianceExports({ filters, rowCount, selectedRow }) {
   const catalog = useCatalog(filters.site_id && [filters.site_id]);
@@ -16,9 +16,11 @@ export default function ComplianceExports({ filters, rowCount, selectedRow }) {
 
   function exportReport(format, options) {
     closeDialog();
-    startExport(`Exporting ${format.toUpperCase()}`, (context) =>
-      prepareReportJob(context, filters, { format, ...options }),
-    );
+    startExport(`Exporting ${format.toUpperCase()}`, async (context) => {
+      const report = await readComplianceReport(context, filters, { format, ...options });
+      const name = `Compliance report ${report.reportDate} ${report.scopeName}`;
+      return { kind: format, name, data: report };
+    });
   }
 
   function exportHandover(building, options) {

@@ -1,6 +1,6 @@
 import { describeMediaCapture, getMarkupPaths, getThumbnailPath } from "@threadmark/domain";
 import { useState } from "react";
-import Icon from "../../components/Icon.jsx";
+import Icon from "../Icon.jsx";
 import { useFileUrl } from "../../hooks/useFileUrl.js";
 import { useSession } from "../../hooks/useSession.js";
 import ImageDialog from "./ImageDialog.jsx";

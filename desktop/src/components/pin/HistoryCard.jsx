@@ -1,43 +1,16 @@
-import {
-  formatDateTime,
-  listAnswerLines,
-  listHistoryNotes,
-  SIGNATURE_BOX,
-} from "@threadmark/domain";
+import { formatDateTime, listAnswerLines, listHistoryNotes } from "@threadmark/domain";
 import { useState } from "react";
-import Badge from "../../components/Badge.jsx";
-import { describeOutcome } from "../../components/describeOutcome.js";
-import Icon from "../../components/Icon.jsx";
-import TwoLineCell from "../../components/TwoLineCell.jsx";
+import Badge from "../Badge.jsx";
+import { describeOutcome } from "../describeOutcome.js";
+import Icon from "../Icon.jsx";
+import TwoLineCell from "../TwoLineCell.jsx";
 import { useSession } from "../../hooks/useSession.js";
+import AnswerLine from "./AnswerLine.jsx";
 import MediaTile from "./MediaTile.jsx";
 
-function AnswerLine({ line }) {
-  if (line.is_section) return <h3>{line.label}</h3>;
-  return (
-    <dl className="answer-line">
-      <dt>{line.label}</dt>
-      <dd className={line.is_finding ? "text-danger" : undefined}>
-        {line.strokes.length > 0 ? (
-          <svg
-            className="signature"
-            role="img"
-            aria-label={line.text}
-            viewBox={`0 0 ${SIGNATURE_BOX.width} ${SIGNATURE_BOX.height}`}
-          >
-            <path d={line.strokes.join("")} />
-          </svg>
-        ) : (
-          line.text || "–"
-        )}
-      </dd>
-    </dl>
-  );
-}
-
-export default function HistoryCard({ history, pinHistories, template, isFirst }) {
+export default function HistoryCard({ history, pinHistories, template, isInitiallyOpen }) {
   const { timeZone } = useSession();
-  const [isOpen, setIsOpen] = useState(isFirst);
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   const { label, ...badge } = describeOutcome(history, pinHistories);
   return (
     <details

@@ -1,22 +1,20 @@
-import { parseReportFilters } from "@threadmark/domain";
-import { pick } from "es-toolkit";
 import { Button } from "primereact/button";
 import { useState } from "react";
-import ExportProgressDialog from "../../components/ExportProgressDialog.jsx";
-import VerifyRecordDialog from "../../components/VerifyRecordDialog.jsx";
+import { readPinReport } from "../../data/readPinReport.js";
 import { useExport } from "../../hooks/useExport.js";
-import { prepareReportJob } from "./prepareReportJob.js";
+import ExportProgressDialog from "../ExportProgressDialog.jsx";
+import VerifyRecordDialog from "../VerifyRecordDialog.jsx";
 
 export default function PinActions({ row, catalog, asAt }) {
   const [isVerifying, setIsVerifying] = useState(false);
   const { startExport, exportState } = useExport();
 
   function exportRecord() {
-    const scope = pick(row, ["site_id", "building_id", "floor_id"]);
-    const filters = parseReportFilters({ ...scope, as_at: asAt });
-    startExport(`Exporting ${row.asset_ref}`, (context) =>
-      prepareReportJob(context, filters, { format: "pdf", pin: row }),
-    );
+    startExport(`Exporting ${row.asset_ref}`, async (context) => {
+      const report = await readPinReport(context, { pinId: row.id, asAt });
+      const name = `Pin record ${report.reportDate} ${report.scopeName}`;
+      return { kind: "pdf", name, data: report };
+    });
   }
 
   return (

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { ToneGlyph } from "../../components/Badge.jsx";
-import { getPlanCrop } from "../../components/getPlanCrop.js";
+import { ToneGlyph } from "../Badge.jsx";
+import { getPlanCrop } from "../getPlanCrop.js";
 import { STATUS_TONES } from "../../styles/colors.js";
 import ImageDialog from "./ImageDialog.jsx";
 import StoredImage from "./StoredImage.jsx";
