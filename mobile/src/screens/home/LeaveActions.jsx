@@ -44,7 +44,7 @@ export default function LeaveActions() {
       {pendingAction && (
         <ConfirmDialog
           visible
-          title={unsentWarning ? "You have unsent work" : "Log out while offline?"}
+          title={unsentWarning ? "You have unsent work" : "You have no connection"}
           message={pendingAction.warnings.filter(Boolean).join(" ")}
           confirmLabel={`${pendingAction.label} anyway`}
           cancelLabel="Stay"
