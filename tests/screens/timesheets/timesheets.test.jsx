@@ -98,6 +98,32 @@ test("a first manual night shift, at the member's only site, joins the week's to
   expect(screen.getByText("1.5 h")).toBeOnTheScreen();
 });
 
+test("hours saved for another week turn the screen to that week", async () => {
+  await openTimesheets();
+  await pressButton("Add hours");
+  await pickDateTime("Start date", LAST_MONDAY);
+  await pickDateTime("Start time", "08:00");
+  await pickDateTime("End time", "12:00");
+
+  await pressButton("Save hours");
+
+  expect(await screen.findByText("Last week")).toBeOnTheScreen();
+  expect(screen.getByText("4.0 hours")).toBeOnTheScreen();
+});
+
+test("offline, an admin without the list of sites can clock in at their last site", async () => {
+  await createTimesheetEntry(scenario.admin, scenario.site, { date: LAST_MONDAY });
+  const phone = await openTimesheets(scenario.admin);
+  await pressButton("Previous week");
+  await screen.findByText(/^Riverside Estate/);
+  phone.goOffline();
+
+  await pressButton("Clock in");
+  await pressText("Your last shift");
+
+  expect(await screen.findByText(/Clocked in at/)).toBeOnTheScreen();
+});
+
 test("an overlapping entry is refused with the entry that it overlaps", async () => {
   await addEntry();
   await openLastWeek();

@@ -4,7 +4,7 @@ import {
   isClockOutForgotten,
   truncateToMinute,
 } from "@threadmark/domain";
-import { sortBy } from "es-toolkit";
+import { unionBy } from "es-toolkit";
 import { useState } from "react";
 import FieldError from "../../components/inputs/FieldError.jsx";
 import ActionFooter from "../../components/ui/ActionFooter.jsx";
@@ -22,7 +22,7 @@ export default function ClockFooter({ clock, now, onAddEntry, onEditEntry }) {
   const { openEntry, latestEntry, isClockKnown } = clock;
   const getNow = useGetNow();
   const { haptics } = useServices();
-  const { site } = useSite(openEntry?.site_id ?? null);
+  const { site } = useSite((openEntry ?? latestEntry)?.site_id ?? null);
   const { createEntry, updateEntry } = useTimesheetActions();
   const [isChoosingSite, setIsChoosingSite] = useState(false);
   const [clockOutAt, setClockOutAt] = useState(null);
@@ -36,14 +36,15 @@ export default function ClockFooter({ clock, now, onAddEntry, onEditEntry }) {
     haptics.signalSuccess();
   });
 
-  const isLatestSite = (option) => option.value === latestEntry?.site_id;
-
-  const listLatestSiteFirst = (options) =>
-    sortBy(options, [(option) => Number(!isLatestSite(option))]).map((option) => ({
+  function listLatestSiteFirst(options) {
+    // Offline, the last shift's site can be on the phone when the list of sites is not.
+    const latestOptions = site && !site.archived ? [{ value: site.id, label: site.name }] : [];
+    return unionBy(latestOptions, options, ({ value }) => value).map((option) => ({
       ...option,
       icon: "office-building-outline",
-      description: isLatestSite(option) ? "Your last shift" : undefined,
+      description: option.value === site?.id ? "Your last shift" : undefined,
     }));
+  }
 
   const clockIn = (site_id, siteName) =>
     createEntry({ site_id, start_at: getClockTime(latestEntry?.end_at) }, { siteName });

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { CommonActions } from "@react-navigation/native";
 import {
   addCalendarDays,
   canReadSite,
@@ -25,6 +26,7 @@ import FormScreen from "../shared/FormScreen.jsx";
 import SiteField from "../shared/SiteField.jsx";
 import ExtendedHoursFields from "./ExtendedHoursFields.jsx";
 import MinutesField from "./MinutesField.jsx";
+import { getWeekOffset } from "./useWeek.js";
 
 /** The member's only site, or else `latestSiteId` while they can still work there. */
 function useSuggestedSiteId(latestSiteId = null) {
@@ -35,9 +37,12 @@ function useSuggestedSiteId(latestSiteId = null) {
   return canReadSite(membership, { site_id }) && !site?.archived ? site_id : null;
 }
 
-/** Edits `entry`, or adds one on `date` with `site_id` suggested. */
-export default function EntryFormScreen({ route }) {
-  const { entry, date, site_id } = route.params;
+/**
+ * Edits `entry`, or adds one on `date` with `site_id` suggested. A save turns the screen of
+ * `week_route_key` to the entry's week.
+ */
+export default function EntryFormScreen({ navigation, route }) {
+  const { entry, date, site_id, week_route_key } = route.params;
   const { company, timeZone } = useSession();
   const getNow = useGetNow();
   const today = useToday();
@@ -64,6 +69,13 @@ export default function EntryFormScreen({ route }) {
     await updateEntry(entry, { archived: true }, { title: "Hours removed", siteName });
     setIsRemoved(true);
   });
+
+  async function handleSave(fields) {
+    if (entry) await updateEntry(entry, fields, { title: "Hours changed", siteName });
+    else await createEntry(fields, { siteName });
+    const action = CommonActions.setParams({ week_offset: getWeekOffset(startDate, today) });
+    navigation.dispatch({ ...action, source: week_route_key });
+  }
 
   // The end keeps its distance from the start, so a shift moves to another day in one step.
   function handleStartDateChange(newDate) {
@@ -95,11 +107,7 @@ export default function EntryFormScreen({ route }) {
       savedMessage="Hours saved"
       form={form}
       isFinished={isRemoved}
-      onSave={(fields) =>
-        entry
-          ? updateEntry(entry, fields, { title: "Hours changed", siteName })
-          : createEntry(fields, { siteName })
-      }
+      onSave={handleSave}
     >
       <Card>
         <ControlledField as={SiteField} control={control} name="site_id" label="Site" />

@@ -30,7 +30,7 @@ const OFFLINE_STATE = {
   message: "You can still clock in or add hours. They sync when you have a signal.",
 };
 
-export default function TimesheetsScreen({ navigation }) {
+export default function TimesheetsScreen({ navigation, route }) {
   const { membership, company, timeZone, isReadOnly } = useSession();
   const now = useNow();
   const week = useWeek();
@@ -42,12 +42,14 @@ export default function TimesheetsScreen({ navigation }) {
     .reverse();
   const getSiteName = useSiteNames([openEntry, ...rows].map((entry) => entry?.site_id));
 
+  const openForm = (params) =>
+    navigation.navigate(TIMESHEET_ROUTES.TimesheetEntry, { ...params, week_route_key: route.key });
   const addEntry = () =>
-    navigation.navigate(TIMESHEET_ROUTES.TimesheetEntry, {
+    openForm({
       date: week.offset === 0 ? week.today : week.startDate,
       site_id: clock.latestEntry?.site_id,
     });
-  const editEntry = (entry) => navigation.navigate(TIMESHEET_ROUTES.TimesheetEntry, { entry });
+  const editEntry = (entry) => openForm({ entry });
   const getEditHandler = (entry) =>
     isReadOnly || entry.approved_at ? undefined : () => editEntry(entry);
 
