@@ -20,3 +20,11 @@ export const memberGrantsQuery = {
   collection: "drawingAccess",
   parameters: ["site_id", "user_id"],
 };
+
+/** Enough rows to tell whether the company has exactly one site. */
+export const invitationSitesQuery = {
+  name: "invitationSites",
+  collection: "sites",
+  getFilters: () => [["archived", "==", false]],
+  limit: 2,
+};

@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { listDocuments, TEST_PASSWORD } from "../../support/emulatorClient.js";
-import { createScenario } from "../../support/fixtures.js";
+import { createScenario, createSite } from "../../support/fixtures.js";
 import { renderApp, signIn } from "../../support/renderApp.jsx";
 import { scanQrCode } from "../../support/scanActions.js";
 import { pressButton, pressText, typeInto } from "../../support/screenActions.js";
@@ -33,6 +33,7 @@ async function enterCode(code) {
 
 describe("inviting", () => {
   test("stores the chosen access and shares the code that it shows", async () => {
+    await createSite(scenario.company, { name: "Depot" });
     const phone = await openScreen(scenario.admin, "People");
     await pressButton("Invite");
     await typeInto("E-mail", " Helen@Client.example ");
@@ -55,7 +56,16 @@ describe("inviting", () => {
     ]);
   });
 
+  test("starts with the company's only site chosen", async () => {
+    await openScreen(scenario.admin, "Invite");
+    await typeInto("E-mail", "helen@client.example");
+
+    expect(await screen.findByText("Riverside Estate")).toBeOnTheScreen();
+    expect(screen.getByLabelText("E-mail")).toHaveDisplayValue("helen@client.example");
+  });
+
   test("points out that no site is chosen", async () => {
+    await createSite(scenario.company, { name: "Depot" });
     await openScreen(scenario.admin, "Invite");
 
     await typeInto("E-mail", "helen@client.example");
