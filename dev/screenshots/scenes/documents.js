@@ -1,4 +1,14 @@
 import { captureListStates } from "../captureListStates.js";
+import { emptyReads, SERVER_ERROR_RESPONSE, stallReads } from "../interceptReads.js";
+import { replaceInResponses } from "../replaceInResponses.js";
+
+const COUNT_URL_PATTERN = /documents:runAggregationQuery/;
+
+/** A query's response with each site four times, under new ids. */
+function repeatSites(body) {
+  const copies = [1, 2, 3, 4].map((index) => body.replaceAll("/sites/", `/sites/${index}-`));
+  return JSON.stringify(copies.flatMap((copy) => JSON.parse(copy)));
+}
 
 async function openDocuments(phone, loginKey, companyName) {
   await phone.signIn(loginKey, companyName);
@@ -12,7 +22,11 @@ export default {
     await phone.capture("documents");
     await phone.type("Search documents", "asbestos register");
     await phone.capture("no matches");
+    await phone.type("Search documents", "door");
+    await phone.waitFor("Measuring door gaps");
+    await phone.capture("search");
     await phone.tapEach("Clear search", "Certificates");
+    await phone.waitFor("Damper drop test certificate");
     await phone.capture("folder");
     await phone.tapEach("Fire door installer certificate", "Keep offline");
     await phone.waitFor(/It opens with no signal/);
@@ -36,6 +50,11 @@ export default {
     });
     await phone.waitFor("Save document");
     await phone.capture("upload");
+    await phone.goOffline();
+    await phone.waitFor(/^Offline/);
+    await phone.tap("Save document");
+    await phone.waitFor(/connection/);
+    await phone.capture("upload offline");
   },
 
   async "a guest's documents"(phone) {
@@ -50,6 +69,17 @@ export default {
     await phone.capture("document offline");
   },
 
+  async "when access to documents ends"(phone) {
+    await openDocuments(phone, "guest");
+    await phone.waitFor("By type");
+    await phone.goOffline();
+    await phone.waitFor(/^Offline/);
+    await replaceInResponses(phone, /("can_view_docs":\s*{\s*"booleanValue":\s*)true/g, "$1false");
+    await phone.goOnline();
+    await phone.waitFor("No access to documents");
+    await phone.capture("no access");
+  },
+
   async "no documents"(phone) {
     await openDocuments(phone, "emptyAdmin", "Harbourside Surveys");
     await phone.waitFor("No documents yet");
@@ -58,7 +88,83 @@ export default {
 
   async "the library before it loads"(phone) {
     await phone.signIn("companyAdmin");
+    await phone.page.route(COUNT_URL_PATTERN, () => {});
     await captureListStates(phone, "Documents", "documents");
+  },
+
+  async "a folder before it loads"(phone) {
+    await openDocuments(phone, "companyAdmin");
+    await phone.waitFor("Guidance");
+    await captureListStates(phone, "Guidance", "folder");
+  },
+
+  async "a search before it loads"(phone) {
+    await openDocuments(phone, "operative");
+    await phone.waitFor("By type");
+    await stallReads(phone, "documents");
+    await phone.type("Search documents", "door");
+    await phone.capture("search loading");
+  },
+
+  async "a document before it loads"(phone) {
+    await openDocuments(phone, "operative");
+    await phone.tap("RAMS");
+    await phone.waitFor("Fire stopping in risers RAMS");
+    await stallReads(phone, "documents");
+    await phone.page.route(/documents:batchGet/, () => {});
+    await phone.tap("Fire stopping in risers RAMS");
+    await phone.capture("document loading");
+  },
+
+  async "the library offline"(phone) {
+    await openDocuments(phone, "operative");
+    await phone.tap("RAMS");
+    await phone.waitFor("Fire stopping in risers RAMS");
+    await phone.tap("Back");
+    await phone.goOffline();
+    await phone.waitFor(/^Only documents seen/);
+    await phone.capture("stored documents");
+    await phone.tap("Permits");
+    await phone.capture("stored part of a folder");
+  },
+
+  async "counts that fail to refresh"(phone) {
+    await openDocuments(phone, "siteAdmin");
+    await phone.tap("Riverside Estate");
+    await phone.waitFor("Damper drop test certificate");
+    await phone.capture("site folder");
+    await phone.page.route(COUNT_URL_PATTERN, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
+    await phone.tap("Back");
+    await phone.waitFor("Retry");
+    await phone.capture("stale counts");
+  },
+
+  async "a folder that has emptied"(phone) {
+    await openDocuments(phone, "companyAdmin");
+    await phone.waitFor("Guidance");
+    await emptyReads(phone, "documents");
+    await phone.tap("Guidance");
+    await phone.waitFor("Nothing in this folder");
+    await phone.capture("empty folder");
+  },
+
+  async "many sites and renewals"(phone) {
+    await phone.signIn("companyAdmin");
+    await replaceInResponses(phone, /^.*\/documents\/sites\/.*$/gs, repeatSites);
+    await phone.page.route(COUNT_URL_PATTERN, async (route) => {
+      const response = await route.fetch();
+      const body = (await response.text()).replace(/("integerValue":\s*"\d+)/, "$12");
+      await route.fulfill({ response, body });
+    });
+    await phone.tap("Documents");
+    await phone.waitFor("All expired or expiring");
+    await phone.waitFor("Permit to work");
+    await phone.capture("many renewals");
+    await phone.scrollTo("Choose a site");
+    await phone.capture("many sites");
+    await phone.tap("Choose a site");
+    await phone.waitFor("Riverside Estate");
+    await phone.capture("site picker");
   },
 
   async "archiving and replacing"(phone) {

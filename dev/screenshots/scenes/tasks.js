@@ -18,6 +18,9 @@ export default {
     await phone.tapEach("Mine", /^Mark done: Reseal/);
     await phone.tap("Done");
     await phone.capture("done offline");
+    await phone.tap("Replace the closer on the Stair 1 door");
+    await phone.waitFor("Reopen");
+    await phone.capture("done task");
   },
 
   async "an admin assigns a task"(phone) {
@@ -29,6 +32,9 @@ export default {
     await phone.tap("Assign to");
     await phone.waitFor("Company admin");
     await phone.capture("assignees");
+    await phone.tapEach("Close", "Site");
+    await phone.waitFor("Moorfield Primary School");
+    await phone.capture("task site");
   },
 
   async "no tasks"(phone) {
@@ -36,12 +42,30 @@ export default {
     await phone.tap("Tasks");
     await phone.waitFor("Nothing due");
     await phone.capture("no tasks");
+    await phone.tap("Done");
+    await phone.waitFor("Nothing done yet");
+    await phone.capture("nothing done");
   },
 
   async "notification settings"(phone) {
     await phone.signIn("operative");
     await phone.tapEach("Settings", "Notifications");
     await phone.capture("notifications");
+  },
+
+  async "notifications allowed, with no reminders"(phone) {
+    await phone.signIn("newOperative");
+    await phone.tapEach("Settings", "Notifications", "Allow notifications");
+    await phone.waitFor("No reminders yet");
+    await phone.capture("notifications allowed");
+  },
+
+  async "a task added offline"(phone) {
+    await phone.signIn("siteAdmin");
+    await phone.goOffline();
+    await phone.tapEach("Tasks", "Add task", "Assign to");
+    await phone.waitFor(/^Connect to choose/);
+    await phone.capture("assignees offline");
   },
 
   async "the team's list before it loads"(phone) {

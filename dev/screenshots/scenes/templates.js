@@ -1,5 +1,22 @@
+import { createPhoneDriver } from "../createPhoneDriver.js";
 import { emptyReads } from "../interceptReads.js";
 import { captureListStates } from "../captureListStates.js";
+
+async function editTemplate(phone, name) {
+  await phone.signIn("companyAdmin");
+  await phone.tapEach("Settings", "Templates", name, "Edit template");
+}
+
+/** Publishes the template's next version from a second install of the app. */
+async function publishOnAnotherPhone({ page }, name) {
+  const otherPage = await page.context().browser().newPage();
+  await otherPage.goto(page.url());
+  const otherPhone = createPhoneDriver(otherPage);
+  await editTemplate(otherPhone, name);
+  await otherPhone.tapEach("Publish", "Publish now");
+  await otherPhone.waitFor(/^Version \d+ published/);
+  await otherPage.close();
+}
 
 export default {
   async "editing a priced template"(phone) {
@@ -63,6 +80,33 @@ export default {
     await phone.tapEach("Back", "Back");
     await phone.waitFor("Unpublished");
     await phone.capture("unpublished template");
+  },
+
+  async "a publish conflict"(phone) {
+    await editTemplate(phone, "Fire damper drop test");
+    await phone.tap("Details");
+    await phone.type("Name", "Fire and smoke damper drop test");
+    await phone.tap("Publish");
+    await publishOnAnotherPhone(phone, "Fire damper drop test");
+    await phone.tap("Publish now");
+    await phone.waitFor(/Your changes are kept/);
+    await phone.capture("publish refused");
+    await phone.tap("Cancel");
+    await phone.waitFor(/since you began/);
+    await phone.capture("newer version");
+    await phone.tap("Publish");
+    await phone.capture("publish over a newer version");
+    await phone.tapEach("Cancel", "Discard");
+    await phone.capture("discard a draft");
+  },
+
+  async "a template before it loads"(phone) {
+    await phone.signIn("companyAdmin");
+    await phone.tapEach("Settings", "Templates");
+    await phone.type("Search templates", "lift");
+    await phone.capture("no matching templates");
+    await phone.tap("Clear search");
+    await captureListStates(phone, "Full door survey", "template");
   },
 
   async "archiving a template"(phone) {

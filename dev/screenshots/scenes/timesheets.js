@@ -30,12 +30,18 @@ export default {
   async "a forgotten clock-out"(phone) {
     await openTimesheets(phone, "secondOperative");
     await phone.capture("forgotten clock out");
+    await phone.tap("Enter finish time");
+    await phone.capture("edit hours");
+    await phone.tap("Remove");
+    await phone.capture("remove hours");
   },
 
   async "an admin on shift"(phone) {
     await openTimesheets(phone, "siteAdmin");
+    await phone.tap("Clock in");
+    await phone.waitFor("Riverside Estate");
     await phone.goOffline();
-    await phone.tapEach("Clock in", "Riverside Estate");
+    await phone.tap("Riverside Estate");
     await phone.waitFor("Start break");
     await phone.capture("clocked in");
   },
@@ -48,6 +54,11 @@ export default {
     await phone.capture("team hours");
     await phone.tap("Approve the week");
     await phone.capture("approve");
+  },
+
+  async "team hours before they load"(phone) {
+    await openTimesheets(phone, "companyAdmin");
+    await captureListStates(phone, "Team hours", "team hours");
   },
 
   async "the week before it loads"(phone) {
