@@ -61,3 +61,6 @@ export const firstExpiringDocumentsQuery = {
   order: ["expiry_date", "asc"],
   limit: 3,
 };
+
+/** With this many sites or more, the library offers a site picker in place of their folders. */
+export const folderSitesQuery = { name: "folderSites", collection: "sites", limit: 9 };

@@ -1,6 +1,7 @@
-import { createListMatcher, sitesQuery } from "@threadmark/api";
+import { createListMatcher } from "@threadmark/api";
 import { canManageSite, getDocumentExpiryState } from "@threadmark/domain";
-import { useEffect, useMemo, useState } from "react";
+import { memoize } from "es-toolkit";
+import { useEffect, useState } from "react";
 import { logBackgroundError } from "../context/store/logBackgroundError.js";
 import { getFolderQuery } from "../sync/documents/folderQueries.js";
 import { readStoredDocuments } from "../sync/documents/readStoredDocuments.js";
@@ -8,6 +9,7 @@ import { useToday } from "./useClock.js";
 import { useList } from "./useList.js";
 import { useNetworkStatus } from "./useNetworkStatus.js";
 import { useSession } from "./useSession.js";
+import { useSiteNames } from "./useSite.js";
 import { useWorkspace } from "./useWorkspace.js";
 
 export const WHOLE_COMPANY_LABEL = "Whole company";
@@ -37,25 +39,21 @@ function useStoredDocuments() {
 /** The `rows` that the member may see. Only its admins see an archived document. */
 function useVisibleDocuments(rows) {
   const { membership, isReadOnly } = useSession();
-  // The library's first screen lists the sites and stays mounted, so this adds no reads.
-  const { rows: sites } = useList(sitesQuery);
+  const getSiteName = memoize(useSiteNames(rows.map(({ site_id }) => site_id)));
   const today = useToday();
 
-  return useMemo(() => {
-    const siteNames = new Map(sites.map((site) => [site.id, site.name]));
-    return rows
-      .filter((document) => !document.archived || canManageSite(membership, document))
-      .map((document) => {
-        const expiry_state = getDocumentExpiryState(document, today);
-        return {
-          ...document,
-          site_name: document.site_id ? siteNames.get(document.site_id) : WHOLE_COMPANY_LABEL,
-          expiry_state,
-          needs_renewal: expiry_state === "expired" || expiry_state === "expiring",
-          can_manage: canManageSite(membership, document) && !isReadOnly,
-        };
-      });
-  }, [rows, sites, membership, isReadOnly, today]);
+  return rows
+    .filter((document) => !document.archived || canManageSite(membership, document))
+    .map((document) => {
+      const expiry_state = getDocumentExpiryState(document, today);
+      return {
+        ...document,
+        site_name: document.site_id ? getSiteName(document.site_id) : WHOLE_COMPANY_LABEL,
+        expiry_state,
+        needs_renewal: expiry_state === "expired" || expiry_state === "expiring",
+        can_manage: canManageSite(membership, document) && !isReadOnly,
+      };
+    });
 }
 
 /**

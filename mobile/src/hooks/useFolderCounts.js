@@ -4,71 +4,56 @@ import { useDispatch } from "react-redux";
 import { logBackgroundError } from "../context/store/logBackgroundError.js";
 import { runOnline } from "../context/store/sessionThunks.js";
 import { countFolderDocuments } from "../sync/documents/folderQueries.js";
-import { useAction } from "./useAction.js";
 import { useToday } from "./useClock.js";
 import { useNetworkStatus } from "./useNetworkStatus.js";
 import { useServices } from "./useServices.js";
 import { useSession } from "./useSession.js";
 import { useStoredValue } from "./useStoredValue.js";
 
-function useFolderCounter() {
-  const dispatch = useDispatch();
-  const { api } = useServices();
-  const { membership } = useSession();
-  const today = useToday();
-  return (filter) =>
-    dispatch(runOnline(() => countFolderDocuments(api, filter, { membership, today })));
+async function readCountsById(api, folders, context) {
+  const readEntry = async ({ id, filter }) => [
+    id,
+    await countFolderDocuments(api, filter, context),
+  ];
+  return Object.fromEntries(await Promise.all(folders.map(readEntry)));
 }
 
 /**
  * The server's `countsById` for `folders`, stored ones first, and their `list` state. A count has no
- * listener, so they are read again whenever the screen regains focus; `revision` rises each time.
+ * listener, so they are read again whenever the screen regains focus. `folders` must keep its
+ * identity between renders; null reads nothing.
  */
 export function useFolderCounts(folders) {
-  const countFolder = useFolderCounter();
+  const dispatch = useDispatch();
+  const { api } = useServices();
   const { membership } = useSession();
   const { isOnline } = useNetworkStatus();
   const isFocused = useIsFocused();
-  const [storedCounts, setStoredCounts] = useStoredValue("documentCounts");
-  const [latest, setLatest] = useState({ countsById: null, revision: 0 });
+  const today = useToday();
+  const [countsById, setCountsById] = useStoredValue("documentCounts");
+  const [attempt, setAttempt] = useState(0);
+  const [error, setError] = useState(null);
 
-  const { run, error } = useAction(async () => {
-    const entries = await Promise.all(
-      folders.map(async ({ id, filter }) => [id, await countFolder(filter)]),
+  useEffect(() => {
+    if (!folders || !isFocused || !isOnline) return undefined;
+    let isCurrent = true;
+    dispatch(runOnline(() => readCountsById(api, folders, { membership, today }))).then(
+      (counts) => isCurrent && setCountsById(counts).catch(logBackgroundError),
+      (readError) => isCurrent && setError(readError),
     );
-    setLatest(({ revision }) => ({
-      countsById: Object.fromEntries(entries),
-      revision: revision + 1,
-    }));
-  });
+    return () => {
+      isCurrent = false;
+      setError(null);
+    };
+  }, [api, attempt, dispatch, folders, isFocused, isOnline, membership, setCountsById, today]);
 
-  // In an effect, so that a response that arrives after Change company is not stored.
-  useEffect(() => {
-    if (latest.countsById) setStoredCounts(latest.countsById).catch(logBackgroundError);
-  }, [latest, setStoredCounts]);
-
-  useEffect(() => {
-    if (isFocused && isOnline) run();
-  }, [run, isFocused, isOnline, membership.updated_at]);
-
-  const countsById = latest.countsById ?? storedCounts;
   const pendingStatus = countsById ? "ready" : "loading";
   return {
     countsById,
-    revision: latest.revision,
-    list: { status: error ? "error" : pendingStatus, error, refresh: run },
+    list: {
+      status: error ? "error" : pendingStatus,
+      error,
+      refresh: () => setAttempt((current) => current + 1),
+    },
   };
-}
-
-/** One folder's count, read at each `revision` above 0. It is undefined until a read succeeds. */
-export function useFolderCount(filter, revision) {
-  const countFolder = useFolderCounter();
-  const [count, setCount] = useState();
-  const { run } = useAction(() => countFolder(filter).then(setCount, logBackgroundError));
-
-  useEffect(() => {
-    if (revision > 0) run();
-  }, [run, revision]);
-
-  return count;
 }

@@ -1,5 +1,6 @@
 import { screen, waitFor, within } from "@testing-library/react-native";
 import { addCalendarDays, buildFilePath, getCalendarDate } from "@threadmark/domain";
+import { range } from "es-toolkit";
 import { randomUUID } from "node:crypto";
 import { getInstantInDays } from "../../support/documentBuilders.js";
 import { listDocuments, writeDocument } from "../../support/emulatorClient.js";
@@ -181,6 +182,19 @@ describe("folders", () => {
     await openLibrary();
 
     expect(await findFolder("All expired or expiring", "4 documents")).toBeOnTheScreen();
+  });
+
+  test("with nine sites, a site's folder opens from a picker", async () => {
+    await Promise.all(
+      range(8).map((index) => createSite(scenario.company, { name: `Depot ${index}` })),
+    );
+    await addDocument();
+    await openLibrary();
+
+    await pressText("Choose a site");
+    await pressText("Riverside Estate");
+
+    expect(await screen.findByText(TITLE)).toBeOnTheScreen();
   });
 
   test("the counts follow a change on the way back", async () => {

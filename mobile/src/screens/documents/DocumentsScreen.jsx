@@ -6,16 +6,14 @@ import SearchField from "../../components/ui/SearchField.jsx";
 import { useKeptDocuments } from "../../hooks/useKeptDocuments.js";
 import { useSession } from "../../hooks/useSession.js";
 import AppScreen from "../shared/AppScreen.jsx";
-import { searchDocuments } from "./documentFolders.js";
+import { searchDocuments, SITE_PICKER_ROW } from "./documentFolders.js";
 import DocumentRow from "./DocumentRow.jsx";
 import FolderRow from "./FolderRow.jsx";
 import KeptDocumentUpdater from "./KeptDocumentUpdater.jsx";
+import SitePickerRow from "./SitePickerRow.jsx";
 import StoredDocumentsBanner from "./StoredDocumentsBanner.jsx";
 import { useLibrary } from "./useLibrary.js";
 import { useUploadAction } from "./useUploadAction.js";
-
-// In screen heights. Each site's row that is mounted costs a read.
-const LIST_WINDOW_SIZE = 3;
 
 function getEmptyState({ isSearching, canView, uploadAction }) {
   if (isSearching) {
@@ -58,16 +56,11 @@ export default function DocumentsScreen() {
     setHasSearched(true);
   }
 
-  const renderRow = (row) =>
-    row.filter ? (
-      <FolderRow
-        folder={row}
-        knownCount={library.countsById[row.id]}
-        countRevision={library.countRevision}
-      />
-    ) : (
-      <DocumentRow document={row} isOnPhone={isOnPhone(row)} />
-    );
+  function renderRow(row) {
+    if (row === SITE_PICKER_ROW) return <SitePickerRow />;
+    if (row.filter) return <FolderRow folder={row} />;
+    return <DocumentRow document={row} isOnPhone={isOnPhone(row)} />;
+  }
 
   return (
     <AppScreen
@@ -93,7 +86,6 @@ export default function DocumentsScreen() {
           )
         }
         renderRow={renderRow}
-        windowSize={LIST_WINDOW_SIZE}
         empty={getEmptyState({ isSearching, canView: canViewDocuments(membership), uploadAction })}
       />
       {keptIds.map((id) => (

@@ -30,8 +30,23 @@ const RENEWAL_FOLDER = {
   filter: { needs_renewal: true },
 };
 
-/** Every folder but the sites', whose number has no bound. */
-export const FIXED_FOLDERS = [...CATEGORY_FOLDERS, COMPANY_FOLDER, ARCHIVE_FOLDER, RENEWAL_FOLDER];
+export const SITE_PICKER_ROW = { id: "sitePicker" };
+
+function buildSiteFolders(sites) {
+  return sites
+    .map(({ id, name }) => ({
+      id,
+      title: name,
+      icon: "office-building-outline",
+      filter: { site_id: id },
+    }))
+    .sort((left, right) => compareText(left.title, right.title));
+}
+
+export function listFolders(sites) {
+  const siteFolders = buildSiteFolders(sites);
+  return [...CATEGORY_FOLDERS, COMPANY_FOLDER, ...siteFolders, ARCHIVE_FOLDER, RENEWAL_FOLDER];
+}
 
 export function searchDocuments(documents, searchText) {
   return documents
@@ -55,31 +70,25 @@ export function countCurrentDocuments(countsById) {
   return sumBy(CATEGORY_FOLDERS, ({ id }) => countsById[id] ?? 0);
 }
 
-export function buildSiteFolders(sites) {
-  return sites
-    .map(({ id, name }) => ({
-      id,
-      title: name,
-      icon: "office-building-outline",
-      filter: { site_id: id },
-    }))
-    .sort((left, right) => compareText(left.title, right.title));
-}
-
 /**
- * The library's sections, without the fixed folders that are empty. `renewalDocuments` are the few
- * that expire first; when there are more, the last gives way to a folder of them all.
+ * The library's sections. Each folder has its `documentCount`, and empty ones are left out.
+ * `renewalDocuments` are the few that expire first; when there are more, the last gives way to a
+ * folder of them all.
  */
-export function buildLibrarySections({ countsById, renewalDocuments, siteFolders }) {
-  const hasDocuments = ({ id }) => countsById[id] > 0;
+export function buildLibrarySections({ sites, countsById, hasSitePicker }, renewalDocuments) {
+  const buildRows = (folders) =>
+    folders
+      .map((folder) => ({ ...folder, documentCount: countsById[folder.id] }))
+      .filter(({ documentCount }) => documentCount > 0);
   const renewalRows =
     countsById[RENEWAL_FOLDER.id] > renewalDocuments.length
-      ? [...renewalDocuments.slice(0, -1), RENEWAL_FOLDER]
+      ? [...renewalDocuments.slice(0, -1), ...buildRows([RENEWAL_FOLDER])]
       : renewalDocuments;
+  const siteRows = hasSitePicker ? [SITE_PICKER_ROW] : buildRows(buildSiteFolders(sites));
   return [
     { title: "Expired or expiring", rows: renewalRows },
-    { title: "By type", rows: CATEGORY_FOLDERS.filter(hasDocuments) },
-    { title: "By site", rows: [...[COMPANY_FOLDER].filter(hasDocuments), ...siteFolders] },
-    { title: "No longer in use", rows: [ARCHIVE_FOLDER].filter(hasDocuments) },
+    { title: "By type", rows: buildRows(CATEGORY_FOLDERS) },
+    { title: "By site", rows: [...buildRows([COMPANY_FOLDER]), ...siteRows] },
+    { title: "No longer in use", rows: buildRows([ARCHIVE_FOLDER]) },
   ];
 }
