@@ -1,1 +1,2 @@
+export * from "./parseFloorLevel.js";
 export * from "./siteSchemas.js";

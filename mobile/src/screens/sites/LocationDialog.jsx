@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { SITE_LEVELS } from "@threadmark/domain";
+import { parseFloorLevel, SITE_LEVELS } from "@threadmark/domain";
 import { mapValues } from "es-toolkit";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import FormDialog from "../../components/dialogs/FormDialog.jsx";
 import ControlledTextField from "../../components/inputs/ControlledTextField.jsx";
@@ -36,12 +37,23 @@ export default function LocationDialog({
   onDismiss,
 }) {
   const { detailsSchema } = SITE_LEVELS[collection];
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, setValue } = useForm({
     defaultValues: mapValues(detailsSchema.shape, (_schema, field) =>
       String(initialValues[field] ?? ""),
     ),
     resolver: createResolver(detailsSchema),
   });
+
+  // A new floor's level follows its name until the user edits the level.
+  const [isLevelSuggested, setIsLevelSuggested] = useState(
+    collection === "floors" && !initialValues.id,
+  );
+
+  function suggestLevel({ target }) {
+    const level = parseFloorLevel(target.value) ?? initialValues.level;
+    if (isLevelSuggested) setValue("level", String(level));
+  }
+  const changeHandlers = { name: suggestLevel, level: () => setIsLevelSuggested(false) };
 
   const handleSave = handleSubmit(async (details) => {
     const { error } = await onSubmit(details);
@@ -64,7 +76,13 @@ export default function LocationDialog({
       onDismiss={handleDismiss}
     >
       {Object.keys(detailsSchema.shape).map((field) => (
-        <ControlledTextField key={field} control={control} name={field} {...FIELD_PROPS[field]} />
+        <ControlledTextField
+          key={field}
+          control={control}
+          name={field}
+          rules={{ onChange: changeHandlers[field] }}
+          {...FIELD_PROPS[field]}
+        />
       ))}
     </FormDialog>
   );
