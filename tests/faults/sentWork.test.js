@@ -1,6 +1,7 @@
-import { drawingPinsQuery, drawingTagsQuery, siteSummariesQuery } from "@threadmark/api";
+import { drawingPinsQuery, drawingTagsQuery, pinQuery, siteSummariesQuery } from "@threadmark/api";
 import { DAY_MS, getScope } from "@threadmark/domain";
 import { createQueueItem } from "@threadmark/mobile/src/sync/queue/createQueueItem.js";
+import { createTestStorage } from "../support/device/createTestStorage.js";
 import * as builders from "../support/documentBuilders.js";
 import { openTestWorkspace } from "../support/openTestWorkspace.js";
 
@@ -25,7 +26,8 @@ async function sendPinChange() {
         ? { rows: [query.collection === "pins" ? server.pin : server.summary], cursor: null }
         : Promise.reject({ code: "timeout" }),
   };
-  const workspace = await openTestWorkspace({ member, api, onError: () => {} });
+  const { storage } = createTestStorage();
+  const workspace = await openTestWorkspace({ member, api, storage, onError: () => {} });
   await workspace.lists.refresh(drawingPinsQuery, drawing);
   await workspace.lists.refresh(siteSummariesQuery, drawing);
   const preview = {
@@ -36,7 +38,7 @@ async function sendPinChange() {
   };
   await workspace.submitItem(createQueueItem({ id: "edit", command: {}, previews: [preview] }));
   await jest.advanceTimersByTimeAsync(45_000);
-  return { server, workspace };
+  return { server, storage, workspace };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -60,6 +62,28 @@ test("the stored pin counts are refreshed before a sent pin change is forgotten"
   await workspace.resumeSync();
 
   expect(await workspace.lists.read(siteSummariesQuery, drawing)).toEqual([server.summary]);
+});
+
+test("a pin that is stored by itself is refreshed before its sent change is forgotten", async () => {
+  const { server, workspace } = await sendPinChange();
+  const changedPin = server.pin;
+  server.pin = pin;
+  await workspace.lists.refresh(pinQuery, pin);
+  server.pin = changedPin;
+
+  await workspace.resumeSync();
+
+  expect(await workspace.lists.read(pinQuery, pin)).toEqual([changedPin]);
+});
+
+test("forgetting a sent item reads nothing of another drawing's stored lists", async () => {
+  const { storage, workspace } = await sendPinChange();
+  await workspace.lists.refresh(drawingPinsQuery, { ...drawing, drawing_id: "other-drawing" });
+  const getItem = jest.spyOn(storage, "getItem");
+
+  await workspace.resumeSync();
+
+  expect(getItem).not.toHaveBeenCalledWith(expect.stringContaining("other-drawing"));
 });
 
 test("a drawing's stored tags are refreshed after a tag change that names no drawing", async () => {

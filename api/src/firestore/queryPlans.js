@@ -53,17 +53,9 @@ export function planQueries(request, { isDelta = false } = {}) {
   }));
 }
 
-function createMatcher(conditions) {
-  return (document) =>
-    conditions.every(([field, operator, value]) => COMPARATORS[operator](document[field], value));
-}
-
-/** A predicate for documents inside the request's parameters, whatever its filters say. */
-export function createScopeMatcher(request) {
-  return createMatcher(getParameterConditions(request));
-}
-
 /** A predicate for documents that belong in the request's list. */
 export function createListMatcher(request) {
-  return createMatcher([...getParameterConditions(request), ...getFilterConditions(request)]);
+  const conditions = [...getParameterConditions(request), ...getFilterConditions(request)];
+  return (document) =>
+    conditions.every(([field, operator, value]) => COMPARATORS[operator](document[field], value));
 }

@@ -80,9 +80,10 @@ export function createListRepository({ storageClient, owner }) {
     await storageClient.removeKeys(getChunkKeys(header));
   }
 
-  async function listHeaders(keyPrefix = "") {
-    const keys = await storageClient.listKeys(headerPrefix + keyPrefix);
-    return (await Promise.all(keys.map(storageClient.readJson))).filter(Boolean);
+  async function listHeaders(isKeyIncluded = () => true) {
+    const storageKeys = await storageClient.listKeys(headerPrefix);
+    const keys = storageKeys.map((key) => key.slice(headerPrefix.length)).filter(isKeyIncluded);
+    return (await Promise.all(keys.map(readHeader))).filter(Boolean);
   }
 
   const remove = (key) => runInOrder(key, () => deleteList(key));

@@ -87,13 +87,6 @@ export function createListCache({ api, repository, getMembership, onListChange, 
       };
     },
 
-    /** Loads the stored list and keeps it in memory until the returned function is called. */
-    retain(query, params) {
-      const entry = acquireEntry(query, params);
-      entry.list.load();
-      return () => releaseEntry(entry);
-    },
-
     /** The rows on this phone, or null. Makes no request. */
     read: (query, params = {}) =>
       runWithList(query, params, async ({ list }) => {
@@ -130,7 +123,9 @@ export function createListCache({ api, repository, getMembership, onListChange, 
 
     /** The params of the stored lists of `query`, most recently refreshed first. */
     async listStoredParams(query) {
-      const headers = await repository.listHeaders(getListKeyPrefix(query));
+      const headers = await repository.listHeaders((key) =>
+        key.startsWith(getListKeyPrefix(query)),
+      );
       return orderBy(headers, ["refreshed_at"], ["desc"]).map((header) => header.params);
     },
 

@@ -1,5 +1,6 @@
-import { createScopeMatcher } from "@threadmark/api";
+import * as queries from "@threadmark/api/queries/index.js";
 import pLimit from "p-limit";
+import { getListKeyPrefix, getParameterKeyPrefix, listKeyPrefixes } from "../lists/listKeys.js";
 import { listStoredRequests } from "../lists/listStoredRequests.js";
 import { listPendingChanges } from "../lists/overlayPendingRows.js";
 
@@ -9,18 +10,25 @@ const MAX_CONCURRENT_REFRESHES = 8;
 // The collections that the server changes after a write to another.
 const DERIVED_COLLECTIONS = { histories: ["pins", "pinSummaries"], pins: ["pinSummaries"] };
 
-function isListAffected(request, changes) {
-  const { collection } = request.query;
-  const isInScope = createScopeMatcher(request);
+/** The key prefixes of the lists of `query` that may hold `change`, or its effects. */
+function listAffectedKeyPrefixes(query, { collection, id, scope }) {
+  const isDerived = DERIVED_COLLECTIONS[collection]?.includes(query.collection);
+  if (query.collection !== collection && !isDerived) return [];
+  if ("company_id" in scope) {
+    return [getParameterKeyPrefix(query, { ...scope, id: isDerived ? scope.pin_id : id })];
+  }
   // An update with no scope may be in any list that is read whole, and a tag's removal in any drawing's.
-  const holdsUnscopedChanges = !request.query.isIncremental || collection === "tags";
-  return changes.some((change) => {
-    const isRelated =
-      change.collection === collection ||
-      DERIVED_COLLECTIONS[change.collection]?.includes(collection);
-    const hasScope = "company_id" in change.scope;
-    return isRelated && (hasScope ? isInScope(change.scope) : holdsUnscopedChanges);
-  });
+  return !query.isIncremental || collection === "tags" ? [getListKeyPrefix(query)] : [];
+}
+
+/** A predicate for the keys of the lists that `changes` affect, so that no other header is read. */
+function createAffectedKeyMatcher(changes) {
+  const prefixes = new Set(
+    Object.values(queries).flatMap((query) =>
+      changes.flatMap((change) => listAffectedKeyPrefixes(query, change)),
+    ),
+  );
+  return (key) => listKeyPrefixes(key).some((prefix) => prefixes.has(prefix));
 }
 
 /**
@@ -41,14 +49,11 @@ export async function settleSentItems({
   const sentItems = queue.getItems().filter(isSettled);
   if (sentItems.length === 0) return;
 
-  const changes = sentItems.flatMap(listPendingChanges);
-  const storedRequests = await listStoredRequests(listRepository, membership);
-  const requests = storedRequests
-    .map(({ request }) => request)
-    .filter((request) => isListAffected(request, changes));
+  const isAffected = createAffectedKeyMatcher(sentItems.flatMap(listPendingChanges));
+  const requests = await listStoredRequests(listRepository, membership, isAffected);
   const limitRefreshes = pLimit(MAX_CONCURRENT_REFRESHES);
   await Promise.all(
-    requests.map(({ query, params }) => limitRefreshes(lists.refresh, query, params)),
+    requests.map(({ request }) => limitRefreshes(lists.refresh, request.query, request.params)),
   );
 
   for (const { id } of sentItems) {
