@@ -1,6 +1,6 @@
-import { getDocumentsQuery } from "@threadmark/api";
 import { serializeError } from "@threadmark/domain";
 import { isEqual, omit, omitBy } from "es-toolkit";
+import { readStoredDocuments } from "../../sync/documents/readStoredDocuments.js";
 import { getDownloadId } from "../../sync/downloads/downloadContents.js";
 import { downloadScope } from "../../sync/downloads/downloadScope.js";
 import {
@@ -135,8 +135,7 @@ export const listClearableFiles =
     const state = getState();
     const keptIds = state.workspace.values[KEPT_DOCUMENTS_KEY] ?? [];
     const storedFiles = await listStoredFiles(services.files, owner);
-    const documents =
-      (await lists.read(getDocumentsQuery(selectActiveCompany(state).membership))) ?? [];
+    const documents = await readStoredDocuments(lists, selectActiveCompany(state).membership);
     return selectClearableFiles(lists, storedFiles, {
       downloads: Object.values(selectDownloads(state)),
       keptPaths: documents

@@ -1,4 +1,4 @@
-import { drawingLatestMediaQuery, siteDrawingsQuery } from "@threadmark/api";
+import { drawingLatestMediaQuery, membersQuery, siteDrawingsQuery } from "@threadmark/api";
 import { AppError, getThumbnailPath, MAX_SIGNED_PATHS } from "@threadmark/domain";
 import { chunk, sum } from "es-toolkit";
 import pLimit from "p-limit";
@@ -72,7 +72,8 @@ async function downloadDrawing({ lists, fileCache }, drawing, { signal, onProgre
  * What is already on this phone is not fetched again, so running it again resumes or refreshes.
  */
 export async function downloadScope(workspace, scope, { signal, onProgress }) {
-  const rowsByQuery = await refreshLists(workspace.lists, SHARED_QUERIES, {
+  // The members let an admin assign a task offline; a download is ready without them.
+  const rowsByQuery = await refreshLists(workspace.lists, [...SHARED_QUERIES, membersQuery], {
     site_id: scope.site_id,
   });
   const drawings = listScopeDrawings(scope, rowsByQuery.get(siteDrawingsQuery));
