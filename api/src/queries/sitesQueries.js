@@ -1,13 +1,22 @@
-export const sitesQuery = { name: "sites", collection: "sites", isIncremental: true };
+export const sitesQuery = {
+  name: "sites",
+  collection: "sites",
+  isIncremental: true,
+  indexedFields: ["id"],
+};
 
-/** One row or none. */
+// Each of these four has one row or none.
 export const siteQuery = { name: "site", collection: "sites", parameters: ["id"] };
+export const buildingQuery = { name: "building", collection: "buildings", parameters: ["id"] };
+export const floorQuery = { name: "floor", collection: "floors", parameters: ["id"] };
+export const drawingQuery = { name: "drawing", collection: "drawings", parameters: ["id"] };
 
 export const siteBuildingsQuery = {
   name: "siteBuildings",
   collection: "buildings",
   isIncremental: true,
   parameters: ["site_id"],
+  indexedFields: ["id"],
 };
 
 export const siteFloorsQuery = {
@@ -15,6 +24,7 @@ export const siteFloorsQuery = {
   collection: "floors",
   isIncremental: true,
   parameters: ["site_id"],
+  indexedFields: ["id"],
 };
 
 export const siteDrawingsQuery = {
@@ -22,6 +32,25 @@ export const siteDrawingsQuery = {
   collection: "drawings",
   isIncremental: true,
   parameters: ["site_id"],
+  indexedFields: ["id", "floor_id", "building_id"],
+};
+
+export const floorDrawingsQuery = {
+  name: "floorDrawings",
+  collection: "drawings",
+  parameters: ["site_id", "floor_id"],
+};
+
+/** Enough of a building's drawings in use to tell whether it has more than one. */
+export const buildingFirstDrawingsQuery = {
+  name: "buildingFirstDrawings",
+  collection: "drawings",
+  parameters: ["site_id", "building_id"],
+  getFilters: () => [
+    ["archived", "==", false],
+    ["has_archived_parent", "==", false],
+  ],
+  limit: 2,
 };
 
 /** One row a site, or for an operative one row a granted drawing. */

@@ -9,6 +9,5 @@ export function useSiteOptions(selectedSiteId) {
     .filter((site) => !site.archived || site.id === selectedSiteId)
     .map((site) => ({ value: site.id, label: site.name }))
     .sort((left, right) => compareText(left.label, right.label));
-  const getSiteName = (siteId) => list.rows.find((site) => site.id === siteId)?.name;
-  return { list, options, getSiteName };
+  return { list, options };
 }

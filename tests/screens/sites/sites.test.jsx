@@ -1,7 +1,9 @@
 import { screen, waitFor, within } from "@testing-library/react-native";
 import { ROUTES } from "@threadmark/mobile/src/navigation/routeNames.js";
+import { buildFloor } from "../../support/documentBuilders.js";
 import { listDocuments, readDocument, writeDocument } from "../../support/emulatorClient.js";
-import { createScenario, createSite } from "../../support/fixtures.js";
+import { createDrawing, createScenario, createSite } from "../../support/fixtures.js";
+import { getPinParams } from "../../support/historyFormActions.js";
 import { startPassingHistory, submitHistory } from "../../support/inspectionActions.js";
 import { openCompany, renderAppAs } from "../../support/renderApp.jsx";
 import { pressButton, typeInto } from "../../support/screenActions.js";
@@ -42,13 +44,35 @@ describe("an admin", () => {
     expect(await screen.findByText("No pins yet")).toBeOnTheScreen();
   });
 
-  test("is offered the next floor up", async () => {
+  async function startAddingFloor() {
     const { admin, site, building } = await createScenario();
-    const phone = await openSites(admin);
+    const phone = await renderAppAs(admin);
     phone.navigate(ROUTES.Building, { site_id: site.id, building_id: building.id });
     await screen.findByText("Floor 4");
-
     await pressButton("Add floor");
+    return building;
+  }
+
+  test("is offered the level that a new floor's name states", async () => {
+    await startAddingFloor();
+
+    await typeInto("Name", "Floor 12");
+
+    expect(screen.getByLabelText("Level")).toHaveDisplayValue("12");
+  });
+
+  test("keeps a typed level when the new floor's name changes", async () => {
+    await startAddingFloor();
+    await typeInto("Level", "13");
+
+    await typeInto("Name", "Floor 14");
+
+    expect(screen.getByLabelText("Level")).toHaveDisplayValue("13");
+  });
+
+  test("is offered the next floor up", async () => {
+    const building = await startAddingFloor();
+
     await pressButton("Save");
 
     const floor = await waitUntil(
@@ -122,6 +146,19 @@ test("opening one site reads no other", async () => {
   await screen.findByText("Riverside Estate");
   await screen.findByText("Alder House");
   expect([...phone.controls.storedValues.values()].join()).not.toContain("Private Depot");
+});
+
+test("opening one pin reads no other floor or drawing", async () => {
+  const { admin, building, addPin } = await createScenario();
+  const pin = await addPin();
+  const otherFloor = await writeDocument("floors", buildFloor(building, { name: "Floor 9" }));
+  await createDrawing(otherFloor);
+  const phone = await renderAppAs(admin);
+
+  phone.navigate(ROUTES.PinDetail, getPinParams(pin));
+
+  await screen.findByText(/Alder House.*Floor 4/);
+  expect([...phone.controls.storedValues.values()].join()).not.toContain(otherFloor.id);
 });
 
 describe("the list of sites", () => {

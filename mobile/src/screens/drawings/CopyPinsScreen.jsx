@@ -44,8 +44,9 @@ function describeTarget({ name, is_expired, has_other_shape }, copiedCount) {
 
 export default function CopyPinsScreen({ route }) {
   const { site_id, drawing_id } = route.params;
-  const hierarchy = useSiteHierarchy({ site_id, drawing_id });
-  const { floor, drawing } = hierarchy;
+  const hierarchy = useSiteHierarchy({ site_id });
+  const drawing = hierarchy.drawings.find(({ id }) => id === drawing_id);
+  const floor = hierarchy.floors.find(({ id }) => id === drawing?.floor_id);
   const pinList = useList(drawingPinsQuery, { site_id, drawing_id });
   const now = useNow();
   const showToast = useToast();
@@ -56,7 +57,8 @@ export default function CopyPinsScreen({ route }) {
 
   const pins = listCopyablePins(pinList.rows, DISCIPLINES);
   const pinCount = listCopyablePins(pins, options.disciplines).length;
-  const sections = floor && drawing && pins.length > 0 ? listCopyTargets(hierarchy, now) : [];
+  const sections =
+    floor && drawing && pins.length > 0 ? listCopyTargets({ ...hierarchy, drawing }, now) : [];
   const hasTargets = sections.some((section) => section.rows.length > 0);
   const summary = `${formatCount(pinCount, "pin")} to ${formatCount(targetIds.length, "drawing")}`;
 

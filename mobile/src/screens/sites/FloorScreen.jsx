@@ -12,7 +12,10 @@ import { useLocationMenuItems } from "./useLocationMenuItems.js";
 
 export default function FloorScreen({ navigation, route }) {
   const { site_id, floor_id } = route.params;
-  const { building, floor, drawings, list } = useSiteHierarchy(route.params);
+  // The building's screen, beneath this one, already has the site's lists live.
+  const { buildings, floors, drawings, list } = useSiteHierarchy({ site_id });
+  const floor = floors.find(({ id }) => id === floor_id);
+  const building = buildings.find(({ id }) => id === floor?.building_id);
   const { list: summaryList, getSummary } = usePinSummaries(site_id);
   const menuItems = useLocationMenuItems(route.params);
   const now = useNow();

@@ -14,12 +14,13 @@ import ExtendDrawingDialog from "../credits/ExtendDrawingDialog.jsx";
 import StartRoundDialog from "../rounds/StartRoundDialog.jsx";
 import AppScreen from "../shared/AppScreen.jsx";
 import FilterSheet from "./FilterSheet.jsx";
-import FloorSheet, { listBuildingDrawings } from "./FloorSheet.jsx";
+import FloorSheet from "./FloorSheet.jsx";
 import { listDrawingMenuItems } from "./listDrawingMenuItems.js";
 import PinList from "./PinList.jsx";
 import PlanView from "./PlanView.jsx";
 import { useFocusedValue } from "./useFocusedValue.js";
 import { usePlanSelection } from "./usePlanSelection.js";
+import { useSiblingDrawings } from "./useSiblingDrawings.js";
 import { useViewerRound } from "./useViewerRound.js";
 
 export default function DrawingViewer({ hierarchy, params }) {
@@ -30,6 +31,7 @@ export default function DrawingViewer({ hierarchy, params }) {
   const today = useToday();
   const permissions = usePinPermissions(drawing);
   const viewerRound = useViewerRound(drawing);
+  const { hasFloorSibling, hasBuildingSibling } = useSiblingDrawings(drawing);
   const pinList = useDrawingPins(scope);
   const pins = useFocusedValue(pinList.rows);
   const selection = usePlanSelection({ pins, params, permissions, viewerRound });
@@ -38,10 +40,6 @@ export default function DrawingViewer({ hierarchy, params }) {
 
   const filteredPins = useMemo(() => filterPins(pins, filter, today), [pins, filter, today]);
   const isFiltered = !isEqual(filter, EMPTY_PIN_FILTER);
-  const buildingDrawings = listBuildingDrawings(hierarchy);
-  const isOnlyDrawing = !buildingDrawings.some(
-    (row) => row.floor.id === floor.id && row.drawing.id !== drawing.id,
-  );
   const isListShown = Boolean(params.view);
   const closeDialog = () => setOpenDialog(null);
   const showView = (view) => navigation.setParams({ view });
@@ -78,10 +76,10 @@ export default function DrawingViewer({ hierarchy, params }) {
 
   return (
     <AppScreen
-      title={isOnlyDrawing ? floor.name : drawing.name}
+      title={hasFloorSibling ? drawing.name : floor.name}
       subtitle={[
         building?.name,
-        viewerRound.progressText ?? (isOnlyDrawing ? drawing.name : floor.name),
+        viewerRound.progressText ?? (hasFloorSibling ? floor.name : drawing.name),
       ]
         .filter(Boolean)
         .join(" · ")}
@@ -107,7 +105,7 @@ export default function DrawingViewer({ hierarchy, params }) {
           permissions={permissions}
           viewerRound={viewerRound}
           onSearch={() => showView("search")}
-          onSwitchFloor={buildingDrawings.length > 1 ? () => setOpenDialog("floors") : null}
+          onSwitchFloor={hasBuildingSibling ? () => setOpenDialog("floors") : null}
         />
       </View>
       {isListShown && (
@@ -130,7 +128,6 @@ export default function DrawingViewer({ hierarchy, params }) {
       {openDialog === "floors" && (
         <FloorSheet
           building={building}
-          rows={buildingDrawings}
           drawing={drawing}
           onSelect={(drawing_id) => navigation.replaceParams({ ...scope, drawing_id })}
           onDismiss={closeDialog}

@@ -5,9 +5,10 @@ import OptionSheet from "../../components/dialogs/OptionSheet.jsx";
 import AttentionBadges from "../../components/ui/AttentionBadges.jsx";
 import IconTile from "../../components/ui/IconTile.jsx";
 import { usePinSummaries } from "../../hooks/usePinSummaries.js";
+import { useSiteHierarchy } from "../../hooks/useSiteHierarchy.js";
 
 /** `{ floor, drawing }` for each drawing in use in the open drawing's building, top floor first. */
-export function listBuildingDrawings({ drawing: openDrawing, drawings, floors }) {
+function listBuildingDrawings({ drawings, floors }, openDrawing) {
   const floorsById = new Map(floors.map((floor) => [floor.id, floor]));
   return drawings
     .filter((drawing) => drawing.building_id === openDrawing.building_id && isDrawingInUse(drawing))
@@ -19,7 +20,9 @@ export function listBuildingDrawings({ drawing: openDrawing, drawings, floors })
     );
 }
 
-export default function FloorSheet({ building, rows, drawing, onSelect, onDismiss }) {
+export default function FloorSheet({ building, drawing, onSelect, onDismiss }) {
+  const hierarchy = useSiteHierarchy({ site_id: drawing.site_id });
+  const rows = listBuildingDrawings(hierarchy, drawing);
   const { getSummary } = usePinSummaries(drawing.site_id);
   const drawingCounts = countBy(rows, (row) => row.floor.id);
 
@@ -51,6 +54,7 @@ export default function FloorSheet({ building, rows, drawing, onSelect, onDismis
       visible
       title="Switch floor"
       subtitle={building?.name}
+      list={hierarchy.list}
       options={rows.map(buildOption)}
       value={drawing.id}
       onSelect={onSelect}

@@ -27,3 +27,14 @@ export function mergeChangedRows(currentRows, changedRows, belongsInList) {
   const rows = [...rowsById.values()];
   return isSameList(rows, currentRows) ? currentRows : rows;
 }
+
+/** The rows of both lists. Of two copies, that of `otherRows` wins only when it is later. */
+export function selectLatestRows(rows, otherRows) {
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  for (const row of otherRows) {
+    if (!rowsById.has(row.id) || row.updated_at > rowsById.get(row.id).updated_at) {
+      rowsById.set(row.id, row);
+    }
+  }
+  return [...rowsById.values()];
+}
