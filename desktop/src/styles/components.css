@@ -21,6 +21,9 @@
   padding: 56px 24px;
   text-align: center;
 }
+.p-dialog .empty-state {
+  border: 0;
+}
 .empty-state p {
   max-width: 32em;
   margin-bottom: 8px;
@@ -102,6 +105,14 @@ a.metric-card:hover {
 }
 .filter-bar .p-button {
   min-height: 40px;
+}
+@media (width < 900px) {
+  .metric-cards {
+    grid-template-columns: repeat(auto-fit, minmax(170px, 1fr));
+  }
+  .filter-bar {
+    grid-template-columns: repeat(auto-fit, minmax(150px, 1fr));
+  }
 }
 @media (900px <= width < 1160px) {
   .filter-bar-with-action {

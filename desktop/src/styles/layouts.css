@@ -137,7 +137,7 @@
 .page-header .caption {
   min-height: 1.45em;
 }
-@media (900px <= width < 1340px) {
+@media (600px <= width < 1340px) {
   .reports-layout {
     grid-template-columns: 68px minmax(0, 1fr);
   }
@@ -155,7 +155,12 @@
   }
 }
 @media (width < 900px) {
-  .entry-layout,
+  .entry-layout {
+    display: block;
+    height: auto;
+  }
+}
+@media (width < 600px) {
   .reports-layout {
     display: block;
     height: auto;

@@ -1,5 +1,7 @@
 .link-button.record-button {
+  max-width: 100%;
   margin-left: 0;
+  overflow-wrap: anywhere;
   text-align: left;
 }
 .pin-panel .record-button {
@@ -42,11 +44,10 @@
   margin-top: 12px;
   white-space: pre-line;
 }
-.pin-messages img {
-  max-width: 100%;
-  max-height: 200px;
+.pin-messages .image-button {
+  max-width: 220px;
   margin-top: 6px;
-  border-radius: 10px;
+  aspect-ratio: 10 / 7;
 }
 @media (width < 900px) {
   .record-columns {

@@ -4,7 +4,8 @@ import path from "node:path";
 import * as actions from "../../desktop/desktopActions.js";
 import { buildDesktop, serveDesktopBuild } from "../../desktop/serveDesktopBuild.js";
 import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from "../../testLogins.js";
-import { replaceInResponses } from "../replaceInResponses.js";
+import { FAULT_SCENES } from "../desktopFaultScenes.js";
+import { QUERY_URL_PATTERN, reloadWithReplacement, reloadWithRoute } from "../desktopRoutes.js";
 
 const { chooseOption, clickButton, goToReport, openReport, startDownload, waitUntilLoaded } =
   actions;
@@ -17,15 +18,12 @@ const REPORT_TITLES = [
   "Timesheets",
   "Audit trail",
 ];
-const QUERY_URL_PATTERN = /documents:runQuery/;
-const NARROW_VIEWPORTS = [
-  { width: 1280, height: 720 },
-  { width: 1024, height: 768 },
-];
+const TABLET_VIEWPORT = { width: 1024, height: 768 };
+// As wide as a 1440 px window at 200% zoom, and tall enough to show a page without scrolling.
+const ZOOMED_VIEWPORT = { width: 720, height: 1200 };
+const NARROW_VIEWPORTS = [{ width: 1280, height: 720 }, ZOOMED_VIEWPORT, TABLET_VIEWPORT];
 const NAME_FIELD_PATTERN =
-  /("(?:name|title|description|entity_label|\w+_name)":\s*\{\s*"stringValue":\s*"[^"\\]*)"/g;
-const FORMAT_VERSION_PATTERN = /("format_version":\s*\{\s*"integerValue":\s*)"\d+"/g;
-const REFERENCE_FIELD_PATTERN = /("asset_ref":\s*\{\s*"stringValue":\s*"[^"\\]*)"/g;
+  /("(name|title|description|entity_label|asset_ref|\w+_name)":\s*\{\s*"stringValue":\s*"[^"\\]*)"/g;
 
 async function saveDownload({ page, outputDirectory }, buttonName, fileName) {
   const download = await startDownload(page, buttonName);
@@ -111,25 +109,14 @@ async function captureDetails({ page, capture }) {
   await captureNarrowReports({ page, capture }, "");
 }
 
-/** Reloads with every list query handed to `handleRoute`, except the one that opens the company. */
-async function reloadWithRoute(page, handleRoute) {
-  await page.route(QUERY_URL_PATTERN, (route) =>
-    route.request().postData().includes('"memberships"') ? route.continue() : handleRoute(route),
-  );
-  await page.reload();
-}
-
-async function respondWithLongNames(route) {
-  const response = await route.fetch();
-  const body = (await response.text())
-    .replace(NAME_FIELD_PATTERN, '$1 of the Wolverhampton and South Staffordshire district"')
-    .replace(REFERENCE_FIELD_PATTERN, '$1/NORTHWING/RISER/000123"');
-  await route.fulfill({ response, body });
+function lengthenName(_match, field, fieldName) {
+  return fieldName === "asset_ref"
+    ? `${field}/NORTHWING/RISER/000123"`
+    : `${field} of the Wolverhampton and South Staffordshire district"`;
 }
 
 async function captureLongNames({ page, capture, outputDirectory }) {
-  await page.route(QUERY_URL_PATTERN, respondWithLongNames);
-  await page.reload();
+  await reloadWithReplacement(page, NAME_FIELD_PATTERN, lengthenName);
   await captureReports({ page, capture }, "long");
   await captureNarrowReports({ page, capture }, "long");
   await openReport(page, "Compliance report");
@@ -138,6 +125,8 @@ async function captureLongNames({ page, capture, outputDirectory }) {
   await saveDownload({ page, outputDirectory }, "Pin PDF", "pin-long.pdf");
   await clickButton(page, "Whole record");
   await capture("whole record long 1024");
+  await page.setViewportSize(ZOOMED_VIEWPORT);
+  await capture("whole record long 720");
 }
 
 async function captureGuestReports({ page, capture }) {
@@ -147,21 +136,6 @@ async function captureGuestReports({ page, capture }) {
   }
 }
 
-/** Reloads with `pattern` replaced in every response from Firestore. */
-async function reloadWithReplacement(page, pattern, replacement) {
-  await replaceInResponses({ page }, pattern, replacement);
-  await page.reload();
-}
-
-async function captureReloadNotices({ page, capture }) {
-  await reloadWithReplacement(page, '"asset_ref"', '"unknown_field"');
-  await goToReport(page, "Compliance report");
-  await capture("page failure");
-  await reloadWithReplacement(page, FORMAT_VERSION_PATTERN, '$1"999"');
-  await page.getByText("Threadmark has been updated").waitFor();
-  await capture("reload notice");
-}
-
 const SCENES = [
   { login: "companyAdmin", run: (scene) => captureReports(scene, "") },
   { login: "companyAdmin", run: captureComplianceStates },
@@ -169,7 +143,7 @@ const SCENES = [
   { login: "emptyAdmin", run: (scene) => captureReports(scene, "empty") },
   { login: "companyAdmin", run: captureLongNames },
   { login: "guest", run: captureGuestReports },
-  { login: "companyAdmin", run: captureReloadNotices },
+  ...FAULT_SCENES,
   { login: "lapsedAdmin", run: ({ capture }) => capture("overview lapsed") },
   {
     login: "companyAdmin",
@@ -191,12 +165,26 @@ const SCENES = [
   {
     async run({ page, capture }) {
       await capture("sign in");
+      await clickButton(page, "Forgot your password?");
+      await page.getByLabel("E-mail").fill(TEST_LOGINS.consultant.email);
+      await clickButton(page, "Send link");
+      await page.getByText("a link is on its way").waitFor();
+      await capture("password reset");
+      await clickButton(page, "Back to sign in");
       await actions.signIn(page, TEST_LOGINS.consultant.email, "wrong");
       await page.getByRole("alert").waitFor();
       await capture("sign in refused");
       await actions.signIn(page, TEST_LOGINS.consultant.email, TEST_LOGIN_PASSWORD);
       await page.getByRole("heading", { name: "Choose a company" }).waitFor();
       await capture("company picker");
+      await page.route(QUERY_URL_PATTERN, (route) => route.abort());
+      await page.reload();
+      await page.getByText("This did not load").waitFor();
+      await capture("company picker error");
+      await page.route(QUERY_URL_PATTERN, (route) => route.fulfill({ json: [] }));
+      await clickButton(page, "Retry");
+      await page.getByText("You are not in a company").waitFor();
+      await capture("company picker empty");
     },
   },
 ];

@@ -1,16 +1,13 @@
 import { describeMessage } from "@threadmark/domain";
 import { useFileUrl } from "../../hooks/useFileUrl.js";
 import { useSession } from "../../hooks/useSession.js";
+import StoredImage from "./StoredImage.jsx";
 
 function Attachment({ path }) {
-  const { data: url, isError } = useFileUrl(path);
-  if (isError) return <p className="caption">Its photo could not be loaded</p>;
   return (
-    url && (
-      <a href={url} target="_blank" rel="noreferrer">
-        <img src={url} alt="The message's photo" />
-      </a>
-    )
+    <a className="image-button" href={useFileUrl(path).data} target="_blank" rel="noreferrer">
+      <StoredImage path={path} alt="The message's photo" missingText="Could not be loaded" />
+    </a>
   );
 }
 

@@ -6,6 +6,7 @@ import { useFreshQuery } from "../../hooks/useFreshQuery.js";
 import { useSession } from "../../hooks/useSession.js";
 import Notice from "../Notice.jsx";
 import QueryResult from "../QueryResult.jsx";
+import ReportSkeleton from "../ReportSkeleton.jsx";
 import StatusBadge from "../StatusBadge.jsx";
 import AnswerLine from "./AnswerLine.jsx";
 import HistoryList from "./HistoryList.jsx";
@@ -15,6 +16,15 @@ import PlanCrop from "./PlanCrop.jsx";
 
 // Each open history downloads its thumbnails, and a weekly check has hundreds of histories.
 const OPEN_HISTORY_COUNT = 10;
+
+function RecordSkeleton() {
+  return (
+    <div className="record-columns">
+      <Skeleton height="170px" />
+      <ReportSkeleton />
+    </div>
+  );
+}
 
 function PinRecord({ catalog, record, asAt }) {
   const { today } = useSession();
@@ -55,7 +65,7 @@ export default function PinRecordDialog({ pinId, asAt, onClose }) {
       header={query.data?.record.row.asset_ref ?? "Pin record"}
       onHide={onClose}
     >
-      <QueryResult query={query} skeleton={<Skeleton height="320px" />}>
+      <QueryResult query={query} skeleton={<RecordSkeleton />}>
         {(data) => <PinRecord {...data} asAt={asAt} />}
       </QueryResult>
     </Dialog>

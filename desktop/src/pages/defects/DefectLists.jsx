@@ -43,7 +43,7 @@ export function OpenDefectList({ defects }) {
     {
       header: "Open for",
       field: "age_days",
-      style: { width: 144 },
+      style: { width: 160 },
       body: (defect) => (
         <TwoLineCell caption={`Since ${formatDate(defect.opened_on)}`}>
           <strong>{formatCount(defect.age_days, "day")}</strong>

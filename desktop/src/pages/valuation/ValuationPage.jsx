@@ -89,7 +89,7 @@ export default function ValuationPage() {
       <PageHeader title="Valuation" subtitle={`Priced work from ${formatPeriod(period)}`}>
         <TableExportButtons
           name={`Valuation ${period.from} to ${period.to}`}
-          disabled={!query.data?.items.length}
+          disabled={!query.data?.items.length && rejectedItems.length === 0}
           buildTables={() => buildValuationTables(query.data, timeZone)}
         />
       </PageHeader>
