@@ -240,6 +240,24 @@ describe("a pin's whole record", () => {
     expect(listPinDetails(record, today).at(-1).label).toBe("Archived");
   });
 
+  test("an overdue date is a finding", () => {
+    const record = buildRecord({ pin: { ...PIN, next_due: "2027-06-09" } });
+    expect(listPinDetails(record, today).at(-1)).toMatchObject({
+      label: "Next due",
+      is_finding: true,
+    });
+  });
+
+  test("messages are in the order that they arrived", () => {
+    const messages = ["2027-02-02", "2027-02-01"].map((received_at) => ({ received_at }));
+    expect(buildRecord({ messages }).messages).toEqual([messages[1], messages[0]]);
+  });
+
+  test("as at a past date, a later history is left out", () => {
+    const histories = [buildHistory("later", "2027-05-01T09:00:00.000Z")];
+    expect(buildRecord({ histories }, "2027-04-30").histories).toEqual([]);
+  });
+
   test("as at a past date, the pin has the reference that it had then", () => {
     expect(buildRecord({ events: [RENAME_EVENT] }, "2027-04-30").row.asset_ref).toBe("FD-0");
   });
