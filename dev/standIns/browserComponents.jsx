@@ -15,10 +15,10 @@ export function CameraPreview({ testID, style, enableTorch }) {
   );
 }
 
-export function VideoPlayer({ uri, style }) {
+export function VideoPlayer({ uri, style, onError }) {
   return (
     <View style={style}>
-      <video src={uri} style={VIDEO_STYLE} controls autoPlay />
+      <video src={uri} style={VIDEO_STYLE} onError={onError} controls autoPlay />
     </View>
   );
 }

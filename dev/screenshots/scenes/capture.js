@@ -7,6 +7,10 @@ async function openDoor(phone) {
   await phone.tap("Find pin");
 }
 
+function waitForPlayback({ page }) {
+  return page.waitForFunction(() => document.querySelector("video")?.currentTime > 0.5);
+}
+
 /** Drags through points given as fractions of the photo. */
 async function drawOnPhoto({ page }, ...points) {
   const box = await page.getByTestId("markup-canvas").boundingBox();
@@ -64,5 +68,38 @@ export default {
     await phone.page.evaluate(() => window.threadmarkDevice.setCameraPermission(false));
     await phone.tapEach("Add history", ADD_BUTTON);
     await phone.capture("camera denied");
+  },
+
+  async "playing a video"(phone) {
+    await openDoor(phone);
+    await phone.tapEach("Add history", ADD_BUTTON, "Video", "Start recording");
+    await phone.waitFor(/0:5[0-7] left/);
+    await phone.tap("Stop recording");
+    await waitForPlayback(phone);
+    await phone.capture("video review");
+    await phone.tapEach("Keep", "Video 1");
+    await waitForPlayback(phone);
+    await phone.capture("video playback");
+    await phone.page.locator("video").evaluate((video) => (video.src = "data:video/mp4,damaged"));
+    await phone.waitFor("This phone cannot play the video");
+    await phone.capture("video that cannot be played");
+    await phone.tap("Remove");
+    await phone.capture("removing a video");
+  },
+
+  async "a saved photo that does not load"(phone) {
+    await openDoor(phone);
+    await phone.page.getByTestId("media-thumbnail").first().click();
+    let originalRoute;
+    await phone.page.route(/\/media\/.*\/original/, (route) => (originalRoute = route));
+    await phone.tap("Photo 1");
+    await phone.capture("viewer loading");
+    await originalRoute.fulfill({ status: 500, headers: { "Access-Control-Allow-Origin": "*" } });
+    await phone.waitFor("Retry");
+    await phone.capture("viewer error");
+    await phone.goOffline();
+    await phone.tapEach("Close", "Photo 1");
+    await phone.waitFor("The full size is not on this phone yet");
+    await phone.capture("viewer offline");
   },
 };

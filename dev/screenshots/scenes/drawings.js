@@ -1,5 +1,6 @@
 import { renderDocumentPdf } from "../../seed/documents/renderDocumentPdf.js";
 import { renderTowerPlan } from "../../seed/plans/renderTowerPlan.js";
+import { captureListStates } from "../captureListStates.js";
 
 async function chooseFile(phone, name, buffer) {
   const fileChooser = phone.page.waitForEvent("filechooser");
@@ -73,5 +74,12 @@ export default {
     await phone.goOffline();
     await phone.tap(/^Share the original file/);
     await phone.capture("revisions for a guest offline");
+  },
+
+  async "drawing access that does not load"(phone) {
+    await openAlderHouse(phone, "companyAdmin");
+    await phone.waitFor("Floor 4");
+    await phone.tap("More options");
+    await captureListStates(phone, "Drawing access", "drawing access");
   },
 };

@@ -1,8 +1,8 @@
 import { stallReads } from "../interceptReads.js";
 
-async function openFloor(phone) {
+async function openFloor(phone, floorName = "Floor 4") {
   await phone.signIn("siteAdmin");
-  await phone.tapEach("Sites", "Riverside Estate", "Alder House", "Floor 4");
+  await phone.tapEach("Sites", "Riverside Estate", "Alder House", floorName);
 }
 
 async function startRound(phone) {
@@ -116,5 +116,38 @@ export default {
     await phone.tapEach("Save signature", "Outcome: Pass");
     await phone.scrollTo("Outcome: Remedial");
     await phone.capture("outcome");
+  },
+
+  async "a long list of answers"(phone) {
+    await openFloor(phone);
+    await phone.tapEach("General arrangement", /^FD-402/, "Add history");
+    await phone.tapEach("More options", "Use another template", "Door repair record");
+    await phone.scrollTo("Main repair");
+    await phone.capture("long list of answers");
+    await phone.tapEach("No access", "Another reason");
+    await phone.capture("another reason for no access");
+    await phone.tap("Discard");
+    await phone.capture("discarding a draft");
+  },
+
+  async "a corrected history"(phone) {
+    await openFloor(phone, "Floor 5");
+    await phone.tapEach("General arrangement", /^FD-503/, /Routine door check.*Fail/);
+    await phone.waitFor("View correction");
+    await phone.capture("corrected history");
+    await phone.tap("View correction");
+    await phone.capture("history that is a correction");
+  },
+
+  async "a round with drawings that are not on the phone"(phone) {
+    await startRound(phone);
+    await phone.tapEach(/^Start with/, "Back", "Back");
+    await phone.goOffline();
+    await phone.tap("Start a round");
+    await phone.waitFor("Some drawings are not on this phone");
+    await phone.capture("round with drawings missing");
+    await phone.tapEach("Close", "Floor 1", "Start a round");
+    await phone.waitFor("No pins match");
+    await phone.capture("round with no pins");
   },
 };

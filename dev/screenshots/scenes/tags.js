@@ -1,3 +1,5 @@
+import { stallReads } from "../interceptReads.js";
+
 /** Calls one of the stand-in device's controls in the page. */
 function controlDevice(phone, name, value) {
   return phone.page.evaluate(
@@ -24,15 +26,13 @@ export default {
     await phone.tap("Find pin");
     await phone.waitFor("Unknown tag");
     await phone.capture("unknown tag");
-    await phone.tapEach(
-      "Attach to a pin",
-      "Site",
-      "Riverside Estate",
-      "Drawing",
-      "Alder House · Floor 4",
-    );
+    await phone.tap("Attach to a pin");
+    await phone.capture("choose drawing");
+    await phone.tapEach("Site", "Riverside Estate", "Drawing", "Alder House · Floor 4");
     await phone.waitFor("FD-402");
     await phone.capture("choose pin");
+    await phone.tap("FD-402");
+    await phone.capture("confirm pin");
   },
 
   async "moving a tag"(phone) {
@@ -112,5 +112,17 @@ export default {
     await phone.tapEach("More options", "Print label");
     await phone.waitFor("These are reprints");
     await phone.capture("label for a pin");
+  },
+
+  async "a scanned pin that does not load"(phone) {
+    await phone.signIn("operative");
+    await phone.tap("Scan tag");
+    await stallReads(phone, "drawings");
+    await scanCode(phone, "7K4-M2Q");
+    await phone.waitFor("Pin");
+    await phone.capture("pin loading");
+    await phone.goOffline();
+    await phone.waitFor("Retry");
+    await phone.capture("pin not on this phone");
   },
 };

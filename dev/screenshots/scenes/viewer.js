@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { failReads, stallReads } from "../interceptReads.js";
+import { emptyReads, failReads, stallReads } from "../interceptReads.js";
 import { assertSamePosition, createPlanGestures } from "../planGestures.js";
 
 const EMPTY_POINT = { x: 280, y: 570 };
@@ -196,5 +196,39 @@ export default {
     await plan.fling({ x: 300, y: 600 }, -150);
     assert.ok((await plan.getSheetBox()).x < startBox.x - 150, "The plan stopped with the finger");
     assert.equal(await phone.page.getByTestId("plan-panel").count(), 0);
+  },
+
+  async "a search with no result and a repeated reference"(phone) {
+    await openDrawing(phone, "operative");
+    await phone.tap("Show list");
+    await phone.type("Search pins", "FD-999");
+    await phone.capture("no search results");
+    await phone.type("Search pins", "FD-401");
+    await phone.tapEach("Open FD-401", "More options");
+    await phone.capture("pin menu");
+    await phone.tap("Edit pin");
+    await phone.type("Asset reference", "FD-402");
+    await phone.tap("Save");
+    await phone.capture("repeated reference");
+  },
+
+  async "a drawing with no pins"(phone) {
+    await openFloor(phone, "operative");
+    await emptyReads(phone, "pins");
+    await phone.tap("General arrangement");
+    await phone.waitFor("Drop a pin");
+    await phone.capture("plan with no pins");
+    await phone.tap("Show list");
+    await phone.capture("list with no pins");
+  },
+
+  async "a downloaded pin offline"(phone) {
+    await phone.signIn("operative");
+    await phone.tapEach("Sites", "Riverside Estate", "Alder House", "Download to work offline");
+    await phone.waitFor("Ready to work offline");
+    await phone.goOffline();
+    await phone.tapEach("Floor 4", "General arrangement", /^FD-402/);
+    await phone.scrollTo("Earlier histories are not on this phone");
+    await phone.capture("downloaded pin offline");
   },
 };

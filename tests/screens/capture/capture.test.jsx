@@ -70,6 +70,16 @@ const listStoredText = (controls) => [...controls.storedValues.values()].join();
 const waitForStoredDraft = (controls, text) =>
   waitUntil(() => listStoredText(controls).includes(text));
 
+test("says when the phone cannot play a video", async () => {
+  await openForm();
+  await recordVideo();
+  await pressButton(/^Video 1/);
+
+  fireEvent(await screen.findByTestId("video-player"), "error");
+
+  expect(await screen.findByText("This phone cannot play the video")).toBeOnTheScreen();
+});
+
 describe("a draft", () => {
   test("keeps its answers when the process is killed with the camera open", async () => {
     const form = await openForm();

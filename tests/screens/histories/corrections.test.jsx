@@ -39,6 +39,9 @@ test("a correction keeps the original's time and photo, and decides the status",
   const [photo, copy] = await listDocuments("media", { pin_id: pin.id });
   expect(copy.captured_at).toBe(photo.captured_at);
   expect(await readDocument("pins", pin.id)).toMatchObject({ status: "compliant" });
+  expect(await screen.findByText(/Pressed Fail by mistake/)).toBeOnTheScreen();
+
+  await pressButton("View original");
   expect(await screen.findByRole("button", { name: "View correction" })).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Correct history" })).toBeNull();
 });

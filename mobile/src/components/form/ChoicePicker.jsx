@@ -1,7 +1,13 @@
 import { Picker } from "@react-native-picker/picker";
 import { useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
-import { RADIUS, SIZES, TEXT_VARIANTS, useAppTheme } from "../../styles/index.js";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+  MAX_FIXED_FONT_SCALE,
+  RADIUS,
+  SIZES,
+  TEXT_VARIANTS,
+  useAppTheme,
+} from "../../styles/index.js";
 import BottomSheet from "../dialogs/BottomSheet.jsx";
 import PickerField from "../inputs/PickerField.jsx";
 import Button from "../ui/Button.jsx";
@@ -11,7 +17,12 @@ export default function ChoicePicker({ label, choices, value, onChange }) {
   const { colors } = useAppTheme();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = () => setIsSheetVisible(false);
-  const textStyle = [TEXT_VARIANTS.body, { color: colors.text }];
+  // The iOS wheel does not apply the user's text size by itself.
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FIXED_FONT_SCALE);
+  const textStyle = [
+    TEXT_VARIANTS.body,
+    { color: colors.text, fontSize: TEXT_VARIANTS.body.fontSize * fontScale },
+  ];
 
   const picker = (
     <Picker
@@ -20,6 +31,7 @@ export default function ChoicePicker({ label, choices, value, onChange }) {
       selectedValue={value ?? ""}
       onValueChange={(nextValue) => onChange(nextValue || null)}
       dropdownIconColor={colors.textSecondary}
+      numberOfLines={2}
       itemStyle={textStyle}
       style={[styles.picker, { color: colors.text, backgroundColor: colors.card }]}
     >

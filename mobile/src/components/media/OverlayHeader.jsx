@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingHorizontal: SPACING.xs,
   },
-  titles: { flex: 1, marginHorizontal: SPACING.xs },
+  titles: { flex: 1, marginHorizontal: SPACING.xs, marginVertical: SPACING.sm },
 });

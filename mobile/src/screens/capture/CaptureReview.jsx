@@ -7,8 +7,8 @@ import OverlayHeader from "../../components/media/OverlayHeader.jsx";
 import Banner from "../../components/ui/Banner.jsx";
 import Button from "../../components/ui/Button.jsx";
 import ButtonRow from "../../components/ui/ButtonRow.jsx";
-import { useServices } from "../../hooks/useServices.js";
-import { SPACING } from "../../styles/index.js";
+import { MAX_FIXED_FONT_SCALE, SPACING } from "../../styles/index.js";
+import VideoPlayback from "./VideoPlayback.jsx";
 
 /** Retake or keep. `onKeepAndContinue` is absent when there is no room for another. */
 export default function CaptureReview({
@@ -21,7 +21,6 @@ export default function CaptureReview({
   onKeepAndContinue,
   onClose,
 }) {
-  const { VideoPlayer } = useServices();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
 
   return (
@@ -32,7 +31,7 @@ export default function CaptureReview({
         onClose={() => setIsConfirmingClose(!isSaving)}
       />
       {capture.kind === "video" ? (
-        <VideoPlayer uri={capture.uri} style={styles.fill} />
+        <VideoPlayback uri={capture.uri} errorMessage="Tap Retake to record it again." />
       ) : (
         <Image
           source={{ uri: capture.uri }}
@@ -53,6 +52,7 @@ export default function CaptureReview({
         {onKeepAndContinue && (
           <Button
             label="Keep and add another"
+            maxFontScale={MAX_FIXED_FONT_SCALE}
             variant="text"
             icon="plus"
             disabled={isSaving}

@@ -5,9 +5,9 @@ import MarkupLayer from "../../components/media/MarkupLayer.jsx";
 import ZoomableFrame from "../../components/media/ZoomableFrame.jsx";
 import Banner from "../../components/ui/Banner.jsx";
 import { useFileUri } from "../../hooks/useFileUri.js";
-import { useServices } from "../../hooks/useServices.js";
 import { FIXED_COLORS, SPACING } from "../../styles/index.js";
 import { getUploadState } from "./getUploadState.js";
+import VideoPlayback from "./VideoPlayback.jsx";
 
 const UNAVAILABLE_MESSAGES = {
   uploaded: "The full size is not on this phone yet. Connect to load it.",
@@ -18,12 +18,12 @@ const UNAVAILABLE_MESSAGES = {
 
 /** One photo or video at full size. Its thumbnail stands in while `file` is not ready. */
 export default function MediaStage({ media, file, showMarkup, onSwipe }) {
-  const { VideoPlayer } = useServices();
   const uploadState = getUploadState(media);
   const thumbnail = useFileUri(getThumbnailPath(media), { isUploaded: uploadState === "uploaded" });
   const imageUri = file.uri ?? thumbnail.uri;
 
-  if (media.kind === "video" && file.uri) return <VideoPlayer uri={file.uri} style={styles.fill} />;
+  if (media.kind === "video" && file.uri)
+    return <VideoPlayback uri={file.uri} errorMessage="Share it to open it in another app." />;
 
   return (
     <View style={styles.fill}>

@@ -17,6 +17,11 @@ export function useFormSubmit({ context, template, form, exit, round, mediaGrids
   const submitHistory = useSubmitHistory(context, template);
   const { pin } = context;
 
+  function openHistory(history_id) {
+    const { site_id, drawing_id, id: pin_id } = pin;
+    navigation.popTo(ROUTES.HistoryDetail, { site_id, drawing_id, pin_id, history_id });
+  }
+
   async function submitDraft(draft) {
     const { outcome, answers } = await submitHistory(draft);
     haptics.signalSuccess();
@@ -29,7 +34,7 @@ export function useFormSubmit({ context, template, form, exit, round, mediaGrids
       `${pin.asset_ref} submitted: ${OUTCOME_LABELS[outcome]}`,
       outcome === "fail" ? taskAction : undefined,
     );
-    exit.leave(draft.supersedes_id ? undefined : round.completePin);
+    exit.leave(draft.supersedes_id ? () => openHistory(draft.id) : round.completePin);
   }
 
   function showFirstError() {

@@ -34,7 +34,7 @@ export default function PinDetail({ pin, pinList, hierarchy }) {
   const drafts = useDrafts(pin.id);
   const templates = useList(templatesQuery);
   const tags = usePinTags({ ...scope, pin_id: pin.id });
-  const { menuItems, dialogs, restorePin, showOnPlan } = usePinMenu({ pin, canChange });
+  const { actions, menuItems, dialogs, restorePin, showOnPlan } = usePinMenu({ pin, canChange });
 
   const openRoute = (routeName, params) =>
     navigation.navigate(routeName, { ...scope, pin_id: pin.id, ...params });
@@ -65,6 +65,7 @@ export default function PinDetail({ pin, pinList, hierarchy }) {
       title={pin.asset_ref}
       subtitle={[building?.name, floor?.name].filter(Boolean).join(" · ")}
       actions={[
+        ...actions,
         {
           icon: "message-text-outline",
           label: "Messages",

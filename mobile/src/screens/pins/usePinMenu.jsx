@@ -9,7 +9,7 @@ import { usePinActions } from "../../hooks/usePinActions.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import PinDetailsDialog from "./PinDetailsDialog.jsx";
 
-/** Pin detail's `menuItems`, the `dialogs` that they open, `restorePin` and `showOnPlan`. */
+/** Pin detail's header `actions` and `menuItems`, their `dialogs`, `restorePin` and `showOnPlan`. */
 export function usePinMenu({ pin, canChange }) {
   const navigation = useNavigation();
   const showToast = useToast();
@@ -38,20 +38,20 @@ export function usePinMenu({ pin, canChange }) {
   }
 
   const showOnPlan = () => openPlan({ is_moving: false });
-  const menuItems = [
-    { label: "Show on the plan", icon: "crosshairs-gps", onPress: showOnPlan },
-    canEdit && { label: "Edit pin", icon: "pencil-outline", onPress: () => setOpenDialog("edit") },
-    canEdit && {
+  const planAction = { label: "Show on the plan", icon: "crosshairs-gps", onPress: showOnPlan };
+  const editItems = [
+    { label: "Edit pin", icon: "pencil-outline", onPress: () => setOpenDialog("edit") },
+    {
       label: "Move pin",
       icon: "cursor-move",
       onPress: () => openPlan({ is_moving: true }),
     },
-    canEdit && {
+    {
       label: "Print label",
       icon: "printer-outline",
       onPress: () => navigation.navigate(ROUTES.PrintLabels, { ...scope, pin_id: pin.id }),
     },
-    canEdit && {
+    {
       label: "Archive pin",
       icon: "archive-outline",
       destructive: true,
@@ -84,5 +84,9 @@ export function usePinMenu({ pin, canChange }) {
     </>
   );
 
-  return { menuItems, dialogs, restorePin, showOnPlan };
+  // A menu of one item would cost a tap for nothing.
+  const header = canEdit
+    ? { actions: [], menuItems: [planAction, ...editItems] }
+    : { actions: [planAction], menuItems: [] };
+  return { ...header, dialogs, restorePin, showOnPlan };
 }

@@ -16,6 +16,7 @@ import { useTags } from "../../hooks/useTags.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import { DISCIPLINE_ICONS } from "../../styles/index.js";
 import AppScreen from "../shared/AppScreen.jsx";
+import SiteField from "../shared/SiteField.jsx";
 import { useDrawingChoice } from "./useDrawingChoice.js";
 
 export const CHOOSE_PIN_ROUTE = "ChoosePinForTag";
@@ -68,7 +69,7 @@ export default function ChoosePinScreen({ navigation, route: { params: tag } }) 
         rows={sortedPins.filter((pin) => matchesSearch(searchText, pin.asset_ref, pin.description))}
         header={
           <>
-            <SelectField {...siteField} />
+            <SiteField {...siteField} />
             <SelectField {...drawingField} />
             {sortedPins.length > 0 && (
               <SearchField label="Search pins" value={searchText} onChangeText={setSearchText} />

@@ -34,14 +34,17 @@ function listDrawingOptions({ buildings, floors, drawings }) {
     }));
 }
 
-/** A site and a drawing for the user to choose. `drawingScope` is null until both are. */
-export function useDrawingChoice(initialScope) {
+/**
+ * A site and a drawing for the user to choose. `drawingScope` is null until both are. Unless
+ * `isEnabled`, nothing is read.
+ */
+export function useDrawingChoice(initialScope, { isEnabled = true } = {}) {
   const [choice, setChoice] = useState(initialScope ?? {});
-  const siteOptions = useList(sitesQuery)
-    .rows.filter((site) => !site.archived)
-    .map((site) => ({ value: site.id, label: site.name }))
-    .sort((left, right) => compareText(left.label, right.label));
-  const site_id = resolveChoice(siteOptions, choice.site_id);
+  const sites = useList(sitesQuery, isEnabled && !choice.site_id ? {} : null).rows.filter(
+    (site) => !site.archived,
+  );
+  const onlySiteId = sites.length === 1 ? sites[0].id : null;
+  const site_id = isEnabled ? (choice.site_id ?? onlySiteId) : null;
   const hierarchy = useSiteHierarchy({ site_id });
   const drawingOptions = listDrawingOptions(hierarchy);
   const drawing_id = resolveChoice(drawingOptions, choice.drawing_id);
@@ -51,7 +54,6 @@ export function useDrawingChoice(initialScope) {
     list: hierarchy.list,
     siteField: {
       label: "Site",
-      options: siteOptions,
       value: site_id,
       onChange: (value) => setChoice({ site_id: value }),
     },

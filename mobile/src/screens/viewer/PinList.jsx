@@ -134,5 +134,5 @@ const styles = StyleSheet.create({
   controls: { gap: SPACING.sm, paddingTop: SPACING.md, paddingHorizontal: SPACING.gutter },
   filters: { flexDirection: "row", alignItems: "center" },
   resultButton: { justifyContent: "flex-start" },
-  chips: { flexGrow: 1, flexShrink: 1 },
+  chips: { flexGrow: 1, flexShrink: 1, marginRight: 0 },
 });

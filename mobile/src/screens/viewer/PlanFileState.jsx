@@ -1,5 +1,5 @@
+import { getErrorMessage } from "@threadmark/domain";
 import EmptyState from "../../components/ui/EmptyState.jsx";
-import ErrorState from "../../components/ui/ErrorState.jsx";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
 import PlanSkeleton from "./PlanSkeleton.jsx";
 
@@ -9,7 +9,14 @@ export default function PlanFileState({ file, onShowList }) {
     <ScrollBody>
       {file.status === "loading" && <PlanSkeleton />}
       {file.status === "error" && (
-        <ErrorState title="The plan could not be loaded" error={file.error} onRetry={file.retry} />
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="danger"
+          title="The plan could not be loaded"
+          message={getErrorMessage(file.error)}
+          action={{ label: "Retry", icon: "refresh", onPress: file.retry }}
+          secondaryAction={{ label: "Open the list", onPress: onShowList }}
+        />
       )}
       {file.status === "unavailable" && (
         <EmptyState

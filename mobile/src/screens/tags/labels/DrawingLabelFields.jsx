@@ -1,6 +1,7 @@
 import { MAX_LABELS_PER_JOB } from "@threadmark/domain";
 import SelectField from "../../../components/inputs/SelectField.jsx";
 import SwitchRow from "../../../components/inputs/SwitchRow.jsx";
+import SiteField from "../../shared/SiteField.jsx";
 
 export default function DrawingLabelFields({ choice, job: { options, setOption, parts } }) {
   const partOptions = parts.map((pins, index) => ({
@@ -10,7 +11,7 @@ export default function DrawingLabelFields({ choice, job: { options, setOption, 
 
   return (
     <>
-      <SelectField {...choice.siteField} />
+      <SiteField {...choice.siteField} />
       <SelectField {...choice.drawingField} />
       <SwitchRow
         label="Only pins with no label yet"
