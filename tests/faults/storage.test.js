@@ -50,6 +50,20 @@ test("a list of over 2 MB is read back whole", async () => {
   expect(await readPinsAfterRestart()).toEqual(pins);
 });
 
+test("a list that was stored without an index gets one from an unchanged refresh", async () => {
+  const pins = buildPins(200);
+  readList = async () => ({ rows: pins, cursor: null });
+  const earlierQuery = { ...drawingPinsQuery, indexedFields: undefined };
+  await (await launchWorkspace()).lists.refresh(earlierQuery, drawing);
+  await storePins(pins);
+  controls.failStorageReads((key) => /\/chunks\/.*\/0$/.test(key));
+
+  const { lists } = await launchWorkspace();
+  const rows = await lists.findRows(drawingPinsQuery, drawing, "id", [pins.at(-1).id]);
+
+  expect(rows).toEqual([pins.at(-1)]);
+});
+
 test("a cached list gives way to a draft when storage is full", async () => {
   await storePins(buildPins(100));
   controls.setStorageLimit(1000);

@@ -92,7 +92,9 @@ export default {
 
   async "a full survey"(phone) {
     await startRound(phone);
-    await phone.tapEach(/^Start with/, "More options", "Use another template");
+    await phone.tapEach(/^Start with/, "More options");
+    await phone.capture("form menu in a round");
+    await phone.tap("Use another template");
     await phone.capture("templates");
     await phone.tapEach("Full door survey", "Use: Flat entrance", "Submit and next");
     await phone.capture("errors");

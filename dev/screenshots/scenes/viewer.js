@@ -49,13 +49,9 @@ export default {
   async "a new pin offline"(phone) {
     await openDrawing(phone, "operative");
     await (await createPlanGestures(phone.page)).tap(EMPTY_POINT);
-    await phone.waitFor("Choose a template");
+    await phone.waitFor("Add pin");
     await phone.capture("new pin");
-    await phone.tapEach(
-      "Choose a template",
-      "Routine door check",
-      "Edit reference and description",
-    );
+    await phone.tapEach("Template", "Routine door check", "Edit reference and description");
     await phone.type("Description", "Riser cupboard beside the lift lobby");
     await phone.capture("new pin details");
     await phone.tap("Done");
@@ -95,7 +91,7 @@ export default {
   async "pins that overlap"(phone) {
     await openDrawing(phone, "operative", "Alder House", "Floor 3");
     await phone.waitFor("Drop a pin");
-    await phone.tapEach("Drop a pin", "Choose a template", "Routine door check");
+    await phone.tapEach("Drop a pin", "Template", "Routine door check");
     await phone.goOffline();
     await phone.tapEach("Add pin", "Fit plan to screen");
     await phone.waitFor("FD-308 added");
@@ -110,6 +106,9 @@ export default {
     await openDrawing(phone, "operative");
     await phone.tapEach("More options", "Start a round", /^Start with/, "Show on the plan");
     await phone.capture("next pin in a round");
+    await phone.tap("Close");
+    await phone.waitFor("Carry on");
+    await phone.capture("plan in a round");
   },
 
   async "an expired drawing"(phone) {
@@ -228,7 +227,7 @@ export default {
     await phone.waitFor("Ready to work offline");
     await phone.goOffline();
     await phone.tapEach("Floor 4", "General arrangement", /^FD-402/);
-    await phone.scrollTo("Earlier histories are not on this phone");
+    await phone.scrollTo("Any earlier histories");
     await phone.capture("downloaded pin offline");
   },
 };

@@ -1,5 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { getThumbnailPath } from "@threadmark/domain";
+import { buildTagTombstone, getThumbnailPath } from "@threadmark/domain";
 import { getLocalFilePath } from "@threadmark/mobile/src/database/storageKeys.js";
 import { buildBuilding, buildFloor, buildMedia } from "../../support/documentBuilders.js";
 import { readDocument, writeDocument } from "../../support/emulatorClient.js";
@@ -7,6 +7,7 @@ import { createDrawing, createScenario, createSite } from "../../support/fixture
 import { getPinParams } from "../../support/historyFormActions.js";
 import { writeObject } from "../../support/objectStoreClient.js";
 import { renderAppAs } from "../../support/renderApp.jsx";
+import { createTag } from "../../support/scanActions.js";
 import { pressButton, pressText } from "../../support/screenActions.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
@@ -86,7 +87,47 @@ test("offline, a downloaded pin says that its earlier histories are not on the p
 
   phone.navigate("PinDetail", getPinParams(pin));
 
-  expect(await screen.findByText(/^Earlier histories are not on this phone/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Any earlier histories load/)).toBeOnTheScreen();
+});
+
+test("a downloaded pin shows a later change from the server", async () => {
+  const pin = await scenario.addPin();
+  await downloadBuilding();
+  await writeDocument("pins", { ...pin, description: "Flat 7" });
+
+  phone.navigate("PinDetail", getPinParams(pin));
+
+  expect(await screen.findByText("Flat 7")).toBeOnTheScreen();
+});
+
+test("offline, a pin that was opened before a download shows the download's later copy", async () => {
+  const pin = await scenario.addPin();
+  await openBuilding();
+  phone.navigate("PinDetail", getPinParams(pin));
+  await screen.findByText(pin.description);
+  await pressButton("Back");
+  await writeDocument("pins", { ...pin, description: "Flat 7" });
+  await pressButton("Download");
+  await screen.findByText(READY);
+  phone.goOffline();
+
+  phone.navigate("PinDetail", getPinParams(pin));
+
+  expect(await screen.findByText("Flat 7")).toBeOnTheScreen();
+});
+
+test("offline, a downloaded pin lists its tags without one that was detached", async () => {
+  const pin = await scenario.addPin();
+  await createTag(pin, "KEPT");
+  await writeDocument("tags", buildTagTombstone(await createTag(pin, "DETACHED")));
+  await downloadBuilding();
+  phone.goOffline();
+  await phone.restart();
+  await screen.findByText("Sites");
+
+  phone.navigate("PinDetail", getPinParams(pin));
+
+  expect(await screen.findByText("QR KEPT")).toBeOnTheScreen();
 });
 
 test("a photo that the store lacks does not stop a download", async () => {

@@ -205,6 +205,7 @@ describe("copying pins", () => {
 
     expect(await screen.findByText(/1 pin added/)).toBeOnTheScreen();
     expect(await screen.findByText("Finished. 1 new pin in all.")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Done" })).toBeOnTheScreen();
     expect(await listDocuments("pins", { drawing_id: target.id })).toMatchObject([
       { asset_ref: "FD-501" },
     ]);

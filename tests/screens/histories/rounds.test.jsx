@@ -3,13 +3,15 @@ import { buildFloor, getInstantInDays } from "../../support/documentBuilders.js"
 import { readDocument, writeDocument } from "../../support/emulatorClient.js";
 import { createDrawing, createScenario } from "../../support/fixtures.js";
 import {
+  chooseAnswer,
   openHistoryForm,
   ROUTINE_DOOR_CHECK,
   waitForHistories,
 } from "../../support/historyFormActions.js";
+import { layOutPlan, storePlan } from "../../support/planActions.js";
 import { renderAppAs } from "../../support/renderApp.jsx";
 import { createTag, scanQrCode } from "../../support/scanActions.js";
-import { pressButton } from "../../support/screenActions.js";
+import { pressButton, typeInto } from "../../support/screenActions.js";
 
 const DOORS = [
   { asset_ref: "FD-401", x: 0.1 },
@@ -193,4 +195,51 @@ test("a door with a defect shows its last result, empty checks and no All checks
   expect(await screen.findByText("Closes fully: failed.")).toBeOnTheScreen();
   expect(screen.queryAllByRole("radio", { checked: true })).toEqual([]);
   expect(screen.queryByRole("button", { name: "All checks pass" })).toBeNull();
+});
+
+test("a door gets its tag from its form, which keeps its answers", async () => {
+  const phone = await startRound(await createDoors());
+  await chooseAnswer("Closes fully", "Fail");
+  await pressButton("More options");
+  await pressButton("Attach tag");
+
+  await scanQrCode(phone, "KT-0001");
+
+  expect(await screen.findByText("Tag attached to FD-401")).toBeOnTheScreen();
+  expect(await screen.findByRole("radio", { name: "Closes fully: Fail" })).toBeChecked();
+});
+
+test("a door gets its description from its form", async () => {
+  await startRound(await createDoors());
+  await pressButton("More options");
+  await pressButton("Edit pin");
+
+  await typeInto("Description", "Flat 7");
+  await pressButton("Save");
+
+  expect(await screen.findByText("FD-401 · Flat 7")).toBeOnTheScreen();
+});
+
+test("a new label scanned in a round leads to its pin's form", async () => {
+  const phone = await startScanRound(await createDoors());
+  await scanQrCode(phone, "KT-0001");
+  await pressButton("Attach to a pin");
+
+  await pressButton(/^FD-402/);
+  await pressButton("Attach tag");
+
+  expect(await screen.findByText("FD-402 · 0 of 3 done")).toBeOnTheScreen();
+});
+
+test("the plan leads back to the round once its next pin is dismissed", async () => {
+  const scenario = await createDoors();
+  await storePlan(scenario.drawing);
+  await startRound(scenario);
+  await pressButton("Show on the plan");
+  await layOutPlan();
+  await pressButton("Close");
+
+  await pressButton("Carry on");
+
+  expect(await screen.findByText("FD-401 · 0 of 3 done")).toBeOnTheScreen();
 });

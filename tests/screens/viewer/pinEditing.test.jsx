@@ -53,6 +53,12 @@ describe("dropping a pin", () => {
     expect(await screen.findByText("New pin FD-402")).toBeOnTheScreen();
   });
 
+  test("a user's first pin has the template of the drawing's newest pin", async () => {
+    const { drawing } = await openDrawing();
+    await tapPlan(drawing, CENTER);
+    expect(await screen.findByText("New pin FD-403")).toBeOnTheScreen();
+  });
+
   test("the list and the menu are withheld while a pin is being placed", async () => {
     const { drawing } = await openDrawing();
     await tapPlan(drawing, CENTER);

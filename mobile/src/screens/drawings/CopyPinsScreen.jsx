@@ -42,7 +42,7 @@ function describeTarget({ name, is_expired, has_other_shape }, copiedCount) {
   return has_other_shape ? `${name} · A different shape, so pins may be out` : name;
 }
 
-export default function CopyPinsScreen({ route }) {
+export default function CopyPinsScreen({ navigation, route }) {
   const { site_id, drawing_id } = route.params;
   const hierarchy = useSiteHierarchy({ site_id });
   const drawing = hierarchy.drawings.find(({ id }) => id === drawing_id);
@@ -61,6 +61,7 @@ export default function CopyPinsScreen({ route }) {
     floor && drawing && pins.length > 0 ? listCopyTargets({ ...hierarchy, drawing }, now) : [];
   const hasTargets = sections.some((section) => section.rows.length > 0);
   const summary = `${formatCount(pinCount, "pin")} to ${formatCount(targetIds.length, "drawing")}`;
+  const isFinished = targetIds.length === 0 && Object.keys(copying.copiedCounts).length > 0;
 
   const buildingTargetIds = (sections[0]?.rows ?? [])
     .filter((target) => !target.is_expired)
@@ -92,12 +93,16 @@ export default function CopyPinsScreen({ route }) {
       footer={
         hasTargets && (
           <ActionFooter summary={<TransferStatus error={copying.error} />}>
-            <Button
-              label={targetIds.length > 0 ? `Copy ${summary}` : "Choose floors to copy to"}
-              loading={copying.isRunning}
-              disabled={targetIds.length === 0 || pinCount === 0}
-              onPress={() => setIsConfirming(true)}
-            />
+            {isFinished ? (
+              <Button label="Done" onPress={() => navigation.goBack()} />
+            ) : (
+              <Button
+                label={targetIds.length > 0 ? `Copy ${summary}` : "Choose floors to copy to"}
+                loading={copying.isRunning}
+                disabled={targetIds.length === 0 || pinCount === 0}
+                onPress={() => setIsConfirming(true)}
+              />
+            )}
           </ActionFooter>
         )
       }

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { pick } from "es-toolkit";
 import { useCallback, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import FormButtons from "../../components/form/FormButtons.jsx";
@@ -6,7 +7,9 @@ import TemplateFields from "../../components/form/TemplateFields.jsx";
 import ActionFooter from "../../components/ui/ActionFooter.jsx";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
 import { useHistoryDraft } from "../../hooks/useHistoryDraft.js";
+import { ROUTES } from "../../navigation/routeNames.js";
 import { SPACING } from "../../styles/index.js";
+import EditPinDialog from "../pins/EditPinDialog.jsx";
 import { useRoundNavigation } from "../rounds/useRoundNavigation.js";
 import AppScreen from "../shared/AppScreen.jsx";
 import AssetCard from "./AssetCard.jsx";
@@ -47,7 +50,8 @@ export default function HistoryForm({ context, template, initialDraft, params, o
     mediaGrids,
     scrollToField,
   });
-  const [isTemplateSheetVisible, setIsTemplateSheetVisible] = useState(false);
+  const [openDialog, setOpenDialog] = useState(null);
+  const closeDialog = () => setOpenDialog(null);
 
   const renderPhotos = useCallback(
     (field) => <DraftMediaGrid form={form} field={field} mediaGrids={mediaGrids} />,
@@ -61,12 +65,23 @@ export default function HistoryForm({ context, template, initialDraft, params, o
     tone: "danger",
     onPress: exit.requestDiscard,
   };
+  // A first visit is when a door gets its label and its flat's number.
+  const pinItems = [
+    {
+      label: "Attach tag",
+      icon: "tag-outline",
+      onPress: () =>
+        navigation.navigate(ROUTES.ScanTag, pick(params, ["site_id", "drawing_id", "pin_id"])),
+    },
+    { label: "Edit pin", icon: "pencil-outline", onPress: () => setOpenDialog("pin") },
+  ];
   const menuItems = [
     !isCorrection && {
       label: "Use another template",
       icon: "swap-horizontal",
-      onPress: () => setIsTemplateSheetVisible(true),
+      onPress: () => setOpenDialog("template"),
     },
+    ...(isCorrection || restrictionCode ? [] : pinItems),
     ...round.menuItems.map((item) => ({ ...item, onPress: () => exit.keepAndLeave(item.onPress) })),
   ];
 
@@ -145,7 +160,7 @@ export default function HistoryForm({ context, template, initialDraft, params, o
         </View>
       </ScrollBody>
       <TemplateSheet
-        visible={isTemplateSheetVisible}
+        visible={openDialog === "template"}
         templates={context.templates}
         template={template}
         pin={pin}
@@ -153,8 +168,9 @@ export default function HistoryForm({ context, template, initialDraft, params, o
         onSelect={(template_id) =>
           exit.keepAndLeave(() => navigation.setParams({ template_id, draft_id: undefined }))
         }
-        onDismiss={() => setIsTemplateSheetVisible(false)}
+        onDismiss={closeDialog}
       />
+      {openDialog === "pin" && <EditPinDialog pin={pin} onDismiss={closeDialog} />}
       <LeaveDialogs exit={exit} assetRef={pin.asset_ref} />
     </AppScreen>
   );

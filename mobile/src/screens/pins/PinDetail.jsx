@@ -119,7 +119,7 @@ export default function PinDetail({ pin, pinList, hierarchy }) {
             <Banner
               rounded
               icon="cloud-off-outline"
-              message="Earlier histories are not on this phone. They load when you are online."
+              message="Any earlier histories load when you are online."
             />
           )
         }

@@ -4,21 +4,18 @@ import { useState } from "react";
 import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
 import { useToast } from "../../components/ui/useToast.js";
 import { useAction } from "../../hooks/useAction.js";
-import { useDrawingPins } from "../../hooks/useDrawingPins.js";
 import { usePinActions } from "../../hooks/usePinActions.js";
 import { ROUTES } from "../../navigation/routeNames.js";
-import PinDetailsDialog from "./PinDetailsDialog.jsx";
+import EditPinDialog from "./EditPinDialog.jsx";
 
 /** Pin detail's header `actions` and `menuItems`, their `dialogs`, `restorePin` and `showOnPlan`. */
 export function usePinMenu({ pin, canChange }) {
   const navigation = useNavigation();
   const showToast = useToast();
-  const { updatePin, setPinArchived } = usePinActions();
+  const { setPinArchived } = usePinActions();
   const [openDialog, setOpenDialog] = useState(null);
   const closeDialog = () => setOpenDialog(null);
   const scope = { site_id: pin.site_id, drawing_id: pin.drawing_id };
-  // Only the edit dialog needs the other pins, to warn of a repeated reference.
-  const pins = useDrawingPins(openDialog === "edit" ? scope : null).rows;
   const canEdit = canChange && !pin.archived;
 
   const archiving = useAction(async () => {
@@ -61,15 +58,7 @@ export function usePinMenu({ pin, canChange }) {
 
   const dialogs = (
     <>
-      {openDialog === "edit" && (
-        <PinDetailsDialog
-          title="Edit pin"
-          pin={pin}
-          pins={pins}
-          onSubmit={(details) => updatePin(pin, details)}
-          onDismiss={closeDialog}
-        />
-      )}
+      {openDialog === "edit" && <EditPinDialog pin={pin} onDismiss={closeDialog} />}
       <ConfirmDialog
         visible={openDialog === "archive"}
         destructive

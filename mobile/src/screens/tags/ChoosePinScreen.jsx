@@ -37,13 +37,19 @@ function getEmptyState({ drawingScope, searchText }) {
   };
 }
 
-/** Attaches the unknown tag in `route.params` (`{ code, kind }`) to a pin that the user finds. */
-export default function ChoosePinScreen({ navigation, route: { params: tag } }) {
+/**
+ * Attaches the unknown tag in `route.params` (`{ code, kind }`) to a pin that the user finds. In a
+ * round, `round_scope` names the drawing that the round has reached, and the pin's form opens next.
+ */
+export default function ChoosePinScreen({ navigation, route }) {
+  const { round_scope, ...tag } = route.params;
   const showToast = useToast();
   const { attachTag } = useTags();
   // Labels go on one floor after another, so the last drawing is the likely one.
   const [lastScope, saveLastScope] = useStoredValue("last_tagged_drawing");
-  const { drawingScope, list, siteField, drawingField } = useDrawingChoice(lastScope);
+  const { drawingScope, list, siteField, drawingField } = useDrawingChoice(
+    round_scope ?? lastScope,
+  );
   const pins = useDrawingPins(drawingScope);
   const tags = useDrawingTags(drawingScope);
   const [searchText, setSearchText] = useState("");
@@ -55,11 +61,18 @@ export default function ChoosePinScreen({ navigation, route: { params: tag } }) 
     [pins.rows],
   );
 
+  function openPin(pinParams) {
+    if (!round_scope) return navigation.replace(ROUTES.PinDetail, pinParams);
+    // A round's form takes the scanner's place as well.
+    navigation.pop(2);
+    navigation.navigate(ROUTES.HistoryForm, { ...pinParams, is_round: true });
+  }
+
   const attachment = useAction(async () => {
     await saveLastScope(drawingScope);
     await attachTag(selectedPin, tag);
     showToast(`Tag attached to ${selectedPin.asset_ref}`);
-    navigation.replace(ROUTES.PinDetail, { ...drawingScope, pin_id: selectedPin.id });
+    openPin({ ...drawingScope, pin_id: selectedPin.id });
   });
 
   return (

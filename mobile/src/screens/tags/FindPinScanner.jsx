@@ -57,7 +57,11 @@ export default function FindPinScanner({ isRound }) {
     if (status === "found") return openPin(tag);
     const attachAction = {
       label: "Attach to a pin",
-      run: () => navigation.navigate(CHOOSE_PIN_ROUTE, scannedTag),
+      run: () =>
+        navigation.navigate(CHOOSE_PIN_ROUTE, {
+          ...scannedTag,
+          round_scope: isInRound ? findNextPin() : null,
+        }),
     };
     return {
       ...NOTICES[status],

@@ -6,6 +6,7 @@ import {
   getErrorMessage,
   suggestAssetReference,
 } from "@threadmark/domain";
+import { maxBy } from "es-toolkit";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import DiscardDialog from "../../components/dialogs/DiscardDialog.jsx";
@@ -41,12 +42,16 @@ function listTemplateOptions(templates) {
     );
 }
 
+function findNewestFamilyId(pins) {
+  return maxBy(pins, (pin) => Date.parse(pin.created_at))?.template_family_id;
+}
+
 /** Turns the provisional marker at `position` into a pin. Nothing is saved before Add pin. */
 export default function NewPinPanel({ drawing, floor, pins, position, onCreated, onClose }) {
   const { createPin } = usePinActions();
   const templateList = useList(templatesQuery);
   const [lastFamilyId, setLastFamilyId] = useStoredValue("last_pin_template_family_id");
-  const [familyId, setFamilyId] = useState(lastFamilyId);
+  const [familyId, setFamilyId] = useState(() => lastFamilyId ?? findNewestFamilyId(pins));
   const [typedDetails, setTypedDetails] = useState(null);
   const [openDialog, setOpenDialog] = useState(null);
 

@@ -9,6 +9,7 @@ function getNotice({
   matchCount,
   isFiltered,
   canAdd,
+  viewerRound,
   onAddHistory,
   onChangeFilter,
 }) {
@@ -35,6 +36,10 @@ function getNotice({
       action: retryAction,
     };
   }
+  if (matchCount > 0 && viewerRound.round && canAdd) {
+    const action = { label: "Carry on", onPress: viewerRound.resumeRound };
+    return { icon: "play-circle-outline", title: "Round in progress", action };
+  }
   if (matchCount > 0) return null;
   if (isFiltered) {
     const action = { label: "Clear filter", onPress: () => onChangeFilter(EMPTY_PIN_FILTER) };
@@ -47,7 +52,7 @@ function getNotice({
   };
 }
 
-/** Confirms a new pin, or says why the plan shows no pins or not all of them. */
+/** Confirms a new pin, leads back to a round, or says why the plan lacks some or all of its pins. */
 export default function PlanNotice(props) {
   const notice = getNotice(props);
   return notice && <Banner rounded tone="primary" style={styles.banner} {...notice} />;

@@ -118,6 +118,7 @@ export default function PlanView({
             matchCount={filteredPins.length}
             isFiltered={isFiltered}
             canAdd={permissions.canAdd}
+            viewerRound={viewerRound}
             onChangeFilter={onChangeFilter}
           />
         }

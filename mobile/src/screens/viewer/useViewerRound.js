@@ -1,11 +1,13 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { formatRoundProgress } from "@threadmark/domain";
 import { useState } from "react";
 import { useRound } from "../../hooks/useRound.js";
+import { getRoundRoute } from "../rounds/getRoundRoute.js";
 import { useFocusedValue } from "./useFocusedValue.js";
 
 /** The user's round as this drawing shows it. `round` is null unless it covers the drawing. */
 export function useViewerRound(drawing) {
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { round, counts, findNextPin } = useRound();
   const [hiddenPinId, setHiddenPinId] = useState(null);
@@ -17,5 +19,6 @@ export function useViewerRound(drawing) {
     progressText: isCovered ? formatRoundProgress(counts) : null,
     nextPinId: nextPinId === hiddenPinId ? null : nextPinId,
     hideNextPin: () => setHiddenPinId(nextPinId),
+    resumeRound: () => navigation.navigate(...getRoundRoute(round, findNextPin())),
   };
 }
