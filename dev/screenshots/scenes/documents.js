@@ -135,7 +135,7 @@ export default {
     await phone.capture("site folder");
     await phone.page.route(COUNT_URL_PATTERN, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
     await phone.tap("Back");
-    await phone.waitFor("Retry");
+    await phone.scrollTo("Retry");
     await phone.capture("stale counts");
   },
 

@@ -8,17 +8,19 @@ import { getFileType } from "./documentAppearance.js";
 import { DOCUMENT_ROUTES } from "./routeNames.js";
 import ExpiryBadge from "./ExpiryBadge.jsx";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 export default function DocumentRow({ document, isOnPhone }) {
   const navigation = useNavigation();
   const fileType = getFileType(document.file_path);
-  const fileDetails = `${fileType.label}, ${formatByteCount(document.size_bytes)}`;
+  const fileDetails = `${fileType.label}, ${formatByteCount(document.size_bytes)}`.replaceAll(" ", NO_BREAK_SPACE);
   return (
     <ListRow
       icon={fileType.icon}
       iconTone="neutral"
       title={document.title}
       subtitle={[document.site_name, fileDetails].filter(Boolean).join(" · ")}
-      showChevron
+      showChevron={false}
       onPress={() => navigation.navigate(DOCUMENT_ROUTES.Detail, { document_id: document.id })}
     >
       {(document.expiry_state || isOnPhone) && (
