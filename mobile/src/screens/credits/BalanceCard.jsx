@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import AppText from "../../components/ui/AppText.jsx";
 import Card from "../../components/ui/Card.jsx";
 import IconTile from "../../components/ui/IconTile.jsx";
-import { SPACING } from "../../styles/index.js";
+import { MAX_FIXED_FONT_SCALE, SPACING } from "../../styles/index.js";
 
 export default function BalanceCard({ credits }) {
   const tone = credits === 0 ? "warning" : "primary";
@@ -14,7 +14,9 @@ export default function BalanceCard({ credits }) {
           <AppText variant="caption" tone="secondary">
             Company balance
           </AppText>
-          <AppText variant="display">{formatCount(credits, "credit")}</AppText>
+          <AppText variant="display" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+            {formatCount(credits, "credit")}
+          </AppText>
         </View>
         <IconTile icon="ticket-outline" tone={tone} size={52} />
       </View>

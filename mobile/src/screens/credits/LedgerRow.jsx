@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import AppText from "../../components/ui/AppText.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
 import { useSession } from "../../hooks/useSession.js";
+import { SPACING } from "../../styles/index.js";
 
 export default function LedgerRow({ entry }) {
   const { timeZone } = useSession();
@@ -29,4 +30,6 @@ export default function LedgerRow({ entry }) {
   );
 }
 
-const styles = StyleSheet.create({ amounts: { alignItems: "flex-end" } });
+const styles = StyleSheet.create({
+  amounts: { flexDirection: "row", alignItems: "baseline", gap: SPACING.sm },
+});
