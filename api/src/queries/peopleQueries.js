@@ -21,9 +21,9 @@ export const memberGrantsQuery = {
   parameters: ["site_id", "user_id"],
 };
 
-/** Enough rows to tell whether the company has exactly one site. */
-export const invitationSitesQuery = {
-  name: "invitationSites",
+/** Enough rows to tell whether the member has exactly one site. */
+export const firstSitesQuery = {
+  name: "firstSites",
   collection: "sites",
   getFilters: () => [["archived", "==", false]],
   limit: 2,

@@ -98,6 +98,14 @@ test("a first manual night shift, at the member's only site, joins the week's to
   expect(screen.getByText("1.5 h")).toBeOnTheScreen();
 });
 
+test("a company admin's first hours start at the company's only site", async () => {
+  await openTimesheets(scenario.admin);
+
+  await pressButton("Add hours");
+
+  expect(await screen.findByText("Riverside Estate")).toBeOnTheScreen();
+});
+
 test("hours saved for another week turn the screen to that week", async () => {
   await openTimesheets();
   await pressButton("Add hours");

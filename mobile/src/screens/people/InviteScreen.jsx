@@ -1,11 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { invitationSitesQuery } from "@threadmark/api";
 import { invitationSchema, isCompanyAdmin } from "@threadmark/domain";
 import { useForm, useWatch } from "react-hook-form";
 import Card from "../../components/ui/Card.jsx";
 import ScrollBody from "../../components/ui/ScrollBody.jsx";
 import { useCommand } from "../../hooks/useCommand.js";
-import { useList } from "../../hooks/useList.js";
+import { useOnlySiteId } from "../../hooks/useOnlySiteId.js";
 import { useSession } from "../../hooks/useSession.js";
 import EmailField from "../session/EmailField.jsx";
 import AppScreen from "../shared/AppScreen.jsx";
@@ -20,8 +19,7 @@ const TITLE = "Invite someone";
 function InviteForm({ navigation, siteId }) {
   const { company, isReadOnly } = useSession();
   const creation = useCommand("createInvitation");
-  const { rows: sites } = useList(invitationSitesQuery, siteId ? null : {});
-  const defaultSiteId = sites.length === 1 ? sites[0].id : siteId;
+  const defaultSiteId = useOnlySiteId(!siteId) ?? siteId;
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(invitationSchema),
     resetOptions: { keepDirtyValues: true },

@@ -9,7 +9,7 @@ import {
   getNewEntryFormValues,
   isEntryOpen,
 } from "@threadmark/domain";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import ConfirmDialog from "../../components/dialogs/ConfirmDialog.jsx";
 import ControlledField from "../../components/inputs/ControlledField.jsx";
@@ -19,6 +19,7 @@ import FieldRow, { DATE_AND_TIME_WIDTHS } from "../../components/inputs/FieldRow
 import Card from "../../components/ui/Card.jsx";
 import { useAction } from "../../hooks/useAction.js";
 import { useGetNow, useToday } from "../../hooks/useClock.js";
+import { useOnlySiteId } from "../../hooks/useOnlySiteId.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSite } from "../../hooks/useSite.js";
 import { useOwnTimesheets, useTimesheetActions } from "../../hooks/useTimesheets.js";
@@ -34,7 +35,9 @@ function useSuggestedSiteId(latestSiteId = null) {
   const { site_ids } = membership.permissions;
   const site_id = site_ids.length === 1 ? site_ids[0] : latestSiteId;
   const { site } = useSite(site_id);
-  return canReadSite(membership, { site_id }) && !site?.archived ? site_id : null;
+  // A company admin's membership lists no sites.
+  const onlySiteId = useOnlySiteId(site_id === null);
+  return canReadSite(membership, { site_id }) && !site?.archived ? (site_id ?? onlySiteId) : null;
 }
 
 /**
@@ -46,7 +49,7 @@ export default function EntryFormScreen({ navigation, route }) {
   const { company, timeZone } = useSession();
   const getNow = useGetNow();
   const today = useToday();
-  const suggestedSiteId = useSuggestedSiteId(site_id);
+  const suggestedSiteId = useSuggestedSiteId(entry?.site_id ?? site_id);
   const { createEntry, updateEntry } = useTimesheetActions();
   const defaultValues = entry
     ? getEntryFormValues(entry, timeZone)
@@ -64,6 +67,12 @@ export default function EntryFormScreen({ navigation, route }) {
   });
   const { control } = form;
   const siteName = useSite(useWatch({ control, name: "site_id" })).site?.name;
+
+  useEffect(() => {
+    if (suggestedSiteId && !form.getValues("site_id")) {
+      form.resetField("site_id", { defaultValue: suggestedSiteId });
+    }
+  }, [form, suggestedSiteId]);
 
   const removal = useAction(async () => {
     await updateEntry(entry, { archived: true }, { title: "Hours removed", siteName });
