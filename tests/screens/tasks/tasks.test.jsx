@@ -10,6 +10,7 @@ import {
 } from "../../support/emulatorClient.js";
 import { createCompany, createScenario } from "../../support/fixtures.js";
 import { getPinParams } from "../../support/historyFormActions.js";
+import { writeObject } from "../../support/objectStoreClient.js";
 import { renderAppAs } from "../../support/renderApp.jsx";
 import { pressButton, pressText, typeInto } from "../../support/screenActions.js";
 import { waitUntil } from "../../support/waitUntil.js";
@@ -69,6 +70,20 @@ describe("tasks", () => {
       title: "Repair FD-401",
       assignee_id: operative.user_id,
     });
+  });
+
+  test("after a download, an admin chooses an assignee offline", async () => {
+    await writeObject(scenario.drawing.file_path, "plan");
+    const phone = await renderAppAs(scenario.admin);
+    phone.navigate("Building", { site_id: scenario.site.id, building_id: scenario.building.id });
+    await pressButton("Download");
+    await screen.findByText("Ready to work offline");
+    phone.goOffline();
+    phone.navigate("TaskForm");
+
+    await pressButton("Assign to");
+
+    expect(await screen.findByText("Sam Okafor")).toBeOnTheScreen();
   });
 
   test("the form warns of an assignee who lacks the pin's drawing", async () => {
