@@ -64,3 +64,10 @@ export const firstExpiringDocumentsQuery = {
 
 /** With this many sites or more, the library offers a site picker in place of their folders. */
 export const folderSitesQuery = { name: "folderSites", collection: "sites", limit: 9 };
+
+export const lastChangedDocumentQuery = {
+  name: "lastChangedDocument",
+  collection,
+  order: ["updated_at", "desc"],
+  limit: 1,
+};

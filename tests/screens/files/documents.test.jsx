@@ -242,6 +242,61 @@ describe("offline", () => {
     expect(await screen.findByText("Keep offline")).toBeOnTheScreen();
   });
 
+  describe("after the library has changed and been opened with a signal", () => {
+    async function reopenLibrary(phone) {
+      await phone.restart();
+      await pressText("Documents");
+      await waitUntil(
+        async () => !(await readStoredText(phone)).includes("lists/categoryDocuments"),
+      );
+      await reopenLibraryOffline(phone);
+    }
+
+    test("a document that has left the member's sites is not listed", async () => {
+      const { id } = await addDocument();
+      const phone = await openLibrary(await scenario.addMember("operative"));
+      await pressText("Permits");
+      await waitUntil(async () =>
+        (await readStoredText(phone)).includes("lists/categoryDocuments"),
+      );
+      const otherSite = await createSite(scenario.company, { name: "Depot" });
+      await writeDocument("documents", { id, site_id: otherSite.id });
+
+      await reopenLibrary(phone);
+
+      await screen.findByText(/^No documents yet|^Not on this phone yet/);
+      expect(screen.queryByText("Permits")).toBeNull();
+    });
+
+    test("a kept document that has left the member's sites loses its file", async () => {
+      const { id } = await addDocument();
+      const phone = await openDocument(await scenario.addMember("operative"));
+      await pressText("Keep offline");
+      await screen.findByText("On this phone. It opens with no signal.");
+      await phone.restart();
+      const otherSite = await createSite(scenario.company, { name: "Depot" });
+      await writeDocument("documents", { id, site_id: otherSite.id });
+
+      await reopenLibrary(phone);
+
+      expect(await phone.device.files.listFiles("v1")).toEqual([]);
+    });
+
+    test("a document whose file is on the phone has its latest details", async () => {
+      const { id } = await addDocument();
+      const phone = await openDocument();
+      await pressButton("Open");
+      await readPreviewedText(phone);
+      await phone.restart();
+      await writeDocument("documents", { id, title: "Roof permit" });
+
+      await reopenLibrary(phone);
+      await pressText("Permits");
+
+      expect(await screen.findByText("Roof permit")).toBeOnTheScreen();
+    });
+  });
+
   test("a kept document's new version is fetched on opening the library", async () => {
     const { id } = await addDocument();
     const phone = await openDocument();

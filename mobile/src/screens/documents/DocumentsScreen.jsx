@@ -3,6 +3,7 @@ import { useState } from "react";
 import FloatingAction from "../../components/ui/FloatingAction.jsx";
 import ListBody from "../../components/ui/ListBody.jsx";
 import SearchField from "../../components/ui/SearchField.jsx";
+import { useDocumentRevalidation } from "../../hooks/useDocumentRevalidation.js";
 import { useKeptDocuments } from "../../hooks/useKeptDocuments.js";
 import { useSession } from "../../hooks/useSession.js";
 import AppScreen from "../shared/AppScreen.jsx";
@@ -48,6 +49,7 @@ export default function DocumentsScreen() {
   const library = useLibrary(hasSearched);
   const { documents, hasDocuments } = library;
   const { keptIds, isOnPhone } = useKeptDocuments(documents);
+  useDocumentRevalidation(keptIds);
   const uploadAction = useUploadAction();
   const isSearching = searchText.trim() !== "";
 

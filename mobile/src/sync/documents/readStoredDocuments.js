@@ -1,20 +1,15 @@
 import { createListMatcher } from "@threadmark/api";
 import * as queries from "@threadmark/api/queries/index.js";
-import { sortBy, unionBy } from "es-toolkit";
+import { flatMapAsync, sortBy, unionBy } from "es-toolkit";
 
 const DOCUMENT_QUERIES = Object.values(queries).filter(
   ({ collection }) => collection === "documents",
 );
 
-async function readStoredLists(lists, query) {
-  const paramsList = await lists.listStoredParams(query);
-  return Promise.all(
-    paramsList.map(async (params) => ({
-      query,
-      params,
-      rows: await lists.read(query, params),
-      refreshedAt: await lists.readRefreshTime(query, params),
-    })),
+/** The `{ query, params }` of each list of library documents on this phone. */
+export function listStoredDocumentLists(lists) {
+  return flatMapAsync(DOCUMENT_QUERIES, async (query) =>
+    (await lists.listStoredParams(query)).map((params) => ({ query, params })),
   );
 }
 
@@ -24,9 +19,14 @@ async function readStoredLists(lists, query) {
  */
 export async function readStoredDocuments(lists, membership) {
   const storedLists = await Promise.all(
-    DOCUMENT_QUERIES.map((query) => readStoredLists(lists, query)),
+    (await listStoredDocumentLists(lists)).map(async ({ query, params }) => ({
+      query,
+      params,
+      rows: await lists.read(query, params),
+      refreshedAt: await lists.readRefreshTime(query, params),
+    })),
   );
-  const readableLists = storedLists.flat().filter(({ rows }) => rows !== null);
+  const readableLists = storedLists.filter(({ rows }) => rows !== null);
   let documents = [];
   for (const { query, params, rows } of sortBy(readableLists, ["refreshedAt"])) {
     const isInScope = createListMatcher({ query, params, membership });
