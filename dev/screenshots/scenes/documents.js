@@ -116,6 +116,16 @@ export default {
     await phone.capture("document loading");
   },
 
+  async "a document that has gone"(phone) {
+    await openDocuments(phone, "operative");
+    await phone.tap("RAMS");
+    await phone.waitFor("Fire stopping in risers RAMS");
+    await replaceInResponses(phone, /("archived":\s*{\s*"booleanValue":\s*)false/g, "$1true");
+    await phone.tap("Fire stopping in risers RAMS");
+    await phone.waitFor("Document not available");
+    await phone.capture("document gone");
+  },
+
   async "the library offline"(phone) {
     await openDocuments(phone, "operative");
     await phone.tap("RAMS");

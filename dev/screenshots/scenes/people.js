@@ -1,5 +1,6 @@
 import { replaceInResponses } from "../replaceInResponses.js";
 import { captureListStates } from "../captureListStates.js";
+import { stallReads } from "../interceptReads.js";
 
 async function openSetting(phone, login, ...names) {
   await phone.signIn(login);
@@ -11,6 +12,9 @@ export default {
     await openSetting(phone, "companyAdmin", "People");
     await phone.waitFor("aisha@northgate.example");
     await phone.capture("people");
+    await phone.type("Search people", "Zeynep");
+    await phone.capture("nobody matches");
+    await phone.tap("Clear search");
     await phone.tap("aisha@northgate.example");
     await phone.capture("pending invitation");
     await phone.tapEach("Close", "Megan");
@@ -59,6 +63,59 @@ export default {
     await phone.capture("access to one drawing");
   },
 
+  async "a member before they load"(phone) {
+    await openSetting(phone, "companyAdmin", "People");
+    await phone.waitFor("Megan");
+    await stallReads(phone, "memberships");
+    await phone.tap("Megan");
+    await phone.capture("member loading");
+  },
+
+  async "a member who has left"(phone) {
+    await openSetting(phone, "companyAdmin", "People");
+    await phone.waitFor("Megan");
+    await replaceInResponses(phone, /^.*"megan@northgate.example".*$/gs, "[]");
+    await phone.tap("Megan");
+    await phone.waitFor("No longer in this company");
+    await phone.capture("member gone");
+  },
+
+  async "a change of sites while offline"(phone) {
+    await openSetting(
+      phone,
+      "companyAdmin",
+      "People",
+      "Megan",
+      "Sites",
+      "Riverside Estate",
+      "Done",
+    );
+    await phone.goOffline();
+    await phone.waitFor(/^Offline/);
+    await phone.tap("Save");
+    await phone.waitFor(/need a connection/);
+    await phone.scrollTo("Remove from company");
+    await phone.capture("lost drawings offline");
+  },
+
+  async "drawing access before it loads"(phone) {
+    await phone.signIn("siteAdmin");
+    await phone.tapEach("Sites", "Riverside Estate", "Alder House");
+    await phone.waitFor("Floor 4");
+    await phone.tap("More options");
+    await captureListStates(phone, "Drawing access", "drawing access");
+  },
+
+  async "a site with no operatives"(phone) {
+    await phone.signIn("companyAdmin");
+    await phone.tapEach("Sites", "Riverside Estate", "Alder House");
+    await phone.waitFor("Floor 4");
+    await replaceInResponses(phone, /^.*"megan@northgate.example".*$/gs, "[]");
+    await phone.tapEach("More options", "Drawing access");
+    await phone.waitFor("No operatives on this site");
+    await phone.capture("no operatives");
+  },
+
   async credits(phone) {
     await openSetting(phone, "companyAdmin", "Credits");
     await phone.waitFor("Drawing expired");
@@ -90,7 +147,9 @@ export default {
   async profile(phone) {
     await openSetting(phone, "operative", "Profile");
     await phone.capture("profile");
-    await phone.tapEach("Change password", "Save");
+    await phone.tap("Change name");
+    await phone.capture("change name");
+    await phone.tapEach("Cancel", "Change password", "Save");
     await phone.capture("change password");
     await phone.tapEach("Cancel", "Delete account");
     await phone.capture("delete account");

@@ -35,6 +35,10 @@ export default {
     await phone.tapEach("Settings", "Schedule of rates");
     await phone.waitFor("DA-100");
     await phone.capture("schedule");
+    await phone.type("Search rates", "scaffold");
+    await phone.waitFor("No rates match");
+    await phone.capture("no matching rates");
+    await phone.tap("Clear search");
     await phone.tap("DA-100");
     await phone.capture("change rate");
     await phone.tapEach("Cancel", "Upload file");

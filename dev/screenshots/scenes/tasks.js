@@ -1,4 +1,5 @@
 import { captureListStates } from "../captureListStates.js";
+import { replaceInResponses } from "../replaceInResponses.js";
 
 export default {
   async "an operative's tasks"(phone) {
@@ -35,6 +36,24 @@ export default {
     await phone.tapEach("Close", "Site");
     await phone.waitFor("Moorfield Primary School");
     await phone.capture("task site");
+  },
+
+  async "a task that has gone"(phone) {
+    await phone.signIn("operative");
+    await phone.tapEach("Settings", "Notifications");
+    await phone.waitFor("Replace the closer on the Stair 1 door");
+    await replaceInResponses(phone, /"assignee_id"|"created_by"/g, '"former_field"');
+    await phone.tap("Replace the closer on the Stair 1 door");
+    await phone.capture("task loading");
+    await phone.waitFor("This task is no longer on your list");
+    await phone.capture("task gone");
+  },
+
+  async "pins due before they load"(phone) {
+    await phone.signIn("operative");
+    await phone.tap("Tasks");
+    await phone.waitFor(/pins overdue/);
+    await captureListStates(phone, /pins overdue/, "pins due");
   },
 
   async "no tasks"(phone) {
