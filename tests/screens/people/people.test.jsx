@@ -125,6 +125,9 @@ describe("an open app", () => {
   test("returns to the company picker when the member is removed", async () => {
     const operative = await scenario.addMember("operative");
     await renderAppAs(operative);
+    // A first read that is still in flight would be refused, and logged.
+    await screen.findByText("1 site");
+    await screen.findByText("Nothing overdue");
 
     await runAsAdmin(scenario, "removeMember", { user_id: operative.user_id });
 
