@@ -6,6 +6,7 @@ export default {
     await phone.signIn("operative");
     await phone.tap("Tasks");
     await phone.waitFor(/pins overdue/);
+    await phone.waitFor("Refit the closer on Flat 14's door");
     await phone.capture("tasks");
     await phone.tap(/pins overdue/);
     await phone.waitFor("FD-404");

@@ -89,14 +89,12 @@ export default {
     await phone.tap("Publish");
     await publishOnAnotherPhone(phone, "Fire damper drop test");
     await phone.tap("Publish now");
-    await phone.waitFor(/Your changes are kept/);
-    await phone.capture("publish refused");
+    await phone.waitFor("Publish anyway");
+    await phone.capture("publish conflict");
     await phone.tap("Cancel");
     await phone.waitFor(/since you began/);
     await phone.capture("newer version");
-    await phone.tap("Publish");
-    await phone.capture("publish over a newer version");
-    await phone.tapEach("Cancel", "Discard");
+    await phone.tap("Discard");
     await phone.capture("discard a draft");
   },
 

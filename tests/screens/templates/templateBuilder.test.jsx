@@ -149,12 +149,14 @@ test("an admin is warned before publishing over another's version", async () => 
   expect(await screen.findByText(/Yours does not have their changes/)).toBeVisible();
 });
 
-test("a version that arrives while confirming stops the publication", async () => {
+test("a version that arrives while confirming needs a second confirmation", async () => {
   await openEditor();
   await pressButton("Publish");
   await publishAsOtherAdmin();
   await pressButton("Publish now");
-  expect(await screen.findByText(/Your changes are kept/)).toBeVisible();
+  await screen.findByText(/^Daniel Adeyemi published version 2 while you were editing/);
+  await pressButton("Publish anyway");
+  expect(await screen.findByText("Version 3 published")).toBeOnTheScreen();
 });
 
 test("a duplicate starts a family of its own", async () => {

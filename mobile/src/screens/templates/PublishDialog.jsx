@@ -5,17 +5,24 @@ import { useCommand } from "../../hooks/useCommand.js";
 /** `newest` is the family's newest version, if it has one. */
 export default function PublishDialog({ draft, template, newest, onPublished, onDismiss }) {
   const publishing = useCommand("publishTemplate");
-  // Fixed on opening: a version that arrives later is one that the admin has not been told of.
-  const [unseenVersion] = useState(newest?.version > draft.base_version ? newest : null);
+  // A version that arrives while this is open counts only once the server has refused a publish, so
+  // that the admin is always told of it first.
+  const [unseenVersion, setUnseenVersion] = useState(
+    newest?.version > draft.base_version ? newest : null,
+  );
   const expectedVersion = unseenVersion?.version ?? draft.base_version;
 
   async function handleConfirm() {
-    const { result } = await publishing.run({
+    const { result, error } = await publishing.run({
       template_family_id: draft.template_family_id,
       expected_version: expectedVersion,
       template,
     });
     if (result) onPublished(result);
+    else if (error.code === "template_version_conflict") {
+      publishing.clearError();
+      setUnseenVersion(error.details);
+    }
   }
 
   return (
