@@ -1,18 +1,25 @@
 import { NavigationContext, useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { useContext, useMemo, useState } from "react";
+import { useContext, useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACING, useAppTheme } from "../../styles/index.js";
 import ScreenHeader from "./ScreenHeader.jsx";
 import { ScreenLayoutContext } from "./screenLayout.js";
+import { FooterHeightSetterContext } from "./useToast.js";
 
 const FLOATING_ACTION_CLEARANCE = 72;
 
-// Screens lower in the stack stay mounted, so only the focused one may set the status bar.
-function FocusedStatusBar({ barStyle }) {
-  return useIsFocused() ? <StatusBar style={barStyle} /> : null;
+// Screens lower in the stack stay mounted, so only the focused one may set the status bar and the
+// toast's position.
+function FocusEffects({ barStyle, footerHeight }) {
+  const isFocused = useIsFocused();
+  const setFooterHeight = useContext(FooterHeightSetterContext);
+  useEffect(() => {
+    if (isFocused) setFooterHeight(footerHeight);
+  }, [isFocused, setFooterHeight, footerHeight]);
+  return isFocused ? <StatusBar style={barStyle} /> : null;
 }
 
 /** Without `title` and `onBack` there is no header, and `children` must clear the top safe area. */
@@ -48,7 +55,11 @@ export default function Screen({
         { backgroundColor: colors.page, paddingLeft: left, paddingRight: right },
       ]}
     >
-      {isInNavigator ? <FocusedStatusBar barStyle={barStyle} /> : <StatusBar style={barStyle} />}
+      {isInNavigator ? (
+        <FocusEffects barStyle={barStyle} footerHeight={footerHeight} />
+      ) : (
+        <StatusBar style={barStyle} />
+      )}
       {hasHeader && <ScreenHeader isBrand={isBrand} {...headerProps} />}
       {banner}
       <View style={styles.fill}>

@@ -8,9 +8,10 @@ import { CurrentToastContext } from "./useToast.js";
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
-const FOOTER_CLEARANCE = 80;
+// Clears a floating action, and the controls at the foot of a plan.
+const MIN_CLEARANCE = 80;
 
-function Toast({ message, action, onDismiss }) {
+function Toast({ message, action, footerHeight, onDismiss }) {
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   return (
     <Snackbar
@@ -18,7 +19,7 @@ function Toast({ message, action, onDismiss }) {
       duration={action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
       action={action && { ...action, labelStyle: TEXT_VARIANTS.bodyStrong }}
       onDismiss={onDismiss}
-      wrapperStyle={{ bottom: keyboardHeight + FOOTER_CLEARANCE }}
+      wrapperStyle={{ bottom: keyboardHeight + Math.max(MIN_CLEARANCE, footerHeight) }}
       style={styles.toast}
     >
       <AppText variant="label" tone="onInverse">
@@ -34,7 +35,12 @@ export default function ToastOutlet() {
   if (!toast) return null;
   return (
     <Portal key={toast.id}>
-      <Toast message={toast.message} action={toast.action} onDismiss={toast.dismiss} />
+      <Toast
+        message={toast.message}
+        action={toast.action}
+        footerHeight={toast.footerHeight}
+        onDismiss={toast.dismiss}
+      />
     </Portal>
   );
 }

@@ -1,9 +1,10 @@
-import { useCallback, useRef, useState } from "react";
-import { CurrentToastContext, ToastContext } from "./useToast.js";
+import { useCallback, useMemo, useRef, useState } from "react";
+import { CurrentToastContext, FooterHeightSetterContext, ToastContext } from "./useToast.js";
 
 /** Holds the toast that ToastOutlet shows, so that it outlives the screen that asked for it. */
 export default function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
+  const [footerHeight, setFooterHeight] = useState(0);
   const nextId = useRef(0);
   const showToast = useCallback((message, action) => {
     const id = nextId.current++;
@@ -11,10 +12,13 @@ export default function ToastProvider({ children }) {
     const dismiss = () => setToast((current) => (current?.id === id ? null : current));
     setToast({ id, message, action, dismiss });
   }, []);
+  const currentToast = useMemo(() => toast && { ...toast, footerHeight }, [toast, footerHeight]);
 
   return (
     <ToastContext value={showToast}>
-      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+      <FooterHeightSetterContext value={setFooterHeight}>
+        <CurrentToastContext value={currentToast}>{children}</CurrentToastContext>
+      </FooterHeightSetterContext>
     </ToastContext>
   );
 }
