@@ -64,7 +64,7 @@ export function useList(query, params = {}) {
     async function loadWithoutListener() {
       const isReachable = await dispatch(checkConnection());
       if (isReachable && !request.query.isIncremental)
-        await lists.refresh(request.query, request.params);
+        await lists.recoverListener(request.query, request.params);
     }
     const timer = setTimeout(() => loadWithoutListener().catch(logBackgroundError), SLOW_LOAD_MS);
     return () => clearTimeout(timer);

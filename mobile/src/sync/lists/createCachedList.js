@@ -140,6 +140,7 @@ export function createCachedList({ key, getRequest, api, repository, onChange })
     load,
     refresh,
     listen,
+    getLiveResultCount: () => liveResultCount,
     getRows: () => list?.rows ?? null,
 
     async findRows(field, values) {

@@ -4,6 +4,8 @@ import { getListKey, getListKeyPrefix } from "./listKeys.js";
 
 // A list stays in memory this long after its last user, for screens that replace each other.
 const RELEASE_DELAY_MS = 60_000;
+// A reconnection restarts every listener, which on a slow link must have time to answer.
+const MIN_RECONNECT_INTERVAL_MS = 60_000;
 
 /**
  * The lists of one company. `onListChange(key, state)` reports each change; `state` is null when a
@@ -12,6 +14,7 @@ const RELEASE_DELAY_MS = 60_000;
 export function createListCache({ api, repository, getMembership, onListChange, onError }) {
   const entries = new Map();
   let isClosed = false;
+  let reconnectedAtMs = -Infinity;
 
   const getKey = (query, params) => getListKey({ query, params, membership: getMembership() });
 
@@ -109,6 +112,19 @@ export function createListCache({ api, repository, getMembership, onListChange, 
         const rows = await entry.list.refresh();
         if (entry.hasListenerFailed) startListening(entry);
         return rows;
+      }),
+
+    /**
+     * Reads a watched list whose listener is slow. If the listener is still silent afterwards, the
+     * stream that all listeners share is taken to be dead, and is reopened.
+     */
+    recoverListener: (query, params) =>
+      runWithList(query, params, async (entry) => {
+        await entry.list.refresh();
+        const isSilent = entry.stopListener && entry.list.getLiveResultCount() === 0;
+        if (!isSilent || Date.now() - reconnectedAtMs < MIN_RECONNECT_INTERVAL_MS) return;
+        reconnectedAtMs = Date.now();
+        await api.reconnect();
       }),
 
     isStored: async (query, params = {}) =>
