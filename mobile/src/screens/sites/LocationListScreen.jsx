@@ -62,10 +62,16 @@ export default function LocationListScreen({
         action: canManage ? addAction : undefined,
       };
 
+  // An operative's counts cover only the drawings that they were granted.
+  const noPinsText =
+    membership.role === "operative" && collection !== "drawings"
+      ? "No pins shared with you"
+      : "No pins yet";
+
   const renderRow = (location) => (
     <LocationRow
       location={location}
-      isSummaryKnown={summaryList.status === "ready"}
+      noPinsText={summaryList.status === "ready" && noPinsText}
       onPress={location.archived ? undefined : () => onOpen(location)}
       onOpenMenu={canManage ? () => setMenuLocation(location) : undefined}
       {...getRowProps(location)}

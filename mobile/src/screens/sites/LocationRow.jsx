@@ -11,7 +11,7 @@ import { SPACING } from "../../styles/index.js";
 export default function LocationRow({
   location,
   summary,
-  isSummaryKnown,
+  noPinsText,
   details,
   badge,
   onOpenMenu,
@@ -25,7 +25,7 @@ export default function LocationRow({
   return (
     <ListRow
       title={location.name}
-      subtitle={subtitle || (location.archived ? "Archived" : isSummaryKnown && "No pins yet")}
+      subtitle={subtitle || (location.archived ? "Archived" : noPinsText)}
       action={
         onOpenMenu && (
           <IconButton
