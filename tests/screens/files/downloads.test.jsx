@@ -210,6 +210,16 @@ test("freeing space removes a viewed plan and keeps a downloaded one", async () 
   expect(await hasLocalFile(scenario.drawing.file_path)).toBe(true);
 });
 
+test("opening Downloads lists no files", async () => {
+  await downloadBuilding();
+  const listFiles = jest.spyOn(phone.device.files, "listFiles");
+
+  phone.navigate("Downloads");
+
+  await screen.findByText("of files on this phone");
+  expect(listFiles).not.toHaveBeenCalled();
+});
+
 test("freeing space says when every file belongs to a download", async () => {
   await downloadBuilding();
   phone.navigate("Downloads");
