@@ -6,6 +6,7 @@ const COMPARATORS = {
   "<=": (left, right) => left !== null && left <= right,
   ">": (left, right) => left !== null && left > right,
   ">=": (left, right) => left !== null && left >= right,
+  "array-contains": (left, right) => left.includes(right),
 };
 
 // A query is defined once, in queries/, as:
@@ -53,9 +54,16 @@ export function planQueries(request, { isDelta = false } = {}) {
   }));
 }
 
+/** `field` may be a dotted path into a map. */
+function createPredicate([field, operator, value]) {
+  const path = field.split(".");
+  const getField = (document) => path.reduce((parent, key) => parent[key], document);
+  return (document) => COMPARATORS[operator](getField(document), value);
+}
+
 /** A predicate for documents that belong in the request's list. */
 export function createListMatcher(request) {
   const conditions = [...getParameterConditions(request), ...getFilterConditions(request)];
-  return (document) =>
-    conditions.every(([field, operator, value]) => COMPARATORS[operator](document[field], value));
+  const predicates = conditions.map(createPredicate);
+  return (document) => predicates.every((predicate) => predicate(document));
 }

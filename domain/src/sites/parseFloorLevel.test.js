@@ -9,7 +9,9 @@ test.each([
   ["Lower ground floor", -1],
   ["Basement", -1],
   ["Basement 2", -2],
-  ["B3", -3],
+  ["Level B3", -3],
+  ["Second floor", 2],
+  ["Twenty-first floor", null],
   ["Roof", null],
 ])("the level of a floor named %s is %s", (name, expectedLevel) => {
   expect(parseFloorLevel(name)).toBe(expectedLevel);
