@@ -64,6 +64,21 @@ test("a list that was stored without an index gets one from an unchanged refresh
   expect(rows).toEqual([pins.at(-1)]);
 });
 
+test("a lookup leaves out a stored row that the member may no longer read", async () => {
+  const [pin] = buildPins(1);
+  await storePins([pin]);
+  const { lists, close } = await openTestWorkspace({
+    member: { ...member, role: "operative" },
+    storage,
+    api: {},
+  });
+
+  const rows = await lists.findRows(drawingPinsQuery, drawing, "id", [pin.id]);
+
+  close();
+  expect(rows).toEqual([]);
+});
+
 test("a cached list gives way to a draft when storage is full", async () => {
   await storePins(buildPins(100));
   controls.setStorageLimit(1000);

@@ -117,7 +117,10 @@ export default {
   async "a scanned pin that does not load"(phone) {
     await phone.signIn("operative");
     await phone.tap("Scan tag");
-    await stallReads(phone, "drawings");
+    await stallReads(phone, "pins");
+    await phone.page.route(/documents:batchGet/, (route) => {
+      if (!route.request().postData().includes("/pins/")) route.fallback();
+    });
     await scanCode(phone, "7K4-M2Q");
     await phone.waitFor("Pin");
     await phone.capture("pin loading");

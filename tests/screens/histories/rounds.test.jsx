@@ -235,6 +235,7 @@ test("the plan leads back to the round once its next pin is dismissed", async ()
   const scenario = await createDoors();
   await storePlan(scenario.drawing);
   await startRound(scenario);
+  await pressButton("More options");
   await pressButton("Show on the plan");
   await layOutPlan();
   await pressButton("Close");
