@@ -2,10 +2,12 @@ import {
   drawingLatestHistoriesQuery,
   drawingPinsQuery,
   pinQuery,
+  ratesQuery,
   siteFloorsQuery,
   sitesQuery,
 } from "@threadmark/api";
 import { CURSOR_LAG_MS } from "@threadmark/api/firestore/buildListResult.js";
+import { downloadScope } from "@threadmark/mobile/src/sync/downloads/downloadScope.js";
 import { delay, range } from "es-toolkit";
 import { randomUUID } from "node:crypto";
 import { buildFloor, buildSite } from "../support/documentBuilders.js";
@@ -13,6 +15,7 @@ import { readDocument, writeDocuments } from "../support/emulatorClient.js";
 import { createScenario } from "../support/fixtures.js";
 import { openApi } from "../support/openApi.js";
 import { openTestWorkspace } from "../support/openTestWorkspace.js";
+import { BATT_RATE, COLLAR_RATE, createRate } from "../support/rateFixtures.js";
 import { waitUntil } from "../support/waitUntil.js";
 
 async function createFloors(floorCount) {
@@ -95,6 +98,26 @@ test("a cursor stays behind writes that had only just committed", async () => {
   const { rows } = await api.readList(request, cursor);
 
   expect(rows.map(({ name }) => name)).toContain("Roof");
+});
+
+test("a second download reads only the rates that have changed", async () => {
+  const { admin, company, site } = await createScenario({ drawing: { archived: true } });
+  await createRate(company, BATT_RATE);
+  const api = await openApi(admin);
+  const workspace = await openTestWorkspace({ member: admin, api });
+  const download = () => downloadScope(workspace, { site_id: site.id }, {});
+  const getNowMs = jest.spyOn(Date, "now").mockReturnValue(Date.now() + CURSOR_LAG_MS);
+  await download();
+  getNowMs.mockRestore();
+  const newRate = await createRate(company, COLLAR_RATE);
+  const readList = jest.spyOn(api, "readList");
+
+  await download();
+
+  workspace.close();
+  const callIndex = readList.mock.calls.findIndex(([{ query }]) => query === ratesQuery);
+  const { rows } = await readList.mock.results[callIndex].value;
+  expect(rows.map(({ id }) => id)).toEqual([newRate.id]);
 });
 
 describe("a list that names an id", () => {
