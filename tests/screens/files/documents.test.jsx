@@ -124,6 +124,18 @@ describe("reading", () => {
     expect(await readPreviewedText(phone)).toBe("first version");
   });
 
+  test("freeing space spares a kept document", async () => {
+    await addDocument();
+    const phone = await openDocument();
+    await pressText("Keep offline");
+    await screen.findByText("On this phone. It opens with no signal.");
+    phone.navigate("Downloads");
+
+    await pressButton("Free up space");
+
+    expect(await screen.findByText(/^Nothing to free up/)).toBeOnTheScreen();
+  });
+
   test("offline, a document that was never opened says so", async () => {
     await addDocument();
     const phone = await openDocument();

@@ -159,6 +159,13 @@ test("a version that arrives while confirming needs a second confirmation", asyn
   expect(await screen.findByText("Version 3 published")).toBeOnTheScreen();
 });
 
+test("a listed template opens offline", async () => {
+  await screen.findByText("Routine door check");
+  phone.goOffline();
+  await pressText("Routine door check");
+  expect(await screen.findByText(/^Closes fully/)).toBeOnTheScreen();
+});
+
 test("a duplicate starts a family of its own", async () => {
   await pressText("Routine door check");
   await pressButton("More options");
