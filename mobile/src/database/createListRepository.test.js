@@ -42,7 +42,7 @@ test("an indexed list is read back with each row once", () =>
   fc.assert(
     fc.asyncProperty(rowsArbitrary, async (rows) => {
       const { repository } = await storeRows(rows, INDEXED_FIELDS);
-      expect(listIds((await repository.read("tags")).rows)).toEqual(listIds(rows));
+      expect(listIds((await repository.read("tags")).rows)).toStrictEqual(listIds(rows));
     }),
     PROPERTY_OPTIONS,
   ));
@@ -53,7 +53,7 @@ test.each(INDEXED_FIELDS)("a lookup by %s finds exactly the matching rows", (fie
       const { repository } = await storeRows(rows, INDEXED_FIELDS);
       const list = await repository.readMatching("tags", field, values);
       const expectedRows = rows.filter((row) => values.includes(row[field]));
-      expect(listIds(list.rows)).toEqual(listIds(expectedRows));
+      expect(listIds(list.rows)).toStrictEqual(listIds(expectedRows));
     }),
     PROPERTY_OPTIONS,
   ),
