@@ -8,7 +8,7 @@ async function openDoor(phone) {
 }
 
 function waitForPlayback({ page }) {
-  return page.waitForFunction(() => document.querySelector("video")?.currentTime > 0.5);
+  return page.waitForFunction(() => document.querySelector("video")?.played.length > 0);
 }
 
 /** Drags through points given as fractions of the photo. */

@@ -5,7 +5,7 @@ import MarkupLayer from "../../components/media/MarkupLayer.jsx";
 import ZoomableFrame from "../../components/media/ZoomableFrame.jsx";
 import Banner from "../../components/ui/Banner.jsx";
 import { useFileUri } from "../../hooks/useFileUri.js";
-import { FIXED_COLORS, SPACING } from "../../styles/index.js";
+import { FIXED_COLORS, RADIUS, SPACING } from "../../styles/index.js";
 import { getUploadState } from "./getUploadState.js";
 import VideoPlayback from "./VideoPlayback.jsx";
 
@@ -40,12 +40,14 @@ export default function MediaStage({ media, file, showMarkup, onSwipe }) {
         {imageUri && showMarkup && <MarkupLayer {...media} />}
       </ZoomableFrame>
       {file.status === "loading" && (
-        <ActivityIndicator
-          size="large"
-          color={FIXED_COLORS.white}
-          aria-label="Loading"
-          style={styles.spinner}
-        />
+        <View style={styles.spinnerLayer}>
+          <ActivityIndicator
+            size="large"
+            color={FIXED_COLORS.white}
+            aria-label="Loading"
+            style={styles.spinner}
+          />
+        </View>
       )}
       {file.status === "unavailable" && (
         <Banner
@@ -71,6 +73,13 @@ export default function MediaStage({ media, file, showMarkup, onSwipe }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  spinner: { position: "absolute", inset: 0, pointerEvents: "none" },
+  spinnerLayer: {
+    position: "absolute",
+    inset: 0,
+    alignItems: "center",
+    justifyContent: "center",
+    pointerEvents: "none",
+  },
+  spinner: { padding: SPACING.md, borderRadius: RADIUS.pill, backgroundColor: FIXED_COLORS.scrim },
   banner: { marginTop: SPACING.sm, marginHorizontal: SPACING.gutter },
 });
