@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 import AppText from "../../components/ui/AppText.jsx";
 import ListRow from "../../components/ui/ListRow.jsx";
 import { useSession } from "../../hooks/useSession.js";
-import { SPACING } from "../../styles/index.js";
 
 export default function LedgerRow({ entry }) {
   const { timeZone } = useSession();
@@ -30,6 +29,4 @@ export default function LedgerRow({ entry }) {
   );
 }
 
-const styles = StyleSheet.create({
-  amounts: { flexDirection: "row", alignItems: "baseline", gap: SPACING.sm },
-});
+const styles = StyleSheet.create({ amounts: { alignItems: "center" } });
