@@ -13,7 +13,10 @@ const NO_BREAK_SPACE = "\u00a0";
 export default function DocumentRow({ document, isOnPhone }) {
   const navigation = useNavigation();
   const fileType = getFileType(document.file_path);
-  const fileDetails = `${fileType.label}, ${formatByteCount(document.size_bytes)}`.replaceAll(" ", NO_BREAK_SPACE);
+  const fileDetails = `${fileType.label}, ${formatByteCount(document.size_bytes)}`.replaceAll(
+    " ",
+    NO_BREAK_SPACE,
+  );
   return (
     <ListRow
       icon={fileType.icon}
