@@ -66,6 +66,13 @@ export default {
     await phone.capture("copy offline");
   },
 
+  async "a finished copy"(phone) {
+    await openDrawingMenuItem(phone, "Floor 4", "Copy pins to other floors");
+    await phone.tapEach("Floor 5", /^Copy \d+ pins/, "Copy pins");
+    await phone.waitFor("Done");
+    await phone.capture("copy finished");
+  },
+
   async "revisions for a guest"(phone) {
     await openAlderHouse(phone, "guest");
     await phone.tapEach("Floor 4", "General arrangement");

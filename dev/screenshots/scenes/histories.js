@@ -149,7 +149,7 @@ export default {
     await phone.waitFor("Some drawings are not on this phone");
     await phone.capture("round with drawings missing");
     await phone.tapEach("Close", "Floor 1", "Start a round");
-    await phone.waitFor("No pins match");
+    await phone.waitFor("Start with 0 pins");
     await phone.capture("round with no pins");
   },
 };

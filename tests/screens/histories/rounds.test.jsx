@@ -244,3 +244,17 @@ test("the plan leads back to the round once its next pin is dismissed", async ()
 
   expect(await screen.findByText("FD-401 · 0 of 3 done")).toBeOnTheScreen();
 });
+
+test("offline, a drawing that is not on the phone is not said to have nothing to inspect", async () => {
+  const { admin, site, building } = await createDoors();
+  const phone = await renderAppAs(admin);
+  phone.navigate("Building", { site_id: site.id, building_id: building.id });
+  await screen.findByRole("button", { name: "Start a round" });
+  await screen.findAllByText(/^1 drawing/);
+  phone.goOffline();
+
+  await pressButton("Start a round");
+
+  expect(await screen.findByText(/^Some drawings are not on this phone/)).toBeOnTheScreen();
+  expect(screen.queryByText(/nothing to inspect/)).not.toBeOnTheScreen();
+});

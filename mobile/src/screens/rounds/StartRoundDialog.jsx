@@ -48,8 +48,9 @@ function listSelections(pins, pinIds, today) {
 }
 
 function listWarnings({ candidates, pinCount }) {
+  const hasEveryPin = !candidates.isLoading && !candidates.isIncomplete;
   return [
-    pinCount === 0 && !candidates.isLoading && "No pins match, so there is nothing to inspect.",
+    pinCount === 0 && hasEveryPin && "No pins match, so there is nothing to inspect.",
     pinCount > MAX_ROUND_PIN_COUNT &&
       `A round holds up to ${formatCount(MAX_ROUND_PIN_COUNT, "pin")}. Choose a discipline, or start from a floor.`,
     candidates.expiredCount > 0 &&
@@ -122,6 +123,9 @@ function OpenStartRoundDialog({ pin_ids, onDismiss, ...scope }) {
           />
         }
       >
+        {warnings.map((warning) => (
+          <Banner key={warning} rounded icon="information-outline" message={warning} />
+        ))}
         {round && !start.isRunning && (
           <Banner
             rounded
@@ -159,9 +163,6 @@ function OpenStartRoundDialog({ pin_ids, onDismiss, ...scope }) {
           value={usesScan}
           onChange={setUsesScan}
         />
-        {warnings.map((warning) => (
-          <Banner key={warning} rounded icon="information-outline" message={warning} />
-        ))}
         {start.error && (
           <Banner
             rounded
