@@ -23,7 +23,7 @@ const EXPIRY_FIELDS = { commandReceipts: "expires_at", invitationAttempts: "expi
 
 /**
  * The composite index that `plan` needs: its equality fields, then its order, then its other range
- * fields. Null when single-field indexes serve it.
+ * or array fields. Null when single-field indexes serve it.
  */
 export function getCompositeIndex({ collection, conditions, order }) {
   const [equalityFields, rangeFields] = partition(conditions, ([, operator]) =>
@@ -33,12 +33,18 @@ export function getCompositeIndex({ collection, conditions, order }) {
   const sortedFields = uniq([orderField, ...rangeFields].filter(Boolean));
   if (sortedFields.length === 0 || equalityFields.length + sortedFields.length === 1) return null;
 
+  const isArrayField = (fieldPath) =>
+    conditions.some(([field, operator]) => field === fieldPath && operator === "array-contains");
   return {
     collectionGroup: collection,
     queryScope: "COLLECTION",
     fields: [
       ...equalityFields.map((fieldPath) => ({ fieldPath, order: DIRECTIONS.asc })),
-      ...sortedFields.map((fieldPath) => ({ fieldPath, order: DIRECTIONS[direction] })),
+      ...sortedFields.map((fieldPath) =>
+        isArrayField(fieldPath)
+          ? { fieldPath, arrayConfig: "CONTAINS" }
+          : { fieldPath, order: DIRECTIONS[direction] },
+      ),
     ],
   };
 }

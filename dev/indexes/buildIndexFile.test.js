@@ -15,7 +15,9 @@ const readServerFile = (file) => fs.readFileSync(path.join(FUNCTIONS_DIRECTORY, 
 
 function listIndexFields(conditions, order) {
   const index = getCompositeIndex({ collection: "pins", conditions, order });
-  return index?.fields.map((field) => `${field.fieldPath} ${field.order}`) ?? null;
+  return (
+    index?.fields.map((field) => `${field.fieldPath} ${field.order ?? field.arrayConfig}`) ?? null
+  );
 }
 
 describe("getCompositeIndex", () => {
@@ -39,6 +41,15 @@ describe("getCompositeIndex", () => {
         ["site_id", "in"],
       ]),
     ).toEqual(["site_id ASCENDING", "next_due ASCENDING"]);
+  });
+
+  test("array-contains beside an equality needs one", () => {
+    expect(
+      listIndexFields([
+        ["permissions.site_ids", "array-contains"],
+        ["role", "=="],
+      ]),
+    ).toEqual(["role ASCENDING", "permissions.site_ids CONTAINS"]);
   });
 
   test("an order keeps its direction", () => {

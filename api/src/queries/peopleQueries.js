@@ -1,3 +1,5 @@
+import { isCompanyAdmin } from "@threadmark/domain";
+
 export const membersQuery = { name: "members", collection: "memberships" };
 
 /** One row or none. */
@@ -27,4 +29,16 @@ export const firstSitesQuery = {
   collection: "sites",
   getFilters: () => [["archived", "==", false]],
   limit: 2,
+};
+
+/** A company admin may grant to any operative, and a site admin only to those of `params.site_id`. */
+export const grantableOperativesQuery = {
+  name: "grantableOperatives",
+  collection: "memberships",
+  getFilters: (membership, params) => [
+    ["role", "==", "operative"],
+    ...(isCompanyAdmin(membership)
+      ? []
+      : [["permissions.site_ids", "array-contains", params.site_id]]),
+  ],
 };

@@ -1,10 +1,9 @@
-import { drawingGrantsQuery, memberGrantsQuery } from "@threadmark/api";
+import { drawingGrantsQuery, grantableOperativesQuery, memberGrantsQuery } from "@threadmark/api";
 import { compareText, isDrawingInScope, isDrawingInUse } from "@threadmark/domain";
 import { keyBy } from "es-toolkit";
 import { useAction } from "./useAction.js";
 import { useCommand } from "./useCommand.js";
 import { combineLists, useList } from "./useList.js";
-import { useMembers } from "./usePeople.js";
 import { useSiteHierarchy } from "./useSiteHierarchy.js";
 
 function listScopeDrawings({ buildings, floors, drawings }, scope) {
@@ -26,12 +25,12 @@ function listScopeDrawings({ buildings, floors, drawings }, scope) {
 }
 
 /**
- * The `drawings` in use in `scope`, each with its `building` and `floor`, and the company's
- * `operatives`. `grantsByUserId` is filled only when there is one drawing.
+ * The `drawings` in use in `scope`, each with its `building` and `floor`, and the
+ * `operatives` who may be granted them. `grantsByUserId` is filled only when there is one drawing.
  */
 export function useDrawingAccess(scope) {
   const hierarchy = useSiteHierarchy(scope);
-  const { list, members } = useMembers();
+  const list = useList(grantableOperativesQuery, scope);
   const drawings = listScopeDrawings(hierarchy, scope);
   const grants = useList(drawingGrantsQuery, drawings.length === 1 ? drawings[0] : null);
   return {
@@ -41,7 +40,9 @@ export function useDrawingAccess(scope) {
       .map((location) => location.name)
       .join(" · "),
     drawings,
-    operatives: members.filter((member) => member.role === "operative"),
+    operatives: [...list.rows].sort((left, right) =>
+      compareText(left.display_name, right.display_name),
+    ),
     grantsByUserId: keyBy(grants.rows, (grant) => grant.user_id),
   };
 }

@@ -64,6 +64,18 @@ describe("People", () => {
 });
 
 describe("drawing access and credits", () => {
+  test("a site admin is offered only the site's operatives", async () => {
+    const { site, addMember } = scenario;
+    await addMember("operative");
+    await addMember("operative", { display_name: "Ada Byrne", permissions: { site_ids: [] } });
+    const siteAdmin = await addMember("site_admin", { display_name: "Tom Whitfield" });
+
+    await openScreen(siteAdmin, "DrawingAccess", { site_id: site.id });
+
+    await screen.findByText("Sam Okafor");
+    expect(screen.queryByText(/Ada Byrne|Tom Whitfield/)).not.toBeOnTheScreen();
+  });
+
   test("one drawing is revoked after a whole floor was granted", async () => {
     const { site, floor, admin, addMember } = scenario;
     await writeDocument("drawings", buildDrawing(floor, { name: "Risers" }));
