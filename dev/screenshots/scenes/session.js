@@ -45,13 +45,13 @@ export default {
     await phone.capture("signing in");
   },
 
-  async "choosing between lapsed companies with a long name"(phone) {
-    await replaceInResponses(phone, /Northgate Fire Services|active(?=")/g, (text) =>
-      text === "active" ? "lapsed" : LONG_COMPANY_NAME,
+  async "choosing when a company with a long name has lapsed"(phone) {
+    await replaceInResponses(phone, /^.*Northgate Fire Services.*$/gs, (body) =>
+      body.replace('"active"', '"lapsed"').replace("Northgate Fire Services", LONG_COMPANY_NAME),
     );
     await phone.signIn("consultant", null);
     await phone.waitFor("Choose a company");
-    await phone.capture("company picker with lapsed companies");
+    await phone.capture("company picker with a lapsed company");
   },
 
   async "losing access to the open company"(phone) {

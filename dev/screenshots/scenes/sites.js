@@ -47,8 +47,8 @@ export default {
     await phone.goOffline();
     await phone.type("Name", "Alder Tower");
     await phone.tap("Save");
-    await phone.waitFor(/You need a connection/);
-    await phone.capture("edit building offline");
+    await phone.waitFor(/Can't reach/);
+    await phone.capture("edit building unreachable");
   },
 
   async "archived sites"(phone) {
