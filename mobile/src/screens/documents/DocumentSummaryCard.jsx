@@ -1,4 +1,5 @@
 import { DOCUMENT_CATEGORY_LABELS, formatByteCount, formatDateTime } from "@threadmark/domain";
+import { pickBy } from "es-toolkit";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../components/ui/AppText.jsx";
 import Card from "../../components/ui/Card.jsx";
@@ -29,7 +30,7 @@ export default function DocumentSummaryCard({ document, timeZone }) {
         </View>
       </View>
       <View style={styles.details}>
-        {Object.entries(details).map(([label, value]) => (
+        {Object.entries(pickBy(details, Boolean)).map(([label, value]) => (
           <DetailItem key={label} label={label} value={value} style={styles.detail} />
         ))}
       </View>
