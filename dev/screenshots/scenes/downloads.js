@@ -15,6 +15,18 @@ function removeStoredPinLists() {
   keys.forEach((key) => localStorage.removeItem(key));
 }
 
+/** Runs in the page. The preview's files are in IndexedDB. */
+function stallFileListing() {
+  globalThis.IDBObjectStore.prototype.getAllKeys = () => ({});
+}
+
+/** Runs in the page. */
+function failFileListing() {
+  globalThis.IDBObjectStore.prototype.getAllKeys = () => {
+    throw new Error("Injected failure of getAllKeys");
+  };
+}
+
 export default {
   async "a finished download"(phone) {
     await openAlderHouse(phone);
@@ -47,6 +59,17 @@ export default {
     await phone.waitFor(/You need a connection/);
     await openDownloads(phone);
     await phone.capture("download not finished");
+  },
+
+  async "storage that cannot be measured"(phone) {
+    await phone.signIn("operative");
+    await phone.page.evaluate(stallFileListing);
+    await phone.tapEach("Settings", "Downloads and storage");
+    await phone.capture("storage loading");
+    await phone.page.evaluate(failFileListing);
+    await phone.tapEach("Back", "Downloads and storage");
+    await phone.waitFor("Retry");
+    await phone.capture("storage error");
   },
 
   async "viewed files and no download"(phone) {

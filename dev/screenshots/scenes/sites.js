@@ -77,6 +77,14 @@ export default {
     await phone.capture("site without buildings");
   },
 
+  async "an operative with no shared pins"(phone) {
+    await emptyReads(phone, "pinSummaries");
+    await phone.signIn("operative");
+    await phone.tapEach("Sites", "Riverside Estate");
+    await phone.waitFor("No pins shared with you");
+    await phone.capture("no shared pins");
+  },
+
   async "sites that are not on the phone"(phone) {
     await phone.signIn("companyAdmin");
     await captureListStates(phone, "Sites", "sites");

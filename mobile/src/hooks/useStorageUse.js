@@ -21,6 +21,7 @@ export function useStorageUse() {
   );
   const clearing = useAction(() => dispatch(clearViewedFiles()));
   const [measurement, setMeasurement] = useState({ totals: null, error: null });
+  const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
     if (clearing.isRunning) return undefined;
@@ -32,7 +33,13 @@ export function useStorageUse() {
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, downloads, clearing.isRunning]);
+  }, [dispatch, downloads, clearing.isRunning, retryCount]);
 
-  return { downloads: Object.values(downloads), ...measurement, estimation, clearing };
+  return {
+    downloads: Object.values(downloads),
+    ...measurement,
+    retryMeasurement: () => setRetryCount(retryCount + 1),
+    estimation,
+    clearing,
+  };
 }

@@ -210,6 +210,18 @@ test("freeing space removes a viewed plan and keeps a downloaded one", async () 
   expect(await hasLocalFile(scenario.drawing.file_path)).toBe(true);
 });
 
+test("a failed measurement of storage can be retried", async () => {
+  phone = await renderAppAs(scenario.admin);
+  jest
+    .spyOn(phone.device.files, "getDirectorySize")
+    .mockRejectedValueOnce(new Error("Injected read failure"));
+  phone.navigate("Downloads");
+
+  await pressButton("Retry");
+
+  expect(await screen.findByText("of files on this phone")).toBeOnTheScreen();
+});
+
 test("opening Downloads lists no files", async () => {
   await downloadBuilding();
   const listFiles = jest.spyOn(phone.device.files, "listFiles");

@@ -10,7 +10,7 @@ import StorageCard from "./StorageCard.jsx";
 import StoredDownloadCard from "./StoredDownloadCard.jsx";
 
 export default function DownloadsScreen({ navigation }) {
-  const { downloads, totals, error, estimation, clearing } = useStorageUse();
+  const { downloads, totals, error, retryMeasurement, estimation, clearing } = useStorageUse();
   const showToast = useToast();
   const [clearableByteCount, setClearableByteCount] = useState(0);
   const rows = [...downloads].sort((left, right) => compareText(left.title, right.title));
@@ -34,6 +34,7 @@ export default function DownloadsScreen({ navigation }) {
             totals={totals}
             error={error}
             isEstimating={estimation.isRunning}
+            onRetry={retryMeasurement}
             onClear={offerToClear}
           />
         }

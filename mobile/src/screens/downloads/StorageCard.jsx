@@ -1,18 +1,24 @@
-import { formatByteCount, getErrorMessage } from "@threadmark/domain";
+import { formatByteCount } from "@threadmark/domain";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../components/ui/AppText.jsx";
+import Banner from "../../components/ui/Banner.jsx";
 import Button from "../../components/ui/Button.jsx";
 import Card from "../../components/ui/Card.jsx";
 import DetailItem from "../../components/ui/DetailItem.jsx";
 import Skeleton from "../../components/ui/Skeleton.jsx";
 import { SPACING } from "../../styles/index.js";
 
-export default function StorageCard({ totals, error, isEstimating, onClear }) {
+export default function StorageCard({ totals, error, isEstimating, onRetry, onClear }) {
   if (error) {
     return (
-      <Card tone="danger">
-        <AppText tone="danger">{getErrorMessage(error)}</AppText>
-      </Card>
+      <Banner
+        rounded
+        tone="danger"
+        icon="alert-circle-outline"
+        title="Storage could not be measured."
+        message="Your downloads and unsent work are kept."
+        action={{ label: "Retry", onPress: onRetry }}
+      />
     );
   }
   if (!totals) {
