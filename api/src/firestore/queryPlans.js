@@ -17,6 +17,7 @@ const COMPARATORS = {
 //   order, limit   [field, direction] and a count; the result is then not paged
 //   isIncremental  after the first read, only documents past an `updated_at` cursor are read. For
 //                  collections whose documents never leave the query's parameters
+//   keepsRows      the phone keeps a row that has stopped matching the filters
 //   indexedFields  string fields by which the phone finds stored rows without loading the list. Only
 //                  those after the first may be null
 // A list request is `{ query, params, membership }`.

@@ -1,11 +1,11 @@
-import { templatesQuery } from "@threadmark/api";
 import { canEditPins, isDrawingExpired, isDrawingInUse } from "@threadmark/domain";
 import { useNow } from "./useClock.js";
-import { combineLists, useList } from "./useList.js";
+import { combineLists } from "./useList.js";
 import { usePinRecord } from "./usePinRecord.js";
 import { usePinHistories } from "./usePinHistories.js";
 import { useSession } from "./useSession.js";
 import { useSiteHierarchy } from "./useSiteHierarchy.js";
+import { useCurrentTemplates } from "./useTemplates.js";
 
 function getRestrictionCode({ session, pin, drawing, now }) {
   if (session.isReadOnly) return "subscription_lapsed";
@@ -15,7 +15,7 @@ function getRestrictionCode({ session, pin, drawing, now }) {
 }
 
 /**
- * A pin with what its histories need. `list` is the state of the pin and the templates; `histories`
+ * A pin with what its histories need. `list` is the state of the pin and current `templates`; `histories`
  * loads apart, so a form never waits for it. `restrictionCode` is the error code that says why no
  * history can be added, or null.
  */
@@ -23,7 +23,7 @@ export function useHistoryContext({ site_id, drawing_id, pin_id }) {
   const session = useSession();
   const now = useNow();
   const { pin, list: pinList } = usePinRecord({ site_id, drawing_id, pin_id });
-  const templates = useList(templatesQuery);
+  const templates = useCurrentTemplates();
   const histories = usePinHistories({ site_id, drawing_id, pin_id });
   const { building, floor, drawing } = useSiteHierarchy({ site_id, drawing_id });
 

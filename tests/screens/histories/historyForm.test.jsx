@@ -2,12 +2,14 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import { ScrollView, View } from "react-native";
 import { buildTemplate, getInstantInDays } from "../../support/documentBuilders.js";
 import { writeDocument, writeDocuments } from "../../support/emulatorClient.js";
+import { createScenario } from "../../support/fixtures.js";
 import {
   chooseAnswer,
   openHistoryForm,
   takePhoto,
   waitForHistories,
 } from "../../support/historyFormActions.js";
+import { renderAppAs } from "../../support/renderApp.jsx";
 import { pressButton, typeInto } from "../../support/screenActions.js";
 import { waitUntil } from "../../support/waitUntil.js";
 import {
@@ -223,6 +225,36 @@ describe("drafts", () => {
       answers: { notes: "Version 1 notes" },
       validation_error: null,
     });
+  });
+
+  test("an earlier history opens on its own version, without storing the other earlier ones", async () => {
+    const scenario = await createScenario();
+    const { template } = scenario;
+    const pin = await scenario.addPin();
+    const history = await scenario.addHistory(pin);
+    const buildVersion = (version) => ({
+      ...template,
+      id: `${template.id}-${version}`,
+      version,
+      fields: [PHOTO],
+    });
+    const unusedVersion = { ...buildVersion(2), is_current: false };
+    await writeDocuments("templates", [
+      { ...template, is_current: false },
+      unusedVersion,
+      buildVersion(3),
+    ]);
+    const phone = await renderAppAs(scenario.admin);
+
+    phone.navigate("HistoryDetail", {
+      site_id: pin.site_id,
+      drawing_id: pin.drawing_id,
+      pin_id: pin.id,
+      history_id: history.id,
+    });
+
+    await screen.findByText(template.fields[0].label);
+    expect([...phone.controls.storedValues.values()].join()).not.toContain(unusedVersion.id);
   });
 
   test("a draft that cannot be stored stays on screen with the reason", async () => {

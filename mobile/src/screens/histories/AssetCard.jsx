@@ -12,16 +12,18 @@ import ListRow from "../../components/ui/ListRow.jsx";
 import AppText from "../../components/ui/AppText.jsx";
 import StatusBadge from "../../components/ui/StatusBadge.jsx";
 import { useSession } from "../../hooks/useSession.js";
+import { useTemplate } from "../../hooks/useTemplates.js";
 import { DISCIPLINE_ICONS, OUTCOME_APPEARANCE, RADIUS, SIZES } from "../../styles/index.js";
 import MediaThumbnail from "../capture/MediaThumbnail.jsx";
 import MediaViewer from "../capture/MediaViewer.jsx";
 import PlanExcerpt from "../pins/PlanExcerpt.jsx";
 import { summarizeHistory } from "../pins/summarizeHistory.js";
 
-function LastResult({ history, templates }) {
+function LastResult({ history }) {
   const { timeZone } = useSession();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
-  const summary = summarizeHistory(history, templates);
+  const { template } = useTemplate(history.template_id);
+  const summary = summarizeHistory(history, template);
   const date = formatDate(getCalendarDate(history.effective_at, timeZone));
   const photo = history.media.find((media) => media.kind === "photo");
   const { icon, tone } = OUTCOME_APPEARANCE[history.outcome];
@@ -61,7 +63,7 @@ function LastResult({ history, templates }) {
 
 /** Which asset the form is for, where it is and how it did last time. A round adds the plan. */
 export default function AssetCard({ context, onOpenPlan }) {
-  const { pin, drawing, locationText, histories, templates } = context;
+  const { pin, drawing, locationText, histories } = context;
   const [lastHistory] = getCountedHistories(
     histories.rows.filter((history) => history.sync_state !== "failed"),
   );
@@ -84,7 +86,7 @@ export default function AssetCard({ context, onOpenPlan }) {
       {lastHistory && (
         <>
           <Divider />
-          <LastResult history={lastHistory} templates={templates} />
+          <LastResult history={lastHistory} />
         </>
       )}
     </Card>

@@ -10,6 +10,7 @@ import { useCorrection } from "../../hooks/useCorrection.js";
 import { useHistoryContext } from "../../hooks/useHistoryContext.js";
 import { combineLists } from "../../hooks/useList.js";
 import { useSession } from "../../hooks/useSession.js";
+import { useTemplate } from "../../hooks/useTemplates.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import HistoryPriceCard from "../pricing/HistoryPriceCard.jsx";
 import AppScreen from "../shared/AppScreen.jsx";
@@ -22,11 +23,11 @@ export default function HistoryDetailScreen({ navigation, route: { params } }) {
   const showToast = useToast();
   const { membership, isReadOnly } = useSession();
   const context = useHistoryContext(params);
-  const { pin, histories, templates, locationText } = context;
+  const { pin, histories, locationText } = context;
   const history = histories.rows.find(({ id }) => id === params.history_id);
-  const template = templates.find(({ id }) => id === history?.template_id);
+  const { template, list: templateList } = useTemplate(history?.template_id);
   const correction = useCorrection(context, params, history, template);
-  const list = combineLists(context.list, histories);
+  const list = combineLists(context.list, histories, templateList);
   const isOpenFailure =
     history?.outcome === "fail" && !history.is_superseded && pin?.status === "defect";
   const canAddTask = isOpenFailure && Boolean(template) && isStaff(membership) && !isReadOnly;

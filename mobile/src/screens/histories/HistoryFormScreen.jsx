@@ -1,14 +1,22 @@
 import { useState } from "react";
 import { useHistoryContext } from "../../hooks/useHistoryContext.js";
 import { useInitialDraft } from "../../hooks/useInitialDraft.js";
+import { combineLists } from "../../hooks/useList.js";
+import { useTemplate } from "../../hooks/useTemplates.js";
 import RoundSummary from "../rounds/RoundSummary.jsx";
 import HistoryForm from "./HistoryForm.jsx";
 import HistoryFormPlaceholder from "./HistoryFormPlaceholder.jsx";
 
 function DraftLoader({ context, params, onRoundFinish }) {
   const draft = useInitialDraft(context, params);
-  const template = context.templates.find(({ id }) => id === draft?.template_id);
-  if (!template) return <HistoryFormPlaceholder {...{ context, params, onRoundFinish }} />;
+  const { template: foundTemplate, list } = useTemplate(draft?.template_id);
+  // A version never changes. Holding it keeps the form mounted while its list is replaced.
+  const [template, setTemplate] = useState(foundTemplate);
+  if (foundTemplate && !template) setTemplate(foundTemplate);
+  if (!template) {
+    const templateContext = { ...context, list: combineLists(context.list, list) };
+    return <HistoryFormPlaceholder context={templateContext} {...{ params, onRoundFinish }} />;
+  }
   return <HistoryForm initialDraft={draft} {...{ context, template, params, onRoundFinish }} />;
 }
 

@@ -8,7 +8,6 @@ export default function TemplateSheet({ templates, template, pin, hasDraft, ...s
   const otherTemplates = templates
     .filter(
       (row) =>
-        row.is_current &&
         (!row.archived || row.template_family_id === pin.template_family_id) &&
         row.template_family_id !== template.template_family_id,
     )

@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 import AppText from "../../components/ui/AppText.jsx";
 import Badge from "../../components/ui/Badge.jsx";
 import Card from "../../components/ui/Card.jsx";
+import { useTemplate } from "../../hooks/useTemplates.js";
 import { OUTCOME_APPEARANCE, SPACING, useAppTheme } from "../../styles/index.js";
 import { getUploadState } from "../capture/getUploadState.js";
 import MediaThumbnail from "../capture/MediaThumbnail.jsx";
@@ -50,20 +51,12 @@ function listBadges(history, shownMediaCount) {
 }
 
 /** `number` is null when earlier histories are missing. `showsMedia` adds the first thumbnails. */
-export default function HistoryCard({
-  history,
-  number,
-  templates,
-  timeZone,
-  isFirst,
-  showsMedia,
-  onPress,
-}) {
+export default function HistoryCard({ history, number, timeZone, isFirst, showsMedia, onPress }) {
   const { colors } = useAppTheme();
-  const template = templates.find((row) => row.id === history.template_id);
+  const { template } = useTemplate(history.template_id);
   const { tone, label } = OUTCOME_APPEARANCE[history.outcome];
   const time = formatDateTime(history.effective_at, timeZone);
-  const summary = summarizeHistory(history, templates);
+  const summary = summarizeHistory(history, template);
   const shownMedia = showsMedia ? history.media.slice(0, MAX_THUMBNAIL_COUNT) : [];
   const badges = listBadges(history, shownMedia.length);
   const errorText =

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { templatesQuery } from "@threadmark/api";
 import { isStaff } from "@threadmark/domain";
 import ActionFooter from "../../components/ui/ActionFooter.jsx";
 import Banner from "../../components/ui/Banner.jsx";
@@ -8,11 +7,12 @@ import ListBody from "../../components/ui/ListBody.jsx";
 import SectionHeading from "../../components/ui/SectionHeading.jsx";
 import { useToday } from "../../hooks/useClock.js";
 import { useDrafts } from "../../hooks/useDrafts.js";
-import { combineLists, useList } from "../../hooks/useList.js";
+import { combineLists } from "../../hooks/useList.js";
 import { usePinPermissions } from "../../hooks/usePinActions.js";
 import { usePinHistories } from "../../hooks/usePinHistories.js";
 import { usePinTags } from "../../hooks/usePinTags.js";
 import { useSession } from "../../hooks/useSession.js";
+import { useCurrentTemplates } from "../../hooks/useTemplates.js";
 import { ROUTES } from "../../navigation/routeNames.js";
 import UploadRetryBanner from "../capture/UploadRetryBanner.jsx";
 import DrawingExpiryBanner from "../credits/DrawingExpiryBanner.jsx";
@@ -32,7 +32,8 @@ export default function PinDetail({ pin, pinList, hierarchy }) {
   const { canChange, canAdd } = usePinPermissions(drawing);
   const histories = usePinHistories({ ...scope, pin_id: pin.id });
   const drafts = useDrafts(pin.id);
-  const templates = useList(templatesQuery);
+  // Stores the templates, so that a pin opened with a signal can be inspected without one.
+  useCurrentTemplates();
   const tags = usePinTags({ ...scope, pin_id: pin.id });
   const { actions, menuItems, dialogs, restorePin, showOnPlan } = usePinMenu({ pin, canChange });
 
@@ -52,7 +53,6 @@ export default function PinDetail({ pin, pinList, hierarchy }) {
     <HistoryCard
       history={history}
       number={isComplete ? histories.rows.length - index : null}
-      templates={templates.rows}
       timeZone={timeZone}
       isFirst={index === 0}
       showsMedia={index === 0 || history.id === pin.last_history_id}

@@ -1,8 +1,7 @@
 import { listFindings } from "@threadmark/domain";
 
 /** A history's findings and the reason for its outcome as sentences; empty when it has neither. */
-export function summarizeHistory(history, templates) {
-  const template = templates.find((row) => row.id === history.template_id);
+export function summarizeHistory(history, template) {
   const findings = template ? listFindings(template, history.answers) : [];
   return [...findings, history.outcome_reason]
     .filter(Boolean)

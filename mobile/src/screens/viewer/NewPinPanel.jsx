@@ -1,5 +1,4 @@
 import { usePreventRemove } from "@react-navigation/native";
-import { templatesQuery } from "@threadmark/api";
 import {
   compareText,
   DISCIPLINE_LABELS,
@@ -15,9 +14,9 @@ import SelectField from "../../components/inputs/SelectField.jsx";
 import AppText from "../../components/ui/AppText.jsx";
 import Button from "../../components/ui/Button.jsx";
 import { useAction } from "../../hooks/useAction.js";
-import { useList } from "../../hooks/useList.js";
 import { usePinActions } from "../../hooks/usePinActions.js";
 import { useStoredValue } from "../../hooks/useStoredValue.js";
+import { useCurrentTemplates } from "../../hooks/useTemplates.js";
 import { DISCIPLINE_ICONS, MAX_FIXED_FONT_SCALE, SPACING } from "../../styles/index.js";
 import PinDetailsDialog from "../pins/PinDetailsDialog.jsx";
 import PlanPanel from "./PlanPanel.jsx";
@@ -49,13 +48,13 @@ function findNewestFamilyId(pins) {
 /** Turns the provisional marker at `position` into a pin. Nothing is saved before Add pin. */
 export default function NewPinPanel({ drawing, floor, pins, position, onCreated, onClose }) {
   const { createPin } = usePinActions();
-  const templateList = useList(templatesQuery);
+  const templateList = useCurrentTemplates();
   const [lastFamilyId, setLastFamilyId] = useStoredValue("last_pin_template_family_id");
   const [familyId, setFamilyId] = useState(() => lastFamilyId ?? findNewestFamilyId(pins));
   const [typedDetails, setTypedDetails] = useState(null);
   const [openDialog, setOpenDialog] = useState(null);
 
-  const templates = templateList.rows.filter((row) => row.is_current && !row.archived);
+  const templates = templateList.rows.filter((row) => !row.archived);
   const template = templates.find((row) => row.template_family_id === familyId);
   const suggestedReference =
     template &&

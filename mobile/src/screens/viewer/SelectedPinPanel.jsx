@@ -1,11 +1,10 @@
-import { templatesQuery } from "@threadmark/api";
 import { DISCIPLINE_LABELS } from "@threadmark/domain";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../components/ui/AppText.jsx";
 import IconButton from "../../components/ui/IconButton.jsx";
 import IconTile from "../../components/ui/IconTile.jsx";
-import { useList } from "../../hooks/useList.js";
 import { usePinHistories } from "../../hooks/usePinHistories.js";
+import { useTemplate } from "../../hooks/useTemplates.js";
 import { DISCIPLINE_ICONS, MAX_FIXED_FONT_SCALE, SPACING } from "../../styles/index.js";
 import MediaThumbnail from "../capture/MediaThumbnail.jsx";
 import { summarizeHistory } from "../pins/summarizeHistory.js";
@@ -17,10 +16,9 @@ const THUMBNAIL_SIZE = 72;
 /** A pin found by search or next in a round. `onAddHistory` is null for someone who may not. */
 export default function SelectedPinPanel({ pin, today, overline, onOpen, onAddHistory, onClose }) {
   const histories = usePinHistories({ ...pin, pin_id: pin.id });
-  const templates = useList(templatesQuery);
   const lastHistory = histories.rows.find((history) => history.id === pin.last_history_id);
-  const finding =
-    pin.status === "defect" && lastHistory && summarizeHistory(lastHistory, templates.rows);
+  const { template } = useTemplate(lastHistory?.template_id);
+  const finding = pin.status === "defect" && lastHistory && summarizeHistory(lastHistory, template);
 
   return (
     <PlanPanel

@@ -1,4 +1,9 @@
-import { drawingLatestMediaQuery, membersQuery, siteDrawingsQuery } from "@threadmark/api";
+import {
+  currentTemplatesQuery,
+  drawingLatestMediaQuery,
+  membersQuery,
+  siteDrawingsQuery,
+} from "@threadmark/api";
 import { AppError, getThumbnailPath, MAX_SIGNED_PATHS } from "@threadmark/domain";
 import { chunk, sum } from "es-toolkit";
 import pLimit from "p-limit";
@@ -72,8 +77,10 @@ async function downloadDrawing({ lists, fileCache }, drawing, { signal, onProgre
  * What is already on this phone is not fetched again, so running it again resumes or refreshes.
  */
 export async function downloadScope(workspace, scope, { signal, onProgress }) {
-  // The members let an admin assign a task offline; a download is ready without them.
-  const rowsByQuery = await refreshLists(workspace.lists, [...SHARED_QUERIES, membersQuery], {
+  // A download is ready without these two: the members let an admin assign a task offline, and the
+  // current templates are also among all versions.
+  const queries = [...SHARED_QUERIES, membersQuery, currentTemplatesQuery];
+  const rowsByQuery = await refreshLists(workspace.lists, queries, {
     site_id: scope.site_id,
   });
   const drawings = listScopeDrawings(scope, rowsByQuery.get(siteDrawingsQuery));

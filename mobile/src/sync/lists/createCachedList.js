@@ -22,6 +22,14 @@ function restrictToAccess(list, request) {
   };
 }
 
+/** The list's rows after a read from `startCursor`, which is null for a whole read. */
+function combineRows(currentRows, readRows, request, startCursor) {
+  if (request.query.keepsRows) return mergeChangedRows(currentRows, readRows, () => true);
+  return startCursor
+    ? mergeChangedRows(currentRows, readRows, createListMatcher(request))
+    : replaceRows(currentRows, readRows);
+}
+
 /** One list, kept in step between storage, the server and `onChange({ rows, error })`. */
 export function createCachedList({ key, getRequest, api, repository, onChange }) {
   let list = null;
@@ -72,10 +80,7 @@ export function createCachedList({ key, getRequest, api, repository, onChange })
   const saveAfterDelay = debounce(saveInBackground, LONG_LIST_SAVE_DELAY_MS);
 
   function applyResult(request, startCursor, result) {
-    const currentRows = list?.rows ?? [];
-    const rows = startCursor
-      ? mergeChangedRows(currentRows, result.rows, createListMatcher(request))
-      : replaceRows(currentRows, result.rows);
+    const rows = combineRows(list?.rows ?? [], result.rows, request, startCursor);
     const signature = getAccessSignature(request);
     const isUnchanged =
       rows === list?.rows &&
