@@ -78,9 +78,10 @@ export default {
   },
 
   async "an operative with no shared pins"(phone) {
+    await replaceInResponses(phone, "Navigation Walk, Leeds", "");
     await emptyReads(phone, "pinSummaries");
     await phone.signIn("operative");
-    await phone.tapEach("Sites", "Riverside Estate");
+    await phone.tap("Sites");
     await phone.waitFor("No pins shared with you");
     await phone.capture("no shared pins");
   },
