@@ -4,6 +4,7 @@ import { getLocalFilePath } from "@threadmark/mobile/src/database/storageKeys.js
 import { buildBuilding, buildFloor, buildMedia } from "../../support/documentBuilders.js";
 import { readDocument, writeDocument } from "../../support/emulatorClient.js";
 import { createDrawing, createScenario, createSite } from "../../support/fixtures.js";
+import { buildThread } from "../../support/messageFixtures.js";
 import { getPinParams } from "../../support/historyFormActions.js";
 import { writeObject } from "../../support/objectStoreClient.js";
 import { renderAppAs } from "../../support/renderApp.jsx";
@@ -178,6 +179,16 @@ test("a cancelled download is offered for resuming after a restart", async () =>
   phone.navigate("Downloads");
 
   expect(await screen.findByRole("button", { name: "Resume download" })).toBeOnTheScreen();
+});
+
+test("after a download, Messages lists its threads offline", async () => {
+  await writeDocument("threads", buildThread(scenario.site, await scenario.addMember("guest"), 2));
+  await downloadBuilding();
+  phone.goOffline();
+
+  phone.navigate("Messages");
+
+  expect(await screen.findByLabelText(/^Riverside Estate, 2 unread/)).toBeOnTheScreen();
 });
 
 test("a drawing added later makes the download out of date", async () => {

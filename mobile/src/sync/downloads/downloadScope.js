@@ -3,6 +3,8 @@ import {
   drawingLatestMediaQuery,
   membersQuery,
   siteDrawingsQuery,
+  threadReadsQuery,
+  threadsQuery,
 } from "@threadmark/api";
 import { AppError, getThumbnailPath, MAX_SIGNED_PATHS } from "@threadmark/domain";
 import { chunk, sum } from "es-toolkit";
@@ -14,6 +16,8 @@ import {
   SHARED_QUERIES,
 } from "./downloadContents.js";
 
+// These help offline, but a download is still ready when storage has evicted one.
+const OPTIONAL_QUERIES = [membersQuery, currentTemplatesQuery, threadsQuery, threadReadsQuery];
 const MAX_CONCURRENT_DRAWINGS = 3;
 // The share of a drawing's progress that each step ends on.
 const LISTS_PROGRESS = 0.2;
@@ -77,9 +81,7 @@ async function downloadDrawing({ lists, fileCache }, drawing, { signal, onProgre
  * What is already on this phone is not fetched again, so running it again resumes or refreshes.
  */
 export async function downloadScope(workspace, scope, { signal, onProgress }) {
-  // A download is ready without these two: the members let an admin assign a task offline, and the
-  // current templates are also among all versions.
-  const queries = [...SHARED_QUERIES, membersQuery, currentTemplatesQuery];
+  const queries = [...SHARED_QUERIES, ...OPTIONAL_QUERIES];
   const rowsByQuery = await refreshLists(workspace.lists, queries, {
     site_id: scope.site_id,
   });
