@@ -15,6 +15,39 @@ async function openDocuments(phone, loginKey, companyName) {
   await phone.tap("Documents");
 }
 
+async function chooseCertificate(phone) {
+  const fileChooser = phone.page.waitForEvent("filechooser");
+  await phone.tap("Choose file");
+  await (
+    await fileChooser
+  ).setFiles({
+    name: "Emergency lighting periodic inspection and test certificate.pdf",
+    mimeType: "application/pdf",
+    buffer: Buffer.alloc(480_000),
+  });
+  await phone.waitFor("Save document");
+}
+
+/** Appends a digit to each folder's count. */
+function inflateCounts({ page }) {
+  return page.route(COUNT_URL_PATTERN, async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace(/("integerValue":\s*"\d+)/, "$12");
+    await route.fulfill({ response, body });
+  });
+}
+
+async function throttleUploads({ page }, bytesPerSecond) {
+  const session = await page.context().newCDPSession(page);
+  await session.send("Network.enable");
+  await session.send("Network.emulateNetworkConditions", {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: bytesPerSecond,
+  });
+}
+
 export default {
   async "the library"(phone) {
     await openDocuments(phone, "companyAdmin");
@@ -39,22 +72,23 @@ export default {
     await openDocuments(phone, "companyAdmin");
     await phone.tapEach("Certificates", "Upload document");
     await phone.capture("upload start");
-    const fileChooser = phone.page.waitForEvent("filechooser");
-    await phone.tap("Choose file");
-    await (
-      await fileChooser
-    ).setFiles({
-      name: "Emergency lighting periodic inspection and test certificate.pdf",
-      mimeType: "application/pdf",
-      buffer: Buffer.alloc(480_000),
-    });
-    await phone.waitFor("Save document");
+    await chooseCertificate(phone);
     await phone.capture("upload");
     await phone.goOffline();
     await phone.waitFor(/^Offline/);
     await phone.tap("Save document");
     await phone.waitFor(/connection/);
     await phone.capture("upload offline");
+  },
+
+  async "an upload in progress"(phone) {
+    await openDocuments(phone, "companyAdmin");
+    await phone.tapEach("Certificates", "Upload document");
+    await chooseCertificate(phone);
+    await throttleUploads(phone, 10_000);
+    await phone.tap("Save document");
+    await phone.waitFor(/^[1-7]\d%$/);
+    await phone.capture("upload progress");
   },
 
   async "a guest's documents"(phone) {
@@ -161,11 +195,7 @@ export default {
   async "many sites and renewals"(phone) {
     await phone.signIn("companyAdmin");
     await replaceInResponses(phone, /^.*\/documents\/sites\/.*$/gs, repeatSites);
-    await phone.page.route(COUNT_URL_PATTERN, async (route) => {
-      const response = await route.fetch();
-      const body = (await response.text()).replace(/("integerValue":\s*"\d+)/, "$12");
-      await route.fulfill({ response, body });
-    });
+    await inflateCounts(phone);
     await phone.tap("Documents");
     await phone.waitFor("All expired or expiring");
     await phone.waitFor("Permit to work");
@@ -175,6 +205,25 @@ export default {
     await phone.tap("Choose a site");
     await phone.waitFor("Riverside Estate");
     await phone.capture("site picker");
+  },
+
+  async "the renewal folder"(phone) {
+    await phone.signIn("companyAdmin");
+    await inflateCounts(phone);
+    await phone.tapEach("Documents", "All expired or expiring");
+    await phone.waitFor("Search this folder");
+    await phone.capture("renewal folder");
+  },
+
+  async "the Archived folder"(phone) {
+    await openDocuments(phone, "companyAdmin");
+    await phone.tapEach("Certificates", "Damper drop test certificate", "More options", "Archive");
+    await phone.waitFor("Restore");
+    await phone.tapEach("Back", "Back", /^Archived/);
+    await phone.waitFor("Search this folder");
+    await phone.capture("archived folder");
+    await phone.tapEach("Damper drop test certificate", "Restore");
+    await phone.waitFor("Keep offline");
   },
 
   async "archiving and replacing"(phone) {

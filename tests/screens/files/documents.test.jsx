@@ -196,6 +196,31 @@ describe("folders", () => {
     expect(await findFolder("All expired or expiring", "4 documents")).toBeOnTheScreen();
   });
 
+  test("the renewal folder lists the earliest expiry first", async () => {
+    await Promise.all(
+      ["A", "B", "C", "D"].map((letter, index) =>
+        addDocument({ title: `Permit ${letter}`, expiry_date: getDate(-index) }),
+      ),
+    );
+    await openLibrary();
+
+    await pressText("All expired or expiring");
+
+    await screen.findByText("Permit A");
+    const titles = screen.getAllByText(/^Permit \w$/).map((text) => text.props.children);
+    expect(titles).toEqual(["Permit D", "Permit C", "Permit B", "Permit A"]);
+  });
+
+  test("an archived permit is not listed as valid", async () => {
+    await addDocument({ archived: true, expiry_date: getDate(90) });
+    await openLibrary();
+
+    await pressText("Archived");
+
+    await screen.findByText(TITLE);
+    expect(screen.queryByText(/^Valid until/)).toBeNull();
+  });
+
   test("with nine sites, a site's folder opens from a picker", async () => {
     await Promise.all(
       range(8).map((index) => createSite(scenario.company, { name: `Depot ${index}` })),
@@ -335,6 +360,7 @@ describe("managing", () => {
     await pressButton("Upload document");
     phone.controls.queuePickedFile(file);
     await pressButton("Choose file");
+    return phone;
   }
 
   test("an uploaded document is stored under its file's name", async () => {
@@ -348,6 +374,18 @@ describe("managing", () => {
     const [document] = await listDocuments("documents", { company_id: scenario.company.id });
     expect(document).toMatchObject({ title: "Door RAMS", category: "rams", site_id: null });
     expect(String(await readObject(document.file_path))).toBe("method");
+  });
+
+  test("the title cannot be edited during the upload", async () => {
+    const phone = await startUpload({ name: "Door_RAMS.docx", content: "method" });
+    await pressButton(/^Type/);
+    await pressText("RAMS");
+    jest.spyOn(phone.device.files, "upload").mockReturnValue(new Promise(() => {}));
+
+    await pressButton("Save document");
+
+    await screen.findByText("Uploading");
+    expect(screen.getByLabelText("Title")).toBeDisabled();
   });
 
   test("a site admin must choose a type and a site", async () => {

@@ -21,7 +21,7 @@ const CATEGORY_OPTIONS = DOCUMENT_CATEGORIES.map((value) => ({
 }));
 
 /** The fields of `documentDetailsSchema`. A new version, `isReplacing`, changes only the expiry. */
-export default function DocumentFields({ control, isReplacing = false }) {
+export default function DocumentFields({ control, isReplacing = false, disabled = false }) {
   const { membership } = useSession();
   const category = useWatch({ control, name: "category" });
   return (
@@ -30,6 +30,7 @@ export default function DocumentFields({ control, isReplacing = false }) {
         <>
           <ControlledTextField
             control={control}
+            disabled={disabled}
             name="title"
             label="Title"
             autoCapitalize="sentences"
@@ -37,6 +38,7 @@ export default function DocumentFields({ control, isReplacing = false }) {
           <ControlledField
             as={SelectField}
             control={control}
+            disabled={disabled}
             name="category"
             label="Type"
             options={CATEGORY_OPTIONS}
@@ -44,6 +46,7 @@ export default function DocumentFields({ control, isReplacing = false }) {
           <ControlledField
             as={SiteField}
             control={control}
+            disabled={disabled}
             name="site_id"
             label="Site"
             noSiteLabel={isCompanyAdmin(membership) ? WHOLE_COMPANY_LABEL : undefined}
@@ -54,6 +57,7 @@ export default function DocumentFields({ control, isReplacing = false }) {
         <ControlledField
           as={DateTimeField}
           control={control}
+          disabled={disabled}
           name="expiry_date"
           label="Expiry date"
           help="Optional. It is flagged 30 days before."

@@ -1,4 +1,5 @@
 import { DOCUMENT_CATEGORIES, formatCount } from "@threadmark/domain";
+import { sortBy } from "es-toolkit";
 import { useState } from "react";
 import FloatingAction from "../../components/ui/FloatingAction.jsx";
 import ListBody from "../../components/ui/ListBody.jsx";
@@ -12,7 +13,9 @@ import DocumentRow from "./DocumentRow.jsx";
 import StoredDocumentsBanner from "./StoredDocumentsBanner.jsx";
 import { useUploadAction } from "./useUploadAction.js";
 
-function groupByCategory(documents) {
+function buildFolderSections(documents, filter) {
+  if (filter.needs_renewal) return [{ rows: sortBy(documents, ["expiry_date"]) }];
+  if (filter.category) return [{ rows: documents }];
   return DOCUMENT_CATEGORIES.map((category) => ({
     title: CATEGORY_FOLDER_TITLES[category],
     rows: documents.filter((document) => document.category === category),
@@ -43,7 +46,7 @@ export default function DocumentFolderScreen({ route }) {
     >
       <ListBody
         list={list}
-        sections={filter.category ? [{ rows }] : groupByCategory(rows)}
+        sections={buildFolderSections(rows, filter)}
         header={
           hasDocuments && (
             <>

@@ -17,6 +17,7 @@ export default function DocumentRow({ document, isOnPhone }) {
     " ",
     NO_BREAK_SPACE,
   );
+  const showsExpiry = Boolean(document.expiry_state) && !document.archived;
   return (
     <ListRow
       icon={fileType.icon}
@@ -26,9 +27,9 @@ export default function DocumentRow({ document, isOnPhone }) {
       showChevron={false}
       onPress={() => navigation.navigate(DOCUMENT_ROUTES.Detail, { document_id: document.id })}
     >
-      {(document.expiry_state || isOnPhone) && (
+      {(showsExpiry || isOnPhone) && (
         <View style={styles.badges}>
-          <ExpiryBadge document={document} />
+          {showsExpiry && <ExpiryBadge document={document} />}
           {isOnPhone && <Badge icon="cloud-check-outline" label="On this phone" />}
         </View>
       )}

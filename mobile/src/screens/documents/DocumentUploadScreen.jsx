@@ -77,7 +77,11 @@ export default function DocumentUploadScreen({ navigation, route }) {
         />
         {file && hasFields && (
           <Card>
-            <DocumentFields control={control} isReplacing={Boolean(document)} />
+            <DocumentFields
+              control={control}
+              isReplacing={Boolean(document)}
+              disabled={submission.isRunning}
+            />
           </Card>
         )}
       </ScrollBody>
