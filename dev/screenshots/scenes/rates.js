@@ -51,6 +51,20 @@ export default {
     await phone.capture("upload changed rates");
   },
 
+  async "an import in progress"(phone) {
+    await phone.signIn("companyAdmin");
+    await phone.tapEach("Settings", "Schedule of rates", "Upload file");
+    await phone.page.route(/previewRateFile/, () => {}, { times: 1 });
+    await uploadFile(phone, "Rates 2027.csv", UPDATED_SCHEDULE);
+    await phone.waitFor("Rates 2027.csv");
+    await phone.capture("upload checking");
+    await phone.tapEach("Back", "Upload file");
+    await uploadFile(phone, "Rates 2027.csv", UPDATED_SCHEDULE);
+    await phone.page.route(/importRateFile/, () => {});
+    await phone.tap(/^Import \d+ change/);
+    await phone.capture("upload importing");
+  },
+
   async "a first upload with no header"(phone) {
     await phone.signIn("emptyAdmin", "Harbourside Surveys");
     await phone.tapEach("Settings", "Schedule of rates");

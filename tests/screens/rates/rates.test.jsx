@@ -79,6 +79,16 @@ test("a confirmed upload can replace the whole schedule", async () => {
   expect(screen.getByText("£48.00")).toBeVisible();
 });
 
+test("the choice to retire rates is disabled during the import", async () => {
+  const { phone } = await openRates();
+  await uploadFile(phone, buildRateCsv(["FS-001,Batt and mastic,each,£48.00"]));
+  await screen.findByText("1 rate found");
+  jest.spyOn(phone.device.files, "upload").mockReturnValue(new Promise(() => {}));
+  await pressButton("Import 1 change");
+  await screen.findByText("Importing");
+  expect(screen.getByRole("switch", { name: /^Retire/ })).toBeDisabled();
+});
+
 test("a file with no header is imported by the chosen columns", async () => {
   const { phone } = await openRates([]);
   await uploadFile(phone, "24,00;001;Door survey\n86,00;002;Closer");

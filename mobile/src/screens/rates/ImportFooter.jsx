@@ -8,6 +8,7 @@ const UNANSWERED_MESSAGE =
 
 export default function ImportFooter({ rateImport, changeCount, onConfirm }) {
   const { error, isRunning } = rateImport.confirmation;
+  const importLabel = isRunning ? "Importing" : `Import ${formatCount(changeCount, "change")}`;
   const errorBanner = error && (
     <Banner
       rounded
@@ -23,7 +24,7 @@ export default function ImportFooter({ rateImport, changeCount, onConfirm }) {
         <Button icon="refresh" label="Check again" onPress={rateImport.readAgain} />
       ) : (
         <Button
-          label={changeCount ? `Import ${formatCount(changeCount, "change")}` : "Nothing to import"}
+          label={changeCount ? importLabel : "Nothing to import"}
           disabled={changeCount === 0}
           loading={isRunning}
           onPress={onConfirm}

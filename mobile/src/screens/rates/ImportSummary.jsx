@@ -22,15 +22,16 @@ export default function ImportSummary({
   preview,
   group,
   retiresMissing,
+  isImporting,
   onGroupChange,
   onRetiresMissingChange,
 }) {
   const { added, changed, missing, refused, unchanged_count } = preview;
   const acceptedCount = added.count + changed.count + unchanged_count;
   const details = [
-    `${added.count.toLocaleString("en-GB")} new`,
-    `${changed.count.toLocaleString("en-GB")} changed`,
-    `${unchanged_count.toLocaleString("en-GB")} unchanged`,
+    `${added.count.toLocaleString("en-GB")}\u00a0new`,
+    `${changed.count.toLocaleString("en-GB")}\u00a0changed`,
+    `${unchanged_count.toLocaleString("en-GB")}\u00a0unchanged`,
   ];
 
   return (
@@ -46,6 +47,7 @@ export default function ImportSummary({
             label={`Retire the ${formatCount(missing.count, "rate")} not in this file`}
             description="Leave this off if the file adds to your schedule."
             value={retiresMissing}
+            disabled={isImporting}
             onChange={onRetiresMissingChange}
           />
         )}

@@ -94,6 +94,7 @@ export default function RateImportScreen({ navigation }) {
                   preview={preview}
                   group={group}
                   retiresMissing={retiresMissing}
+                  isImporting={confirmation.isRunning}
                   onGroupChange={setChosenGroup}
                   onRetiresMissingChange={(isOn) => setRetiringPreview(isOn ? preview : null)}
                 />
