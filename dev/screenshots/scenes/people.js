@@ -1,10 +1,20 @@
 import { replaceInResponses } from "../replaceInResponses.js";
 import { captureListStates } from "../captureListStates.js";
 import { stallReads } from "../interceptReads.js";
+import { TEST_LOGINS } from "../../testLogins.js";
 
 async function openSetting(phone, login, ...names) {
   await phone.signIn(login);
   await phone.tapEach("Settings", ...names);
+}
+
+const readInvitationCode = ({ page }) => page.getByText(/^\w{4}-\w{4}-\w{4}$/).textContent();
+
+async function openInvitation(phone, code) {
+  await phone.tap("Join with an invitation");
+  await phone.type("Invitation code", code);
+  await phone.tap("Continue");
+  await phone.waitFor("Your account");
 }
 
 export default {
@@ -33,7 +43,7 @@ export default {
     await phone.scrollTo("Last day of access");
     await phone.capture("invite a guest");
     await phone.tap("Create invitation");
-    const code = await phone.page.getByText(/^\w{4}-\w{4}-\w{4}$/).textContent();
+    const code = await readInvitationCode(phone);
     await phone.capture("invitation code");
 
     await phone.tapEach("Done", "Back", "Back", "Logout", "Join with an invitation");
@@ -46,6 +56,27 @@ export default {
     await phone.page.evaluate((text) => globalThis.threadmarkDevice.scanBarcode(text), code);
     await phone.waitFor("Create your account");
     await phone.capture("create an account");
+  },
+
+  async "joining with an existing account"(phone) {
+    await openSetting(phone, "companyAdmin", "People", "Invite");
+    await phone.type("E-mail", TEST_LOGINS.emptyAdmin.email);
+    await phone.tapEach("Guest", "Create invitation");
+    const code = await readInvitationCode(phone);
+    await phone.tapEach("Done", "Back", "Back", "Logout");
+
+    await openInvitation(phone, code);
+    await phone.capture("join signed out");
+    await phone.type("Your password", "incorrect-password");
+    await phone.tap("Join");
+    await phone.waitFor("Wrong e-mail or password");
+    await phone.capture("join wrong password");
+
+    await phone.page.reload();
+    await phone.signIn("emptyAdmin", null);
+    await phone.waitFor("Harbourside Surveys");
+    await openInvitation(phone, code);
+    await phone.capture("join signed in");
   },
 
   async "drawing access"(phone) {
@@ -104,6 +135,15 @@ export default {
     await phone.waitFor("Floor 4");
     await phone.tap("More options");
     await captureListStates(phone, "Drawing access", "drawing access");
+  },
+
+  async "a floor with no drawings to grant"(phone) {
+    await phone.signIn("companyAdmin");
+    await phone.tapEach("Sites", "Riverside Estate", "Alder House", "Roof");
+    await phone.waitFor(/^No drawings/);
+    await phone.tapEach("More options", "Drawing access");
+    await phone.waitFor("No drawings here yet");
+    await phone.capture("no drawings to grant");
   },
 
   async "a site with no operatives"(phone) {

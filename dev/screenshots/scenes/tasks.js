@@ -39,6 +39,25 @@ export default {
     await phone.capture("task site");
   },
 
+  async "a guest's tasks"(phone) {
+    await phone.signIn("guest");
+    await phone.tap("Tasks");
+    await phone.waitFor(/pins overdue/);
+    await phone.capture("guest tasks");
+  },
+
+  async "a guest with nothing due"(phone) {
+    await replaceInResponses(
+      phone,
+      /"counts":\s*{\s*"mapValue"/g,
+      '"counts": { "mapValue": {} }, "former_field": { "mapValue"',
+    );
+    await phone.signIn("guest");
+    await phone.tap("Tasks");
+    await phone.waitFor("Nothing due");
+    await phone.capture("guest nothing due");
+  },
+
   async "a task that has gone"(phone) {
     await phone.signIn("operative");
     await phone.tapEach("Settings", "Notifications");

@@ -28,6 +28,11 @@ const EMPTY_STATES = {
     title: "Nothing due",
     message: "Your tasks, and pins that are overdue or due soon, appear here.",
   },
+  guest: {
+    icon: "clipboard-check-outline",
+    title: "Nothing due",
+    message: "Pins on your sites that are overdue or due soon appear here.",
+  },
   team: {
     icon: "account-multiple-outline",
     title: "No open tasks for others",
@@ -72,6 +77,7 @@ export default function TasksScreen({ navigation }) {
     view === "done"
       ? buildDoneSections(tasks)
       : buildOpenSections({ tasks, sitePinCounts, now, timeZone });
+  const emptyState = EMPTY_STATES[isStaff(membership) ? view : "guest"];
   const viewOptions = [
     { value: "mine", label: "Mine" },
     ...(isAdmin(membership) ? [{ value: "team", label: "Team" }] : []),
@@ -132,7 +138,7 @@ export default function TasksScreen({ navigation }) {
         sections={sections}
         renderRow={renderRow}
         header={header}
-        empty={EMPTY_STATES[searchText ? "search" : view]}
+        empty={searchText ? EMPTY_STATES.search : emptyState}
       />
     </AppScreen>
   );
