@@ -2,8 +2,9 @@ import { fireEvent, screen, waitFor, within } from "@testing-library/react-nativ
 import { getScope } from "@threadmark/domain";
 import { Dimensions } from "react-native";
 import { buildFloor } from "../../support/documentBuilders.js";
-import { writeDocument } from "../../support/emulatorClient.js";
+import { deleteDocument, writeDocument } from "../../support/emulatorClient.js";
 import { createDrawing, createScenario } from "../../support/fixtures.js";
+import { getPinParams } from "../../support/historyFormActions.js";
 import {
   activateMarker,
   layOutPlan,
@@ -143,4 +144,18 @@ test("offline, a plan that is not on the phone says so", async () => {
   phone.goOffline();
   await pressButton(/^General arrangement/);
   expect(await screen.findByText("Plan not on this phone")).toBeOnTheScreen();
+});
+
+test("Retry opens a pin whose drawing could not be read", async () => {
+  const { admin, drawing, addPin } = await createScenario();
+  const pin = await addPin({ asset_ref: "FD-401" });
+  await deleteDocument("drawings", drawing.id);
+  const phone = await renderAppAs(admin);
+  phone.navigate("PinDetail", getPinParams(pin));
+  await screen.findByText("Pin not available");
+  await writeDocument("drawings", drawing);
+
+  await pressButton("Retry");
+
+  expect(await screen.findByRole("heading", { name: "FD-401" })).toBeOnTheScreen();
 });

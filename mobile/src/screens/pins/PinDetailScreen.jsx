@@ -10,6 +10,7 @@ export default function PinDetailScreen({ route }) {
   const { site_id, drawing_id, pin_id } = route.params;
   const hierarchy = useSiteHierarchy({ site_id, drawing_id });
   const { pin, list: pinList } = usePinRecord({ site_id, drawing_id, pin_id });
+  const list = combineLists(hierarchy.list, pinList);
 
   if (pin && hierarchy.drawing)
     return <PinDetail key={pin.id} pin={pin} pinList={pinList} hierarchy={hierarchy} />;
@@ -17,13 +18,18 @@ export default function PinDetailScreen({ route }) {
     <AppScreen title="Pin">
       <ScrollBody>
         <ListStateView
-          list={combineLists(hierarchy.list, pinList)}
+          list={list}
           isEmpty
           empty={{
             icon: "map-marker-off-outline",
             title: "Pin not available",
             message: "It is not on this phone yet, or you no longer have access to its drawing.",
-            action: { label: "Retry", variant: "outline", onPress: () => pinList.refresh() },
+            action: {
+              label: "Retry",
+              icon: "refresh",
+              variant: "outline",
+              onPress: () => list.refresh(),
+            },
           }}
         />
       </ScrollBody>
