@@ -1,7 +1,9 @@
 import { getCalendarDate, getErrorMessage } from "@threadmark/domain";
+import { useContext } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import Button from "../../components/ui/Button.jsx";
 import FieldError from "../../components/inputs/FieldError.jsx";
+import { ScreenLayoutContext } from "../../components/ui/screenLayout.js";
 import { useToday } from "../../hooks/useClock.js";
 import { useSession } from "../../hooks/useSession.js";
 import { SPACING } from "../../styles/index.js";
@@ -12,6 +14,7 @@ import MessageBubble from "./MessageBubble.jsx";
 export default function MessageList({ messages }) {
   const { rows, hasEarlier, earlierPage } = messages;
   const { timeZone } = useSession();
+  const { bottomClearance } = useContext(ScreenLayoutContext);
   const today = useToday();
   const getDay = (message) =>
     message && getCalendarDate(message.received_at ?? message.created_at, timeZone);
@@ -46,7 +49,8 @@ export default function MessageList({ messages }) {
       renderItem={renderItem}
       initialNumToRender={12}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      // With `inverted`, `paddingTop` is at the bottom of the screen.
+      contentContainerStyle={[styles.content, { paddingTop: SPACING.gutter + bottomClearance }]}
       ListFooterComponent={hasEarlier ? earlierControl : null}
     />
   );
