@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
   },
   footer: { gap: SPACING.md, padding: SPACING.gutter, paddingTop: SPACING.md, borderTopWidth: 1 },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: SPACING.sm },
   content: { gap: SPACING.md, padding: SPACING.gutter, paddingTop: SPACING.xs },
 });

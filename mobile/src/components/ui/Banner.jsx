@@ -43,7 +43,7 @@ export default function Banner({
       ]}
     >
       <View style={[styles.content, { flexBasis }]}>
-        {icon && <Icon name={icon} size={20} tone={tone} />}
+        {icon && <Icon inline name={icon} size={20} tone={tone} />}
         <AppText variant="label" {...textProps} style={styles.message}>
           {Boolean(title) && (
             <AppText variant="labelStrong" {...textProps}>

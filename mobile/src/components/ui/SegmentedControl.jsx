@@ -25,7 +25,7 @@ function Segment({ option, isSelected, flexBasis, ...pressableProps }) {
       style={[styles.segment, colorStyle, { flexBasis, minWidth: MIN_SEGMENT_WIDTH * fontScale }]}
       {...pressableProps}
     >
-      {option.icon && <Icon name={option.icon} size={18} tone={tone} />}
+      {option.icon && <Icon inline name={option.icon} size={18} tone={tone} />}
       <AppText variant="bodyStrong" tone={tone} style={styles.label}>
         {option.label}
       </AppText>

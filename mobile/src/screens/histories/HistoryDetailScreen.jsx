@@ -17,6 +17,7 @@ import AppScreen from "../shared/AppScreen.jsx";
 import { buildRepairTaskParams } from "./buildRepairTaskParams.js";
 import HistoryAnswers from "./HistoryAnswers.jsx";
 import HistoryNotices from "./HistoryNotices.jsx";
+import HistorySkeleton from "./HistorySkeleton.jsx";
 import HistorySummaryCard from "./HistorySummaryCard.jsx";
 
 export default function HistoryDetailScreen({ navigation, route: { params } }) {
@@ -82,6 +83,7 @@ export default function HistoryDetailScreen({ navigation, route: { params } }) {
         <ListStateView
           list={list}
           isEmpty={!history}
+          skeleton={<HistorySkeleton />}
           empty={{ message: "It may not have reached this phone yet. Pull down to refresh." }}
         >
           {history && (

@@ -1,5 +1,5 @@
 import { getErrorMessage } from "@threadmark/domain";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import AppText from "../../components/ui/AppText.jsx";
 import Banner from "../../components/ui/Banner.jsx";
 import Card from "../../components/ui/Card.jsx";
@@ -8,12 +8,16 @@ import { SPACING, useAppTheme } from "../../styles/index.js";
 import { describeLine } from "./describeLine.js";
 import PriceSummary from "./PriceSummary.jsx";
 
+// Scaled with the text. With less width than this, the total wraps below the description.
+const MIN_TITLE_WIDTH = 140;
+
 function PricedLine({ line }) {
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const { title, unitPriceText, totalText } = describeLine(line, line.quantity);
   return (
     <View style={[styles.line, { borderColor: colors.border }]}>
-      <View style={styles.titles}>
+      <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
         <AppText>{title}</AppText>
         <AppText variant="caption" tone="secondary">
           {unitPriceText
@@ -56,6 +60,12 @@ export default function HistoryPriceCard({ history }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", gap: SPACING.md, paddingTop: SPACING.md, borderTopWidth: 1 },
-  titles: { flex: 1 },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACING.md,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+  },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });
