@@ -1,4 +1,5 @@
 import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from "../testLogins.js";
+import { scrollToCenter } from "./variants.js";
 
 const CONTROL_ROLES = ["button", "link", "tab", "radio", "checkbox", "switch", "menuitem"];
 const DEFAULT_COMPANY_NAME = "Northgate Fire Services";
@@ -32,6 +33,10 @@ export function createPhoneDriver(page, capture) {
     page,
     capture,
 
+    /** Captures with `targetName` in the middle, since each variant lays it out at another offset. */
+    captureAround: async (targetName, name) =>
+      capture(name, { scrollTarget: await findByName(targetName) }),
+
     /** `name` is a control's accessible name or a visible text: a string or a regular expression. */
     tap: async (name) => (await findByName(name)).click(),
 
@@ -49,8 +54,7 @@ export function createPhoneDriver(page, capture) {
 
     waitFor: findByName,
 
-    scrollTo: async (name) =>
-      (await findByName(name)).evaluate((element) => element.scrollIntoView({ block: "center" })),
+    scrollTo: async (name) => scrollToCenter(await findByName(name)),
 
     goOffline: () => page.context().setOffline(true),
 

@@ -6,6 +6,17 @@ export const SERVER_ERROR_RESPONSE = {
   headers: { "Access-Control-Allow-Origin": "*" },
   json: { error: { code: 429, status: "RESOURCE_EXHAUSTED", message: "Quota exceeded" } },
 };
+export const DENIED_RESPONSE = {
+  status: 403,
+  headers: SERVER_ERROR_RESPONSE.headers,
+  json: { error: { code: 403, status: "PERMISSION_DENIED", message: "Permission denied" } },
+};
+
+/** Passes the app's one-off reads by id in `collection` to `handleRoute`. */
+export const interceptDocumentReads = ({ page }, collection, handleRoute) =>
+  page.route(/documents:batchGet/, (route) =>
+    route.request().postData().includes(`/${collection}/`) ? handleRoute(route) : route.fallback(),
+  );
 
 /** Listeners get no answer either, since they would otherwise bring the same documents. */
 async function interceptQueries({ page }, collection, handleRoute) {

@@ -33,13 +33,13 @@ export async function runScene({ browser, url, outputDirectory, variantNames }, 
   page.on("pageerror", (error) => errors.push(error.stack));
   page.on("console", (message) => message.type() === "error" && consoleErrors.push(message.text()));
 
-  async function capture(name, capturedVariantNames = variantNames) {
+  async function capture(name, { capturedVariantNames = variantNames, scrollTarget } = {}) {
     // A phone has no pointer to leave a control highlighted.
     await page.mouse.move(0, 0);
     for (const variantName of capturedVariantNames) {
       const suffix = variantName === "light" ? "" : `.${variantName}`;
       const filePath = path.join(outputDirectory, `${kebabCase(name)}${suffix}.png`);
-      await captureVariant(page, VARIANTS[variantName], filePath);
+      await captureVariant(page, VARIANTS[variantName], filePath, scrollTarget);
       filePaths.push(filePath);
     }
     await applyVariant(page, VARIANTS.light);
@@ -50,7 +50,7 @@ export async function runScene({ browser, url, outputDirectory, variantNames }, 
     await scene(createPhoneDriver(page, capture));
   } catch (error) {
     errors.push(error.stack, ...new Set(consoleErrors));
-    await capture(`failed ${sceneName}`, ["light"]);
+    await capture(`failed ${sceneName}`, { capturedVariantNames: ["light"] });
   } finally {
     await page.context().close();
   }

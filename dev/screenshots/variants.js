@@ -41,18 +41,26 @@ export async function applyVariant(page, { viewport, colorScheme, fontScale }) {
   await page.evaluate(setFontScale, fontScale);
 }
 
-/** Saves the page as `variant` shows it. */
-export async function captureVariant(page, variant, filePath) {
+export const scrollToCenter = (locator) =>
+  locator.evaluate((element) => element.scrollIntoView({ block: "center" }));
+
+/** Saves the page as `variant` shows it, with the optional `scrollTarget` locator in the middle. */
+export async function captureVariant(page, variant, filePath, scrollTarget) {
   await applyVariant(page, variant);
   const waitForIdle = () =>
     page.evaluate(waitForIdleDocument, { idleMs: IDLE_MS, timeoutMs: IDLE_TIMEOUT_MS });
+  async function saveScreenshot() {
+    if (scrollTarget) await scrollToCenter(scrollTarget);
+    await page.screenshot({ path: filePath });
+  }
+
   await waitForIdle();
   if (variant.fontScale === 1) {
-    await page.screenshot({ path: filePath });
+    await saveScreenshot();
     return;
   }
   const animations = await page.evaluateHandle(scaleText, variant.fontScale);
   await waitForIdle();
-  await page.screenshot({ path: filePath });
+  await saveScreenshot();
   await animations.evaluate((list) => list.forEach((animation) => animation.cancel()));
 }

@@ -37,6 +37,12 @@ export default {
     );
     await phone.waitFor("Save drawing");
     await phone.capture("upload preview");
+    await phone.tap(/^Page 1 of/);
+    await phone.capture("page dialog");
+    await phone.type("Page number", "99");
+    await phone.tap("Show page");
+    await phone.capture("page dialog error");
+    await phone.tap("Cancel");
     await phone.page.route(/renderDrawing/, () => {});
     await phone.tap("Rotate");
     await phone.capture("upload rendering");

@@ -1,4 +1,4 @@
-import { stallReads } from "../interceptReads.js";
+import { failReads, stallReads } from "../interceptReads.js";
 
 async function openFloor(phone, floorName = "Floor 4") {
   await phone.signIn("siteAdmin");
@@ -31,7 +31,7 @@ export default {
     await phone.waitFor("Last result");
     await phone.goOffline();
     await phone.tap("Closes fully: Fail");
-    await phone.capture("defect offline");
+    await phone.captureAround("Closes fully: Fail", "defect offline");
   },
 
   async "a round"(phone) {
@@ -151,5 +151,33 @@ export default {
     await phone.tapEach("Close", "Floor 1", "Start a round");
     await phone.waitFor("Start with 0 pins");
     await phone.capture("round with no pins");
+  },
+
+  async "a history whose template loads slowly"(phone) {
+    await openFloor(phone);
+    await stallReads(phone, "templates");
+    await phone.tapEach("General arrangement", /^FD-402/, /Routine door check.*Fail/);
+    await phone.capture("history loading");
+    await phone.goOffline();
+    await phone.waitFor("Not on this phone yet");
+    await phone.capture("history offline");
+  },
+
+  async "a history whose template fails to load"(phone) {
+    await openFloor(phone);
+    await failReads(phone, "templates");
+    await phone.tapEach("General arrangement", /^FD-402/, /Routine door check.*Fail/);
+    await phone.waitFor("Retry");
+    await phone.capture("history error");
+  },
+
+  async "a template with dates"(phone) {
+    await openFloor(phone);
+    await phone.tapEach("General arrangement", /^FD-402/, "Add history");
+    await phone.tapEach("More options", "Use another template", "Asset verification");
+    await phone.tap(/^Installed/);
+    await phone.capture("date picker");
+    await phone.tap("Done");
+    await phone.captureAround(/^Installed/, "date fields");
   },
 };

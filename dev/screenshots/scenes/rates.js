@@ -79,16 +79,14 @@ export default {
   async "pricing a repair"(phone) {
     await openRepairedDoor(phone);
     await phone.tap("Door repair record");
-    await phone.scrollTo("Ease and adjust");
-    await phone.capture("price of a history");
+    await phone.captureAround("Ease and adjust", "price of a history");
     await phone.tapEach("Back", "Add history");
     await phone.tap("Add rate");
     await phone.type("Search rates", "seal");
     await phone.capture("rate picker");
     await phone.tap("Replace intumescent and smoke seals");
     await phone.type("Quantity of FD-210", "5.1");
-    await phone.scrollTo("Quantity of FD-100");
-    await phone.capture("price section");
+    await phone.captureAround("Quantity of FD-100", "price section");
   },
 
   async "the schedule before it loads"(phone) {
@@ -123,8 +121,7 @@ export default {
     await phone.waitFor("Door repair record");
     await phone.goOffline();
     await phone.tap("Add history");
-    await phone.scrollTo("Quantity of FD-100");
-    await phone.capture("price without rates");
+    await phone.captureAround("Quantity of FD-100", "price without rates");
     await phone.tap("Add rate");
     await phone.waitFor("The rates are not on this phone");
     await phone.capture("rate picker offline");

@@ -3,14 +3,18 @@ import { replaceInResponses } from "../replaceInResponses.js";
 // `replaceInResponses` silences listeners, and a list waits 4 s for its own before reading directly.
 const DIRECT_READ_DELAY_MS = 4500;
 
-/** Signs in, and lets the subscription lapse while the company is open. */
-async function signInAndLapse(phone) {
-  await phone.signIn("companyAdmin");
+/** Lets the subscription lapse while the company is open. */
+async function lapseSubscription(phone) {
   await phone.goOffline();
   await phone.waitFor(/^Offline/);
   await replaceInResponses(phone, '"active"', '"lapsed"');
   await phone.goOnline();
   await phone.waitFor(/^Read-only/);
+}
+
+async function signInAndLapse(phone) {
+  await phone.signIn("companyAdmin");
+  await lapseSubscription(phone);
 }
 
 async function captureScreen(phone, controlName, expectedText, name) {
@@ -36,6 +40,15 @@ export default {
     await captureScreen(phone, /^Riverside Estate/, "Tom Whitfield", "thread");
     await phone.tapEach("Back", "Back");
     await captureScreen(phone, /^Tasks/, /overdue/i, "tasks");
+  },
+
+  async "attaching a tag during a lapse"(phone) {
+    await phone.signIn("companyAdmin");
+    await phone.tapEach("Sites", "Riverside Estate", "Alder House", "Floor 4");
+    await phone.tapEach("General arrangement", /^FD-402/, "Attach tag");
+    await lapseSubscription(phone);
+    await phone.waitFor("No tag can be attached");
+    await phone.capture("attach tag read-only");
   },
 
   async "settings after a lapse"(phone) {

@@ -1,4 +1,9 @@
-import { stallReads } from "../interceptReads.js";
+import {
+  DENIED_RESPONSE,
+  interceptDocumentReads,
+  SERVER_ERROR_RESPONSE,
+  stallReads,
+} from "../interceptReads.js";
 
 /** Calls one of the stand-in device's controls in the page. */
 function controlDevice(phone, name, value) {
@@ -118,14 +123,59 @@ export default {
     await phone.signIn("operative");
     await phone.tap("Scan tag");
     await stallReads(phone, "pins");
-    await phone.page.route(/documents:batchGet/, (route) => {
-      if (!route.request().postData().includes("/pins/")) route.fallback();
-    });
+    await interceptDocumentReads(phone, "pins", () => {});
     await scanCode(phone, "7K4-M2Q");
     await phone.waitFor("Pin");
     await phone.capture("pin loading");
     await phone.goOffline();
     await phone.waitFor("Retry");
     await phone.capture("pin not on this phone");
+  },
+
+  async "a notice for a restricted pin"(phone) {
+    await phone.signIn("newOperative");
+    await phone.tap("Scan tag");
+    await scanCode(phone, "7K4-M2Q");
+    await phone.waitFor("No access to this pin");
+    await phone.capture("restricted tag");
+  },
+
+  async "a notice for a failed lookup"(phone) {
+    await phone.signIn("operative");
+    await phone.tap("Scan tag");
+    await interceptDocumentReads(phone, "tags", (route) => route.fulfill(SERVER_ERROR_RESPONSE));
+    await scanCode(phone, "7K4-M2Q");
+    await phone.waitFor("That did not work");
+    await phone.capture("lookup error");
+  },
+
+  async "a notice for a pin that is done in this round"(phone) {
+    await phone.signIn("operative");
+    await phone.tapEach("Sites", "Riverside Estate", "Alder House", "Floor 4", "Start a round");
+    await phone.tapEach(/^All \d+$/, "Scan each tag", /^Start with/);
+    await scanCode(phone, "NG-1044");
+    await phone.tapEach("No access", "No answer");
+    await phone.waitFor(/^1 of \d+ done/);
+    await scanCode(phone, "NG-1044");
+    await phone.waitFor("Already done");
+    await phone.capture("already done");
+  },
+
+  async "a scanned pin whose location is denied"(phone) {
+    await phone.signIn("operative");
+    await phone.tap("Scan tag");
+    await stallReads(phone, "drawings");
+    await interceptDocumentReads(phone, "floors", (route) => route.fulfill(DENIED_RESPONSE));
+    let isDrawingDenied = true;
+    await interceptDocumentReads(phone, "drawings", (route) =>
+      isDrawingDenied ? route.fulfill(DENIED_RESPONSE) : route.fallback(),
+    );
+    await scanCode(phone, "7K4-M2Q");
+    await phone.waitFor("Pin not available");
+    await phone.capture("pin not available");
+    isDrawingDenied = false;
+    await phone.tapEach("Retry", "More options", "Show on the plan");
+    await phone.waitFor("Drawing not available");
+    await phone.capture("drawing not available");
   },
 };
