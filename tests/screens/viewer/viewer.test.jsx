@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor, within } from "@testing-library/react-nativ
 import { getScope } from "@threadmark/domain";
 import { Dimensions } from "react-native";
 import { buildFloor } from "../../support/documentBuilders.js";
-import { deleteDocument, writeDocument } from "../../support/emulatorClient.js";
+import { writeDocument } from "../../support/emulatorClient.js";
 import { createDrawing, createScenario } from "../../support/fixtures.js";
 import { getPinParams } from "../../support/historyFormActions.js";
 import {
@@ -147,13 +147,20 @@ test("offline, a plan that is not on the phone says so", async () => {
 });
 
 test("Retry opens a pin whose drawing could not be read", async () => {
-  const { admin, drawing, addPin } = await createScenario();
+  const { admin, addPin } = await createScenario();
   const pin = await addPin({ asset_ref: "FD-401" });
-  await deleteDocument("drawings", drawing.id);
-  const phone = await renderAppAs(admin);
+  // The drawing's listener watches an unknown id, so only a direct read finds the drawing.
+  const redirectRequest = (request) =>
+    request.query.name === "drawing" ? { ...request, params: { id: "unknown" } } : request;
+  const getServices = ({ api }) => ({
+    api: {
+      ...api,
+      watchList: (request, ...rest) => api.watchList(redirectRequest(request), ...rest),
+    },
+  });
+  const phone = await renderAppAs(admin, { getServices });
   phone.navigate("PinDetail", getPinParams(pin));
   await screen.findByText("Pin not available");
-  await writeDocument("drawings", drawing);
 
   await pressButton("Retry");
 
