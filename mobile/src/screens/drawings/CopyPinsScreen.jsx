@@ -71,7 +71,12 @@ export default function CopyPinsScreen({ navigation, route }) {
   async function handleCopy() {
     setIsConfirming(false);
     const { result: addedCount, error } = await copying.run(targetIds, options);
-    if (!error) showToast(`Finished. ${formatCount(addedCount, "new pin")} in all.`);
+    if (error) return;
+    showToast(
+      addedCount === 0
+        ? "No pins were added."
+        : `Finished. ${formatCount(addedCount, "new pin")} in all.`,
+    );
   }
 
   const renderTarget = (target) => (
