@@ -13,7 +13,7 @@ import { useSession } from "./useSession.js";
 import { useWorkspace } from "./useWorkspace.js";
 
 const NO_ROWS = [];
-const SLOW_LOAD_MS = 4000;
+export const SLOW_LOAD_MS = 4000;
 
 function getStatus({ state, rows, isOnline }) {
   if (state?.rows || rows.length > 0) return "ready";

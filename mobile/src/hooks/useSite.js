@@ -2,8 +2,10 @@ import { siteQuery, sitesQuery } from "@threadmark/api";
 import { compact, uniq } from "es-toolkit";
 import { useEffect, useMemo } from "react";
 import { shallowEqual, useSelector } from "react-redux";
+import { logBackgroundError } from "../context/store/logBackgroundError.js";
 import { getListKey } from "../sync/lists/listKeys.js";
 import { selectLatestRows } from "../sync/lists/mergeRows.js";
+import { SLOW_LOAD_MS } from "./useList.js";
 import { useListPart } from "./useListPart.js";
 import { useStoredRows } from "./useStoredRows.js";
 import { useWorkspace } from "./useWorkspace.js";
@@ -35,6 +37,19 @@ function useLiveSites(siteIds) {
   useEffect(() => {
     const stopFunctions = requests.map(({ query, params }) => lists.watch(query, params));
     return () => stopFunctions.forEach((stop) => stop());
+  }, [lists, requests]);
+
+  // As in `useList`, a list whose listener stays silent is read directly.
+  useEffect(() => {
+    async function readIfAbsent({ query, params }) {
+      if (!query.isIncremental && !(await lists.read(query, params)))
+        await lists.refresh(query, params);
+    }
+    const timer = setTimeout(
+      () => Promise.all(requests.map(readIfAbsent)).catch(logBackgroundError),
+      SLOW_LOAD_MS,
+    );
+    return () => clearTimeout(timer);
   }, [lists, requests]);
 
   return useSelector(

@@ -72,6 +72,15 @@ describe("tasks", () => {
     });
   });
 
+  test("a task names its site although no listener answers", async () => {
+    await assignTask({ site_id: scenario.site.id, assignee_id: scenario.admin.user_id });
+    const getServices = ({ api }) => ({ api: { ...api, watchList: () => () => {} } });
+
+    await openTasks(scenario.admin, { getServices });
+
+    expect(await screen.findByText(/Riverside Estate/)).toBeOnTheScreen();
+  });
+
   test("after a download, an admin chooses an assignee offline", async () => {
     await writeObject(scenario.drawing.file_path, "plan");
     const phone = await renderAppAs(scenario.admin);
