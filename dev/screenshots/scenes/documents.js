@@ -174,7 +174,7 @@ export default {
 
   async "counts that fail to refresh"(phone) {
     await openDocuments(phone, "siteAdmin");
-    await phone.tap("Riverside Estate");
+    await phone.tap(/^Riverside Estate$/);
     await phone.waitFor("Damper drop test certificate");
     await phone.capture("site folder");
     await phone.page.route(COUNT_URL_PATTERN, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
