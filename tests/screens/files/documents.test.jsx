@@ -1,66 +1,21 @@
-import { screen, waitFor, within } from "@testing-library/react-native";
-import { addCalendarDays, buildFilePath, getCalendarDate } from "@threadmark/domain";
+import { screen, within } from "@testing-library/react-native";
+import { addCalendarDays, getCalendarDate } from "@threadmark/domain";
 import { range } from "es-toolkit";
-import { randomUUID } from "node:crypto";
 import { getInstantInDays } from "../../support/documentBuilders.js";
-import { listDocuments, writeDocument } from "../../support/emulatorClient.js";
 import { createScenario, createSite } from "../../support/fixtures.js";
-import { readObject, writeObject } from "../../support/objectStoreClient.js";
-import { renderAppAs } from "../../support/renderApp.jsx";
 import { pressButton, pressText, typeInto } from "../../support/screenActions.js";
 import { waitUntil } from "../../support/waitUntil.js";
-
-const TITLE = "Hot works permit";
+import {
+  addDocument,
+  chooseMenuItem,
+  openDocument,
+  openLibrary,
+  readPreviewedText,
+  readStoredText,
+  TITLE,
+} from "./documentActions.js";
 
 let scenario;
-
-async function addDocument({ fileName = "1.pdf", ...overrides } = {}) {
-  const id = randomUUID();
-  const file_path = buildFilePath(scenario.company.id, "documents", id, fileName);
-  await writeObject(file_path, "first version");
-  return writeDocument("documents", {
-    id,
-    company_id: scenario.company.id,
-    site_id: scenario.site.id,
-    category: "permit",
-    title: TITLE,
-    file_path,
-    size_bytes: 13,
-    version: 1,
-    earlier_versions: [],
-    expiry_date: null,
-    uploaded_by_name: "Priya Shah",
-    uploaded_at: getInstantInDays(0),
-    archived: false,
-    ...overrides,
-  });
-}
-
-async function openLibrary(member = scenario.admin) {
-  const phone = await renderAppAs(member);
-  await pressText("Documents");
-  return phone;
-}
-
-async function openDocument(member) {
-  const phone = await openLibrary(member);
-  await pressText("Permits");
-  await pressText(TITLE);
-  return phone;
-}
-
-async function chooseMenuItem(label) {
-  await pressButton("More options");
-  await pressText(label);
-}
-
-async function readPreviewedText({ controls }) {
-  return String(controls.readUri(await waitUntil(() => controls.printedUris[0])));
-}
-
-async function readStoredText({ device: { storage } }) {
-  return JSON.stringify(await storage.multiGet(await storage.getAllKeys()));
-}
 
 beforeEach(async () => {
   scenario = await createScenario();
@@ -69,10 +24,10 @@ beforeEach(async () => {
 describe("reading", () => {
   test("a guest finds only current documents of the company and their sites", async () => {
     const otherSite = await createSite(scenario.company, { name: "Depot" });
-    await addDocument({ title: "Site permit" });
-    await addDocument({ title: "Company permit", site_id: null });
-    await addDocument({ title: "Depot permit", site_id: otherSite.id });
-    await addDocument({ title: "Archived permit", archived: true });
+    await addDocument(scenario, { title: "Site permit" });
+    await addDocument(scenario, { title: "Company permit", site_id: null });
+    await addDocument(scenario, { title: "Depot permit", site_id: otherSite.id });
+    await addDocument(scenario, { title: "Archived permit", archived: true });
     await openLibrary(await scenario.addMember("guest"));
 
     await typeInto("Search documents", "permit");
@@ -83,16 +38,18 @@ describe("reading", () => {
   });
 
   test("a permit past its date is flagged", async () => {
-    await addDocument({ expiry_date: addCalendarDays(getCalendarDate(getInstantInDays(0)), -1) });
+    await addDocument(scenario, {
+      expiry_date: addCalendarDays(getCalendarDate(getInstantInDays(0)), -1),
+    });
 
-    await openLibrary();
+    await openLibrary(scenario.admin);
 
     expect(await screen.findByText(/^Expired \d/)).toBeOnTheScreen();
   });
 
   test("an image opens in the app", async () => {
-    await addDocument({ fileName: "1.jpg" });
-    await openDocument();
+    await addDocument(scenario, { fileName: "1.jpg" });
+    await openDocument(scenario.admin);
 
     await pressButton("Open");
 
@@ -100,8 +57,8 @@ describe("reading", () => {
   });
 
   test("a shared file is named after its title", async () => {
-    await addDocument({ title: "Permit 4/27: roof" });
-    const phone = await openLibrary();
+    await addDocument(scenario, { title: "Permit 4/27: roof" });
+    const phone = await openLibrary(scenario.admin);
     await pressText("Permits");
     await pressText("Permit 4/27: roof");
 
@@ -113,7 +70,7 @@ describe("reading", () => {
   });
 
   test("a kept document opens offline", async () => {
-    await addDocument();
+    await addDocument(scenario);
     const phone = await openDocument(await scenario.addMember("operative"));
     await pressText("Keep offline");
     await screen.findByText("On this phone. It opens with no signal.");
@@ -125,8 +82,8 @@ describe("reading", () => {
   });
 
   test("freeing space spares a kept document", async () => {
-    await addDocument();
-    const phone = await openDocument();
+    await addDocument(scenario);
+    const phone = await openDocument(scenario.admin);
     await pressText("Keep offline");
     await screen.findByText("On this phone. It opens with no signal.");
     phone.navigate("Downloads");
@@ -137,8 +94,8 @@ describe("reading", () => {
   });
 
   test("offline, a document that was never opened says so", async () => {
-    await addDocument();
-    const phone = await openDocument();
+    await addDocument(scenario);
+    const phone = await openDocument(scenario.admin);
     phone.goOffline();
 
     await pressButton("Open");
@@ -156,8 +113,8 @@ describe("folders", () => {
   }
 
   test("the first screen reads no document that it does not show", async () => {
-    await addDocument();
-    const phone = await openLibrary();
+    await addDocument(scenario);
+    const phone = await openLibrary(scenario.admin);
 
     await findFolder("Riverside Estate", "1 document");
 
@@ -166,10 +123,10 @@ describe("folders", () => {
 
   test("a guest's count covers the company's and their sites' current documents", async () => {
     const otherSite = await createSite(scenario.company, { name: "Depot" });
-    await addDocument();
-    await addDocument({ site_id: null });
-    await addDocument({ site_id: otherSite.id });
-    await addDocument({ archived: true });
+    await addDocument(scenario);
+    await addDocument(scenario, { site_id: null });
+    await addDocument(scenario, { site_id: otherSite.id });
+    await addDocument(scenario, { archived: true });
 
     await openLibrary(await scenario.addMember("guest"));
 
@@ -178,8 +135,8 @@ describe("folders", () => {
   });
 
   test("a site admin's archive counts only the documents that they manage", async () => {
-    await addDocument({ archived: true });
-    await addDocument({ archived: true, site_id: null });
+    await addDocument(scenario, { archived: true });
+    await addDocument(scenario, { archived: true, site_id: null });
 
     await openLibrary(await scenario.addMember("site_admin"));
 
@@ -188,10 +145,10 @@ describe("folders", () => {
 
   test("more than three renewals share a folder, which ends at 30 days", async () => {
     await Promise.all(
-      [-2, -1, 0, 30, 31].map((days) => addDocument({ expiry_date: getDate(days) })),
+      [-2, -1, 0, 30, 31].map((days) => addDocument(scenario, { expiry_date: getDate(days) })),
     );
 
-    await openLibrary();
+    await openLibrary(scenario.admin);
 
     expect(await findFolder("All expired or expiring", "4 documents")).toBeOnTheScreen();
   });
@@ -199,10 +156,10 @@ describe("folders", () => {
   test("the renewal folder lists the earliest expiry first", async () => {
     await Promise.all(
       ["A", "B", "C", "D"].map((letter, index) =>
-        addDocument({ title: `Permit ${letter}`, expiry_date: getDate(-index) }),
+        addDocument(scenario, { title: `Permit ${letter}`, expiry_date: getDate(-index) }),
       ),
     );
-    await openLibrary();
+    await openLibrary(scenario.admin);
 
     await pressText("All expired or expiring");
 
@@ -212,8 +169,8 @@ describe("folders", () => {
   });
 
   test("an archived permit is not listed as valid", async () => {
-    await addDocument({ archived: true, expiry_date: getDate(90) });
-    await openLibrary();
+    await addDocument(scenario, { archived: true, expiry_date: getDate(90) });
+    await openLibrary(scenario.admin);
 
     await pressText("Archived");
 
@@ -225,8 +182,8 @@ describe("folders", () => {
     await Promise.all(
       range(8).map((index) => createSite(scenario.company, { name: `Depot ${index}` })),
     );
-    await addDocument();
-    await openLibrary();
+    await addDocument(scenario);
+    await openLibrary(scenario.admin);
 
     await pressText("Choose a site");
     await pressText("Riverside Estate");
@@ -235,8 +192,8 @@ describe("folders", () => {
   });
 
   test("the counts follow a change on the way back", async () => {
-    await addDocument();
-    await openDocument();
+    await addDocument(scenario);
+    await openDocument(scenario.admin);
     await chooseMenuItem("Archive");
     await screen.findByText("Archived.");
 
@@ -244,199 +201,5 @@ describe("folders", () => {
     await pressButton("Back");
 
     expect(await findFolder("Archived", "1 document")).toBeOnTheScreen();
-  });
-});
-
-describe("offline", () => {
-  async function reopenLibraryOffline(phone) {
-    phone.goOffline();
-    await phone.restart();
-    await pressText("Documents");
-  }
-
-  test("a search finds a document of a folder that was opened", async () => {
-    await addDocument();
-    const phone = await openLibrary();
-    await pressText("Permits");
-    await waitUntil(async () => (await readStoredText(phone)).includes("lists/categoryDocuments"));
-    await reopenLibraryOffline(phone);
-
-    await typeInto("Search documents", "hot works");
-
-    expect(await screen.findByText(TITLE)).toBeOnTheScreen();
-  });
-
-  test("a document opens from a stored list of the whole library", async () => {
-    await addDocument();
-    const phone = await openLibrary();
-    await typeInto("Search documents", "hot works");
-    await waitUntil(async () => (await readStoredText(phone)).includes("lists/companyDocuments"));
-    await reopenLibraryOffline(phone);
-
-    await pressText("Permits");
-    await pressText(TITLE);
-
-    expect(await screen.findByText("Keep offline")).toBeOnTheScreen();
-  });
-
-  describe("after the library has changed and been opened with a signal", () => {
-    async function reopenLibrary(phone) {
-      await phone.restart();
-      await pressText("Documents");
-      await waitUntil(
-        async () => !(await readStoredText(phone)).includes("lists/categoryDocuments"),
-      );
-      await reopenLibraryOffline(phone);
-    }
-
-    test("a document that has left the member's sites is not listed", async () => {
-      const { id } = await addDocument();
-      const phone = await openLibrary(await scenario.addMember("operative"));
-      await pressText("Permits");
-      await waitUntil(async () =>
-        (await readStoredText(phone)).includes("lists/categoryDocuments"),
-      );
-      const otherSite = await createSite(scenario.company, { name: "Depot" });
-      await writeDocument("documents", { id, site_id: otherSite.id });
-
-      await reopenLibrary(phone);
-
-      await screen.findByText(/^No documents yet|^Not on this phone yet/);
-      expect(screen.queryByText("Permits")).toBeNull();
-    });
-
-    test("a kept document that has left the member's sites loses its file", async () => {
-      const { id } = await addDocument();
-      const phone = await openDocument(await scenario.addMember("operative"));
-      await pressText("Keep offline");
-      await screen.findByText("On this phone. It opens with no signal.");
-      await phone.restart();
-      const otherSite = await createSite(scenario.company, { name: "Depot" });
-      await writeDocument("documents", { id, site_id: otherSite.id });
-
-      await reopenLibrary(phone);
-
-      expect(await phone.device.files.listFiles("v1")).toEqual([]);
-    });
-
-    test("a document whose file is on the phone has its latest details", async () => {
-      const { id } = await addDocument();
-      const phone = await openDocument();
-      await pressButton("Open");
-      await readPreviewedText(phone);
-      await phone.restart();
-      await writeDocument("documents", { id, title: "Roof permit" });
-
-      await reopenLibrary(phone);
-      await pressText("Permits");
-
-      expect(await screen.findByText("Roof permit")).toBeOnTheScreen();
-    });
-  });
-
-  test("a kept document's new version is fetched on opening the library", async () => {
-    const { id } = await addDocument();
-    const phone = await openDocument();
-    await pressText("Keep offline");
-    await screen.findByText("On this phone. It opens with no signal.");
-    await phone.restart();
-    const file_path = buildFilePath(scenario.company.id, "documents", id, "2.pdf");
-    await writeObject(file_path, "second version");
-    await writeDocument("documents", { id, file_path });
-
-    await pressText("Documents");
-
-    const listLocalPaths = async () =>
-      (await phone.device.files.listFiles("v1")).map(({ path }) => path);
-    await waitFor(async () =>
-      expect(await listLocalPaths()).toContainEqual(expect.stringContaining(file_path)),
-    );
-  });
-});
-
-describe("managing", () => {
-  async function startUpload(file, member) {
-    const phone = await openLibrary(member);
-    await pressButton("Upload document");
-    phone.controls.queuePickedFile(file);
-    await pressButton("Choose file");
-    return phone;
-  }
-
-  test("an uploaded document is stored under its file's name", async () => {
-    await startUpload({ name: "Door_RAMS.docx", content: "method" });
-    await pressButton(/^Type/);
-    await pressText("RAMS");
-
-    await pressButton("Save document");
-
-    await screen.findByText("Keep offline");
-    const [document] = await listDocuments("documents", { company_id: scenario.company.id });
-    expect(document).toMatchObject({ title: "Door RAMS", category: "rams", site_id: null });
-    expect(String(await readObject(document.file_path))).toBe("method");
-  });
-
-  test("the title cannot be edited during the upload", async () => {
-    const phone = await startUpload({ name: "Door_RAMS.docx", content: "method" });
-    await pressButton(/^Type/);
-    await pressText("RAMS");
-    jest.spyOn(phone.device.files, "upload").mockReturnValue(new Promise(() => {}));
-
-    await pressButton("Save document");
-
-    await screen.findByText("Uploading");
-    expect(screen.getByLabelText("Title")).toBeDisabled();
-  });
-
-  test("a site admin must choose a type and a site", async () => {
-    await startUpload(
-      { name: "RAMS.pdf", content: "method" },
-      await scenario.addMember("site_admin"),
-    );
-
-    await pressButton("Save document");
-
-    expect(await screen.findByText("Choose a type")).toBeOnTheScreen();
-    expect(screen.getByText("Choose a site")).toBeOnTheScreen();
-  });
-
-  test("an unsupported file gets a message", async () => {
-    await startUpload({ name: "page.html", content: "<p>" });
-
-    expect(await screen.findByText(/That kind of file cannot be added/)).toBeOnTheScreen();
-  });
-
-  test("a renamed document shows its new title", async () => {
-    await addDocument();
-    await openDocument();
-    await chooseMenuItem("Edit details");
-    await typeInto("Title", "Roof permit");
-
-    await pressButton("Save");
-
-    expect(await screen.findByText("Roof permit")).toBeOnTheScreen();
-  });
-
-  test("after a replacement the earlier version still opens", async () => {
-    await addDocument();
-    const phone = await openDocument();
-    await chooseMenuItem("Replace file");
-    phone.controls.queuePickedFile({ name: "permit.pdf", content: "second version" });
-    await pressButton("Choose file");
-    await pressButton("Save new version");
-
-    await pressText("Version 1");
-
-    expect(await readPreviewedText(phone)).toBe("first version");
-  });
-
-  test("an archived document can be restored", async () => {
-    await addDocument();
-    await openDocument();
-    await chooseMenuItem("Archive");
-
-    await pressButton("Restore");
-
-    await waitFor(() => expect(screen.queryByText("Archived.")).not.toBeOnTheScreen());
   });
 });
