@@ -35,7 +35,7 @@ export default function AcceptStep({ invitation, join, ...screenProps }) {
     const { error } = await join.run(invitation, { display_name, password });
     if (needsCurrentPassword && error?.code === "wrong_credentials") {
       join.clearError();
-      setError("current_password", { message: getErrorMessage(error) });
+      setError("current_password", { message: getErrorMessage(error) }, { shouldFocus: true });
     }
   });
 
